@@ -1,0 +1,4 @@
+import type {Context} from '../../src/context.ts';
+import type {DemoData} from './demoData.ts';
+
+export async function insertDemoSocial(_context: Context, _demoData: DemoData): Promise<void> {}

@@ -1,0 +1,33 @@
+import {index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
+import {users} from '../users/tables.ts';
+
+export const friendships = pgTable(
+  'friendships',
+  {
+    id: createIdColumn(),
+    requesterId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    addresseeId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    status: text({enum: ['pending', 'accepted', 'declined']}).notNull(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [index().on(table.requesterId), index().on(table.addresseeId)],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    blockerId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    blockedId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  table => [primaryKey({columns: [table.blockerId, table.blockedId]}), index().on(table.blockedId)],
+);

@@ -1,0 +1,4 @@
+import type {ServerModule} from '../../serverModule.ts';
+import {deleteExpiredIdempotencyKeys} from './service.ts';
+
+export const idempotencyModule: ServerModule = {deleteExpiredRows: deleteExpiredIdempotencyKeys};

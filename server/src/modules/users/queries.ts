@@ -1,0 +1,42 @@
+import {eq} from 'drizzle-orm';
+import {type Executor, getFirstRow} from '../../db/database.ts';
+import type {UserUpdate} from './schemas.ts';
+import {type UserRow, users} from './tables.ts';
+
+export async function findUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
+  const [user] = await executor.select().from(users).where(eq(users.id, userId));
+  return user;
+}
+
+export async function findAndLockUser(
+  executor: Executor,
+  userId: string,
+): Promise<UserRow | undefined> {
+  const [user] = await executor
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  return user;
+}
+
+export async function upsertUser(
+  executor: Executor,
+  user: typeof users.$inferInsert,
+): Promise<UserRow> {
+  return getFirstRow(
+    await executor
+      .insert(users)
+      .values(user)
+      .onConflictDoUpdate({target: users.email, set: {language: user.language, email: user.email}})
+      .returning(),
+  );
+}
+
+export async function updateUserRow(
+  executor: Executor,
+  userId: string,
+  update: UserUpdate,
+): Promise<void> {
+  await executor.update(users).set(update).where(eq(users.id, userId));
+}
