@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <title>Carreau preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./controls/controls.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./controls/main.tsx"></script>
+  </body>
+</html>

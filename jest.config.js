@@ -1,0 +1,26 @@
+const untranspiledPackages = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'nanoid',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+  },
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  testTimeout: 120_000,
+};

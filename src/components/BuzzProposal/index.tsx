@@ -1,0 +1,3 @@
+export function BuzzProposal(_props: {buzzId: string}) {
+  return null;
+}

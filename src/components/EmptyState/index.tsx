@@ -1,0 +1,35 @@
+import {View} from 'react-native';
+import {Button, type ButtonProps} from 'components/Button';
+import type {IconName} from 'components/Icon';
+import {ThrowIllustration} from 'components/Illustration';
+import {Text} from 'components/Text';
+import {useStyles} from './styles';
+
+interface EmptyStateProps {
+  title: string;
+  message: string;
+  icon?: IconName;
+  action?: ButtonProps;
+  /** A smaller form, for use inside a card or sheet. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({title, message, icon, action, isCompact = false}: EmptyStateProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, !isCompact && styles.centered]}>
+      <ThrowIllustration icon={isCompact ? undefined : icon} height={isCompact ? 84 : 150} />
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'subtitle'}
+        align="center"
+        style={styles.text}>
+        {title}
+      </Text>
+      <Text color="textMuted" align="center" style={styles.text}>
+        {message}
+      </Text>
+      {action && <Button isCompact={isCompact} style={styles.action} {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import {createStylesHook, spacing} from 'theme';
+
+export const useStyles = createStylesHook(() => ({
+  container: {alignItems: 'center', gap: 6},
+  centered: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: 56,
+  },
+  text: {width: '100%', maxWidth: 340},
+  action: {width: '100%', maxWidth: 280, marginTop: spacing.md},
+}));

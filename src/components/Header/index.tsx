@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {IconButton} from 'components/IconButton';
+import {ProfileButton} from 'components/ProfileButton';
+import {Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import {useStyles} from './styles';
+
+interface HeaderProps {
+  title?: string;
+  /** Muted text after the title. */
+  detail?: string;
+  /** Icon buttons or a badge at the end. */
+  actions?: ReactNode;
+  /** Replaces going back. */
+  onBack?(): void;
+}
+
+/** The header of a pushed screen. */
+export function Header({title, detail, actions, onBack}: HeaderProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-back"
+        label={t('common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <View style={styles.title}>
+        {title ? (
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {title}
+            {detail ? <Text variant="label" color="textMuted">{` · ${detail}`}</Text> : null}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+/** The header of a tab: a large title and the avatar that opens Profile. */
+export function TabHeader({title}: {title: string}) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.header, styles.tabHeader]}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      <ProfileButton />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export function Leaderboard(_props: {locationId: string}) {
+  return null;
+}

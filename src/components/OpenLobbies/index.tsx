@@ -1,0 +1,3 @@
+export function OpenLobbies(_props: {locationId: string}) {
+  return null;
+}

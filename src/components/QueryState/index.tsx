@@ -1,0 +1,60 @@
+import type {UseQueryResult} from '@tanstack/react-query';
+import type {ReactNode} from 'react';
+import {EmptyState} from 'components/EmptyState';
+import {ListSkeleton} from 'components/Skeleton';
+import {useErrorMessage} from 'data/api/useErrorMessage';
+import {useIsOnline} from 'hooks/useIsOnline';
+import {useTranslation} from 'i18n';
+
+interface QueryStateProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'error' | 'isFetching'> & {
+    data: Data | undefined;
+    refetch(): unknown;
+  };
+  skeleton?: ReactNode;
+  isCompact?: boolean;
+  children(data: Data): ReactNode;
+}
+
+/** Renders a query's data, cached data included; without data, the offline, error or loading state. */
+export function QueryState<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  isCompact,
+  children,
+}: QueryStateProps<Data>) {
+  const {t} = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
+  if (!isOnline) {
+    return (
+      <EmptyState
+        isCompact={isCompact}
+        icon="cloud-offline"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (query.error) {
+    return (
+      <EmptyState
+        isCompact={isCompact}
+        icon="alert"
+        title={t('common.errorTitle')}
+        message={getErrorMessage(query.error)}
+        action={{
+          label: t('common.retry'),
+          icon: 'refresh',
+          variant: 'secondary',
+          isLoading: query.isFetching,
+          onPress: query.refetch,
+        }}
+      />
+    );
+  }
+  return skeleton;
+}

@@ -1,0 +1,3 @@
+export function useUnsentEndCount(): number {
+  return 0;
+}

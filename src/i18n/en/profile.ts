@@ -1,0 +1,42 @@
+export default {
+  title: 'Profile',
+  rating: 'Playing strength {{rating}}',
+  editName: 'Change name',
+  nameSaved: 'Name saved',
+  reservations: 'My reservations',
+  stickers: 'Court stickers',
+  club: 'Club dashboard',
+  settings: 'Settings',
+  language: 'Language',
+  theme: 'Theme',
+  followPhone: 'Same as phone',
+  themes: {
+    dark: 'Dark',
+    light: 'Light',
+  },
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Your games stay in your account. You can sign in again with a code by e-mail.',
+  unsentEnds: {
+    one: "{{count}} end hasn't been sent yet. If you sign out now, it's lost.",
+    other: "{{count}} ends haven't been sent yet. If you sign out now, they're lost.",
+  },
+  about: {
+    title: 'About Carreau',
+    version: 'Version {{version}}',
+    meaning:
+      'A carreau is the perfect shot: your boule knocks the other one away and takes its spot.',
+    privacy: 'Your position is used to find courts and check in. It is never stored.',
+    credits: 'Data and credits',
+    places: 'Place names',
+    placesCredit: 'GeoNames, CC BY 4.0; filtered',
+    postcodes: 'Postcodes',
+    postcodesCredit:
+      'This product includes GeoLite2 data created by MaxMind, available from https://www.maxmind.com. CC BY-SA 4.0; filtered and aggregated',
+    map: 'Map',
+    mapCredit: '© Mapbox, © OpenStreetMap contributors',
+    typeface: 'Typeface and icons',
+    typefaceCredit: 'Nunito (SIL Open Font License), Ionicons (MIT)',
+  },
+  errors: {},
+} as const;

@@ -1,0 +1,4 @@
+import type english from '../en/games';
+import type {Translation} from '../types';
+
+export default {errors: {}} satisfies Translation<typeof english>;

@@ -1,0 +1,7 @@
+import type {Feature} from '../types';
+
+export type SocialParamList = {
+  NewBuzz: {locationId?: string} | undefined;
+};
+
+export const socialFeature: Feature = {};

@@ -1,0 +1,50 @@
+import Joi from 'joi';
+import {
+  getRetryDelaySeconds,
+  RESEND_DELAY_SECONDS,
+  useCodeRequestErrorMessage,
+  useRequestCode,
+} from 'data/queries/auth';
+import {useSession} from 'data/session';
+import {useForm} from 'forms/useForm';
+import {useIsOnline} from 'hooks/useIsOnline';
+import {useStackNavigation} from 'navigation/hooks';
+
+const schema = Joi.object({
+  email: Joi.string()
+    .trim()
+    .lowercase()
+    .pattern(/^[^\s@,;]+@[^\s@,;]+\.[^\s@,;.]{2,}$/, 'signIn.emailInvalid'),
+});
+
+export function useSignInViewModel() {
+  const navigation = useStackNavigation();
+  const requestCode = useRequestCode();
+  const getErrorMessage = useCodeRequestErrorMessage();
+  const form = useForm({
+    initialValues: {email: ''},
+    schema,
+    async onSubmit({email}) {
+      const resendDelaySeconds = await requestCode.mutateAsync(email).then(
+        () => RESEND_DELAY_SECONDS,
+        error => {
+          // A code went out moments ago, so the player can still enter it.
+          const delaySeconds = getRetryDelaySeconds(error);
+          if (delaySeconds !== undefined && delaySeconds <= RESEND_DELAY_SECONDS) {
+            return delaySeconds;
+          }
+          throw error;
+        },
+      );
+      navigation.navigate('VerifyCode', {email, resendDelaySeconds});
+    },
+  });
+
+  return {
+    form,
+    errorMessage: form.submitError ? getErrorMessage(form.submitError) : undefined,
+    hasSessionExpired: useSession().hasExpired,
+    isOnline: useIsOnline(),
+    openRules: () => navigation.navigate('RulesOverview'),
+  };
+}

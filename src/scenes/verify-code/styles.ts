@@ -1,0 +1,20 @@
+import {createStylesHook, radius, spacing} from 'theme';
+
+export const useStyles = createStylesHook(colors => ({
+  content: {paddingHorizontal: spacing.xl},
+  cells: {flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md},
+  cell: {
+    flex: 1,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  activeCell: {borderWidth: 2, borderColor: colors.text},
+  invalidCell: {borderColor: colors.primaryText},
+  // iOS sends no touches to a view whose opacity is 0.01 or less.
+  input: {position: 'absolute', inset: 0, opacity: 0.02, color: colors.transparent},
+}));

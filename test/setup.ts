@@ -1,0 +1,28 @@
+import {act, configure} from '@testing-library/react-native';
+import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import {setUpTests} from 'react-native-reanimated';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// FlashList renders only the rows that fit its measured size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({x: 0, y: 0, width: 390, height: 844}),
+  measureFirstChildLayout: () => ({x: 0, y: 0, width: 390, height: 844}),
+  measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 60}),
+}));
+
+setUpTests();
+notifyManager.setNotifyFunction(notify => act(notify));
+configure({asyncUtilTimeout: 15_000});
+
+// The query cache's garbage collection timers would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
