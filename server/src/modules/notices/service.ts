@@ -1,0 +1,14 @@
+import type {Context} from '../../context.ts';
+import type {Transaction} from '../../db/database.ts';
+import {publishChange} from '../../realtime/changeEvents.ts';
+import * as queries from './queries.ts';
+
+/** Adds the cancelled reservation to the player's inbox, once per `reservationId`. It sends no mail. */
+export async function createReservationNotice(
+  {clock}: Context,
+  transaction: Transaction,
+  {userId, reservationId}: {userId: string; reservationId: string},
+): Promise<void> {
+  await queries.insertNotice(transaction, {userId, reservationId, createdAt: clock.now()});
+  await publishChange(transaction, 'inbox_changed', [userId]);
+}
