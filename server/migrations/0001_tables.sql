@@ -112,6 +112,25 @@ CREATE TABLE "courts" (
 	"archived_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "location_cells" (
+	"layer" text NOT NULL,
+	"zoom" smallint NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"location_count" integer NOT NULL,
+	"sum_x" double precision NOT NULL,
+	"sum_y" double precision NOT NULL,
+	"sum_squares" double precision NOT NULL,
+	CONSTRAINT "location_cells_layer_zoom_x_y_pk" PRIMARY KEY("layer","zoom","x","y")
+);
+--> statement-breakpoint
+CREATE TABLE "location_search_terms" (
+	"term" "binary_text" NOT NULL,
+	"word_index" smallint NOT NULL,
+	"location_id" uuid NOT NULL,
+	CONSTRAINT "location_search_terms_term_word_index_location_id_pk" PRIMARY KEY("term","word_index","location_id")
+);
+--> statement-breakpoint
 CREATE TABLE "locations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -127,7 +146,12 @@ CREATE TABLE "locations" (
 	"status" text DEFAULT 'active' NOT NULL,
 	"source_credit" text,
 	"created_by" uuid,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"club_name" text,
+	"uses_reservations" boolean DEFAULT false NOT NULL,
+	"unit_vector" "cube" GENERATED ALWAYS AS (cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])) STORED,
+	"grid_x" integer GENERATED ALWAYS AS (floor((0.5 + lon / 360) * 2 ^ 24)) STORED,
+	"grid_y" integer GENERATED ALWAYS AS (floor((0.5 - asinh(tan(radians(lat))) / (2 * pi())) * 2 ^ 24)) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "notices" (
@@ -241,6 +265,10 @@ CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING 
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "courts_location_id_number_index" ON "courts" USING btree ("location_id","number");--> statement-breakpoint
 CREATE INDEX "locations_created_by_created_at_index" ON "locations" USING btree ("created_by","created_at");--> statement-breakpoint
+CREATE INDEX "locations_grid_x_grid_y_index" ON "locations" USING btree ("grid_x","grid_y");--> statement-breakpoint
+CREATE INDEX "locations_nearby_index" ON "locations" USING gist ("unit_vector") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "locations_nearby_club_index" ON "locations" USING gist ("unit_vector") WHERE status = 'active' AND is_club;--> statement-breakpoint
+CREATE INDEX "locations_nearby_reservations_index" ON "locations" USING gist ("unit_vector") WHERE status = 'active' AND uses_reservations;--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_resolved_at_created_at_index" ON "reports" USING btree ("resolved_at","created_at");--> statement-breakpoint

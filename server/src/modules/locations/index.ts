@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../serverModule.ts';
+import {locationRoutes} from './routes.ts';
 
-export const locationsModule: ServerModule = {};
+export const locationsModule: ServerModule = {routes: locationRoutes};

@@ -1,6 +1,22 @@
-import {boolean, doublePrecision, index, integer, pgTable, text, uuid} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
 import {users} from '../users/tables.ts';
+
+const cube = customType<{data: string}>({dataType: () => 'cube'});
+/** Compared byte by byte, so that a prefix is one range of a B-tree index. */
+const binaryText = customType<{data: string}>({dataType: () => 'binary_text'});
 
 export const locations = pgTable(
   'locations',
@@ -24,8 +40,33 @@ export const locations = pgTable(
     sourceCredit: text(),
     createdBy: uuid().references(() => users.id, {onDelete: 'set null'}),
     createdAt: createTimestampColumn().notNull(),
+    /** Copied from `clubs` by a trigger; null without a club. */
+    clubName: text(),
+    /** Copied from `clubs` by a trigger. */
+    usesReservations: boolean().notNull().default(false),
+    /** The position on the unit sphere, where straight-line order equals great-circle order. */
+    unitVector: cube().generatedAlwaysAs(
+      sql`cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])`,
+    ),
+    /** Web Mercator coordinates; see grid.ts. */
+    gridX: integer().generatedAlwaysAs(sql`floor((0.5 + lon / 360) * 2 ^ 24)`),
+    gridY: integer().generatedAlwaysAs(
+      sql`floor((0.5 - asinh(tan(radians(lat))) / (2 * pi())) * 2 ^ 24)`,
+    ),
   },
-  table => [index().on(table.createdBy, table.createdAt)],
+  table => [
+    index().on(table.createdBy, table.createdAt),
+    index().on(table.gridX, table.gridY),
+    index('locations_nearby_index')
+      .using('gist', table.unitVector)
+      .where(sql`status = 'active'`),
+    index('locations_nearby_club_index')
+      .using('gist', table.unitVector)
+      .where(sql`status = 'active' AND is_club`),
+    index('locations_nearby_reservations_index')
+      .using('gist', table.unitVector)
+      .where(sql`status = 'active' AND uses_reservations`),
+  ],
 );
 
 export const courts = pgTable(
@@ -43,6 +84,35 @@ export const courts = pgTable(
     archivedAt: createTimestampColumn(),
   },
   table => [index().on(table.locationId, table.number)],
+);
+
+/** The active locations, aggregated per map cell at every zoom that has clusters. Triggers on `locations` write it. */
+export const locationCells = pgTable(
+  'location_cells',
+  {
+    layer: text({enum: ['all', 'club', 'reservations']}).notNull(),
+    zoom: smallint().notNull(),
+    x: integer().notNull(),
+    y: integer().notNull(),
+    locationCount: integer().notNull(),
+    /** Sums over the locations' grid coordinates, which give their centroid and variance. */
+    sumX: doublePrecision().notNull(),
+    sumY: doublePrecision().notNull(),
+    sumSquares: doublePrecision().notNull(),
+  },
+  table => [primaryKey({columns: [table.layer, table.zoom, table.x, table.y]})],
+);
+
+/** One row per word of an active location's name and club name. Triggers on `locations` write it. */
+export const locationSearchTerms = pgTable(
+  'location_search_terms',
+  {
+    /** The words from `wordIndex` to the end of the name, joined without spaces. */
+    term: binaryText().notNull(),
+    wordIndex: smallint().notNull(),
+    locationId: uuid().notNull(),
+  },
+  table => [primaryKey({columns: [table.term, table.wordIndex, table.locationId]})],
 );
 
 export type LocationRow = typeof locations.$inferSelect;

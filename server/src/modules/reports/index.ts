@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../serverModule.ts';
+import {reportRoutes} from './routes.ts';
 
-export const reportsModule: ServerModule = {};
+export const reportsModule: ServerModule = {routes: reportRoutes};

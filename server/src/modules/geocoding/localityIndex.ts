@@ -1,0 +1,102 @@
+import type {CountryCode} from '../../http/schemas.ts';
+import type {Locality} from './gazetteer.ts';
+import {createTypoVariants, splitSearchWords} from './searchTerms.ts';
+
+const MIN_TYPO_TERM_LENGTH = 4;
+const SAINT_ABBREVIATIONS = new Map([
+  ['sint', 'st'],
+  ['saint', 'st'],
+  ['sankt', 'st'],
+  ['sainte', 'ste'],
+]);
+
+/** A lower rank is a better match. */
+const RANKS = {
+  name: {exact: 0, prefix: 2},
+  alternateName: {exact: 1, prefix: 3},
+  laterWords: {exact: 3, prefix: 3},
+};
+
+interface Entry {
+  term: string;
+  ranks: {exact: number; prefix: number};
+  locality: Locality;
+}
+
+function createEntries(locality: Locality): Entry[] {
+  const ranksByTerm = new Map<string, Entry['ranks']>();
+  const addTerm = (words: string[], ranks: Entry['ranks']) => {
+    const abbreviatedWords = words.map(word => SAINT_ABBREVIATIONS.get(word) ?? word);
+    ranksByTerm.set(words.join(''), ranks).set(abbreviatedWords.join(''), ranks);
+  };
+  const wordsByName = Object.values(locality.names).map(splitSearchWords);
+  // From the worst rank to the best, since a later call overwrites the same term.
+  for (const words of wordsByName) {
+    words.forEach((_, index) => addTerm(words.slice(index), RANKS.laterWords));
+  }
+  locality.alternateNames.forEach(name => addTerm(splitSearchWords(name), RANKS.alternateName));
+  wordsByName.forEach(words => addTerm(words, RANKS.name));
+  return [...ranksByTerm].map(([term, ranks]) => ({term, ranks, locality}));
+}
+
+/** Finds localities by the start of a name in any language. */
+export class LocalityIndex {
+  private readonly sortedEntries: Entry[];
+
+  constructor(localities: Locality[]) {
+    this.sortedEntries = localities
+      .flatMap(createEntries)
+      .sort((left, right) => Number(left.term > right.term) - Number(left.term < right.term));
+  }
+
+  /** Ordered by match and then by population. Tries one typo when nothing matches `text` itself. */
+  search(text: string, countryCode?: CountryCode): Locality[] {
+    const term = splitSearchWords(text).join('');
+    if (term === '') {
+      return [];
+    }
+    const localities = this.rankMatches([term], countryCode);
+    return localities.length > 0 || term.length < MIN_TYPO_TERM_LENGTH
+      ? localities
+      : this.rankMatches(createTypoVariants(term), countryCode);
+  }
+
+  private rankMatches(prefixes: string[], countryCode?: CountryCode): Locality[] {
+    const matches = prefixes
+      .flatMap(prefix =>
+        this.findEntries(prefix).map(({term, ranks, locality}) => ({
+          locality,
+          rank: term === prefix ? ranks.exact : ranks.prefix,
+        })),
+      )
+      .filter(({locality}) => !countryCode || locality.countryCode === countryCode)
+      .sort(
+        (left, right) =>
+          left.rank - right.rank || right.locality.population - left.locality.population,
+      );
+    return [...new Set(matches.map(match => match.locality))];
+  }
+
+  private findEntries(prefix: string): Entry[] {
+    const startIndex = this.findLowerBound(prefix);
+    let endIndex = startIndex;
+    while (this.sortedEntries[endIndex]?.term.startsWith(prefix)) {
+      endIndex++;
+    }
+    return this.sortedEntries.slice(startIndex, endIndex);
+  }
+
+  private findLowerBound(term: string): number {
+    let low = 0;
+    let high = this.sortedEntries.length;
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      if ((this.sortedEntries[middle]?.term ?? term) < term) {
+        low = middle + 1;
+      } else {
+        high = middle;
+      }
+    }
+    return low;
+  }
+}

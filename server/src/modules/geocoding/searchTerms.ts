@@ -1,0 +1,33 @@
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+const MAX_TYPO_TERM_LENGTH = 30;
+
+/** Lower-case words without accents or punctuation. Must agree with the SQL function `split_search_words`. */
+export function splitSearchWords(text: string): string[] {
+  return (
+    text
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[Œœ]/g, 'oe')
+      .toLowerCase()
+      .match(/[a-z0-9]+/g) ?? []
+  );
+}
+
+/** Every term that is one deletion, transposition, substitution or insertion away from `term`, as a prefix. */
+export function createTypoVariants(term: string): string[] {
+  if (term.length > MAX_TYPO_TERM_LENGTH) {
+    return [];
+  }
+  const variants = new Set<string>();
+  for (let index = 0; index < term.length; index++) {
+    const head = term.slice(0, index);
+    const tail = term.slice(index + 1);
+    variants.add(head + tail);
+    variants.add(head + tail.charAt(0) + term.charAt(index) + tail.slice(1));
+    for (const letter of ALPHABET) {
+      variants.add(head + letter + tail);
+      variants.add(head + letter + term.slice(index));
+    }
+  }
+  return [...variants];
+}

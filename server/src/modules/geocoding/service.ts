@@ -1,0 +1,68 @@
+import type {Language} from '../../http/schemas.ts';
+import type {Position} from '../locations/distance.ts';
+import {type GazetteerPoint, getGazetteer, getLocalityPoint} from './gazetteer.ts';
+import {findNearest} from './positionIndex.ts';
+import {resolvePostcode, searchByPostcode} from './postcodeSearch.ts';
+import {PROVINCE_NAMES} from './provinces.ts';
+import type {AddressQuery, Place, PlaceSearch, ReverseQuery} from './schemas.ts';
+
+const MAX_PLACE_COUNT = 8;
+
+/** Without a `language`, the names are the local ones. */
+function formatPlace({lat, lon, postcode, locality}: GazetteerPoint, language?: Language): Place {
+  const nameLanguage = language ?? locality.localLanguage;
+  return {
+    name: locality.names[nameLanguage],
+    postcode,
+    countryCode: locality.countryCode,
+    region: PROVINCE_NAMES[locality.provinceCode]?.[nameLanguage],
+    lat,
+    lon,
+  };
+}
+
+export function searchPlaces({query, language, countryCode}: PlaceSearch): Place[] {
+  const points =
+    searchByPostcode(query, countryCode) ??
+    getGazetteer()
+      .localityIndex.search(query, countryCode)
+      .slice(0, MAX_PLACE_COUNT)
+      .map(getLocalityPoint);
+  return points.map(point => formatPlace(point, language));
+}
+
+export function geocodeAddress({
+  postcode,
+  city,
+  countryCode,
+  language,
+}: AddressQuery): Place | null {
+  const cities = getGazetteer().localityIndex.search(city, countryCode);
+  const digits = /(?<!\d)[1-9]\d{3}(?!\d)/.exec(postcode)?.[0];
+  const [point] = digits
+    ? resolvePostcode(digits, cities, countryCode)
+    : cities.map(getLocalityPoint);
+  return point ? formatPlace(point, language) : null;
+}
+
+/** The nearest locality with its nearest postcode, or null outside the region. */
+export function reverseGeocode({language, ...position}: ReverseQuery): Place | null {
+  const points = getGazetteer().pointIndex.findWithinRadius(position);
+  const nearestPoint = findNearest(points, position);
+  if (!nearestPoint) {
+    return null;
+  }
+  const {locality} = nearestPoint;
+  const postcodePoints = points.filter(
+    point => point.postcode && point.locality.countryCode === locality.countryCode,
+  );
+  const ownPostcodePoints = postcodePoints.filter(point => point.locality === locality);
+  const postcodePoint =
+    findNearest(ownPostcodePoints, position) ?? findNearest(postcodePoints, position);
+  return formatPlace({...nearestPoint, postcode: postcodePoint?.postcode}, language);
+}
+
+/** True in or near the Netherlands and Belgium. */
+export function isInRegion(position: Position): boolean {
+  return getGazetteer().pointIndex.findWithinRadius(position).length > 0;
+}

@@ -1,0 +1,190 @@
+import {and, between, eq, type SQL, sql} from 'drizzle-orm';
+import {type Database, definePreparedQuery} from '../../db/database.ts';
+import {MAX_PAGE_SIZE} from '../../http/schemas.ts';
+import type {Cell} from './clustering.ts';
+import {convertToUnitVector} from './distance.ts';
+import {getCellSize, type GridPoint, type GridRange} from './grid.ts';
+import type {LocationFilters, LocationSummary, NearbyQuery} from './schemas.ts';
+import {isActive, summaryColumns} from './summaryQueries.ts';
+import {locationCells, locations} from './tables.ts';
+
+const MAX_PIN_COUNT = 200;
+
+type Layer = (typeof locationCells.$inferSelect)['layer'];
+
+const LAYER_CONDITIONS: Record<Layer, SQL | undefined> = {
+  all: undefined,
+  club: sql`locations.is_club`,
+  reservations: sql`locations.uses_reservations`,
+};
+
+const {placeholder} = sql;
+
+/** As an array, so that the plan starts from the few check-ins instead of testing every location. */
+const hasCheckIn = sql`locations.id = ANY(ARRAY(
+  SELECT DISTINCT location_id FROM check_ins WHERE expires_at > ${placeholder('now')}
+))`;
+
+/** A location that uses reservations is always a club. */
+function getLayer({isClub, usesReservations}: LocationFilters): Layer {
+  if (usesReservations) {
+    return 'reservations';
+  }
+  return isClub ? 'club' : 'all';
+}
+
+/** Prepares one statement per combination of filters, so that each gets the plan and index that suit it. */
+function defineFilteredQuery<Query>(
+  name: string,
+  build: (
+    database: Database,
+    condition: SQL | undefined,
+    filters: LocationFilters,
+  ) => {prepare(name: string): Query},
+) {
+  const getQueries = definePreparedQuery(() => new Map<string, Query>());
+  return (database: Database, filters: LocationFilters): Query => {
+    const layer = getLayer(filters);
+    const statementName = `${name}_${layer}${filters.isPlayingNow ? '_playing' : ''}`;
+    const queries = getQueries(database);
+    const query =
+      queries.get(statementName) ??
+      build(
+        database,
+        and(isActive, LAYER_CONDITIONS[layer], filters.isPlayingNow ? hasCheckIn : undefined),
+        filters,
+      ).prepare(statementName);
+    queries.set(statementName, query);
+    return query;
+  };
+}
+
+const getNearestQuery = defineFilteredQuery('nearest_locations', (database, condition, filters) => {
+  const distance = sql`${locations.unitVector} <-> cube(${placeholder('unitVector')}::float8[])`;
+  // "+ 0" keeps the distance index out of the plan, which would otherwise scan it to the end for rare check-ins.
+  const sortKey = filters.isPlayingNow ? sql`(${distance}) + 0` : distance;
+  // The constant limit lets PostgreSQL reuse one plan; with only a parameter, it plans every request again.
+  const nearest = database
+    .select(summaryColumns)
+    .from(locations)
+    .where(condition)
+    .orderBy(sql`${sortKey} LIMIT ${sql.raw(String(MAX_PAGE_SIZE))}`)
+    .as('nearest');
+  return database.select().from(nearest).limit(placeholder('limit'));
+});
+
+export function findNearestLocations(
+  database: Database,
+  query: NearbyQuery,
+  now: Date,
+): Promise<LocationSummary[]> {
+  return getNearestQuery(database, query).execute({
+    unitVector: convertToUnitVector(query),
+    limit: query.limit,
+    now,
+  });
+}
+
+const getRangeQuery = defineFilteredQuery('locations_in_range', (database, condition) =>
+  database
+    .select(summaryColumns)
+    .from(locations)
+    .where(
+      and(
+        condition,
+        between(locations.gridX, placeholder('minX'), placeholder('maxX')),
+        between(locations.gridY, placeholder('minY'), placeholder('maxY')),
+      ),
+    )
+    .limit(MAX_PIN_COUNT),
+);
+
+export function findLocationsInRange(
+  database: Database,
+  range: GridRange,
+  filters: LocationFilters,
+  now: Date,
+): Promise<LocationSummary[]> {
+  return getRangeQuery(database, filters).execute({...range, now});
+}
+
+const getPointsQuery = defineFilteredQuery('locations_at_points', (database, condition) =>
+  database
+    .select(summaryColumns)
+    .from(sql`unnest(${placeholder('xs')}::int[], ${placeholder('ys')}::int[]) AS point (x, y)`)
+    .innerJoin(locations, sql`${locations.gridX} = point.x AND ${locations.gridY} = point.y`)
+    .where(condition),
+);
+
+export async function findLocationsAtPoints(
+  database: Database,
+  points: GridPoint[],
+  filters: LocationFilters,
+  now: Date,
+): Promise<LocationSummary[]> {
+  if (points.length === 0) {
+    return [];
+  }
+  return getPointsQuery(database, filters).execute({
+    xs: points.map(point => point.x),
+    ys: points.map(point => point.y),
+    now,
+  });
+}
+
+const getStoredCellsQuery = definePreparedQuery(database => {
+  const {x, y, locationCount, sumX, sumY, sumSquares} = locationCells;
+  return database
+    .select({x, y, locationCount, sumX, sumY, sumSquares})
+    .from(locationCells)
+    .where(
+      and(
+        eq(locationCells.layer, placeholder('layer')),
+        eq(locationCells.zoom, placeholder('zoom')),
+        // With a range for x, the scan would read those columns over the whole height of the map.
+        sql`${x} = ANY(ARRAY(SELECT generate_series(${placeholder('minX')}::int, ${placeholder('maxX')}::int)))`,
+        between(y, placeholder('minY'), placeholder('maxY')),
+        sql`${locationCount} > 0`,
+      ),
+    )
+    .prepare('stored_cells');
+});
+
+const getComputedCellsQuery = defineFilteredQuery('computed_cells', (database, condition) => {
+  const x = sql<number>`${locations.gridX} / ${placeholder('cellSize')}::int`;
+  const y = sql<number>`${locations.gridY} / ${placeholder('cellSize')}::int`;
+  return database
+    .select({
+      x,
+      y,
+      locationCount: sql<number>`count(*)::int`,
+      sumX: sql<number>`sum(${locations.gridX})::float8`,
+      sumY: sql<number>`sum(${locations.gridY})::float8`,
+      sumSquares: sql<number>`sum(${locations.gridX} ^ 2 + ${locations.gridY} ^ 2)`,
+    })
+    .from(locations)
+    .where(
+      and(
+        condition,
+        between(x, placeholder('minX'), placeholder('maxX')),
+        between(y, placeholder('minY'), placeholder('maxY')),
+      ),
+    )
+    .groupBy(sql`1, 2`);
+});
+
+/** Check-ins expire without a write, so their cells cannot be stored. */
+export function findCells(
+  database: Database,
+  {zoom, cellRange}: {zoom: number; cellRange: GridRange},
+  filters: LocationFilters,
+  now: Date,
+): Promise<Cell[]> {
+  return filters.isPlayingNow
+    ? getComputedCellsQuery(database, filters).execute({
+        ...cellRange,
+        cellSize: getCellSize(zoom),
+        now,
+      })
+    : getStoredCellsQuery(database).execute({...cellRange, zoom, layer: getLayer(filters)});
+}

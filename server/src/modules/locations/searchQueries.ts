@@ -1,0 +1,72 @@
+import {type SQL, sql} from 'drizzle-orm';
+import {type Database, definePreparedQuery} from '../../db/database.ts';
+import type {LocationSummary} from './schemas.ts';
+import {summaryColumns} from './summaryQueries.ts';
+import {locations} from './tables.ts';
+
+const CANDIDATES_PER_WORD = 200;
+
+const {placeholder} = sql;
+
+/**
+ * Reads the first `candidateCount` terms of each prefix, which bounds the work whatever the number of locations.
+ * A whole term ranks above a partial one, and the start of a name above a later word.
+ */
+function buildSearchQuery(database: Database, condition?: SQL) {
+  const matches = sql`(
+    SELECT location_id, min((term <> prefix)::int * 2 + (word_index > 1)::int) AS rank
+    FROM unnest(${placeholder('prefixes')}::text[]) AS prefix, LATERAL (
+      SELECT * FROM location_search_terms
+      WHERE term >= prefix AND term < prefix || '~'
+      ORDER BY term, word_index
+      LIMIT (SELECT ${placeholder('candidateCount')}::int)
+    ) AS candidate
+    GROUP BY location_id
+  ) AS matches`;
+  return database
+    .select(summaryColumns)
+    .from(matches)
+    .innerJoin(locations, sql`${locations.id} = matches.location_id`)
+    .where(condition)
+    .orderBy(sql`matches.rank, ${locations.courtCount} DESC, ${locations.name}, ${locations.id}`)
+    .limit(placeholder('limit'));
+}
+
+const getPrefixQuery = definePreparedQuery(database =>
+  buildSearchQuery(database).prepare('locations_by_prefix'),
+);
+
+export function findLocationsByPrefixes(
+  database: Database,
+  prefixes: string[],
+  limit: number,
+  now: Date,
+): Promise<LocationSummary[]> {
+  // A location can match with both its name and its club's name.
+  return getPrefixQuery(database).execute({prefixes, candidateCount: 2 * limit, limit, now});
+}
+
+const getWordsQuery = definePreparedQuery(database =>
+  buildSearchQuery(
+    database,
+    sql`array_to_string(split_search_words(concat_ws(' ', ${locations.name}, ${locations.clubName}, ${locations.city})), '')
+      LIKE ALL (${placeholder('patterns')}::text[])`,
+  ).prepare('locations_by_words'),
+);
+
+/** Finds the locations that have all `words`, in any order, in their name, club name and city. */
+export function findLocationsByWords(
+  database: Database,
+  words: string[],
+  limit: number,
+  now: Date,
+): Promise<LocationSummary[]> {
+  return getWordsQuery(database).execute({
+    // The longest words are the likeliest to be rare.
+    prefixes: words.toSorted((left, right) => right.length - left.length).slice(0, 3),
+    patterns: words.map(word => `%${word}%`),
+    candidateCount: CANDIDATES_PER_WORD,
+    limit,
+    now,
+  });
+}
