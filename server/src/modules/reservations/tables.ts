@@ -19,8 +19,9 @@ export const reservations = pgTable(
     status: text({enum: ['booked', 'cancelled']})
       .notNull()
       .default('booked'),
+    cancelledBy: text({enum: ['player', 'board', 'operator']}),
     cancellationReason: text(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.userId, table.start)],
+  table => [index().on(table.userId, table.start), index().on(table.courtId, table.start)],
 );

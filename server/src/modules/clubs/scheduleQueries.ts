@@ -1,0 +1,112 @@
+import {and, eq, lt, sql} from 'drizzle-orm';
+import {
+  type Database,
+  definePreparedQuery,
+  type Executor,
+  getFirstRow,
+  type Transaction,
+} from '../../db/database.ts';
+import {courts, locations} from '../locations/tables.ts';
+import type {BlockedDates, ClubCourt, OpeningSlot} from './schemas.ts';
+import {blockedDates, type ClubRow, clubs, openingSlots} from './tables.ts';
+
+/** One statement, so that the club, its courts, hours and blocks come from one snapshot. */
+function prepareClubQuery(executor: Executor) {
+  return executor
+    .select({
+      id: clubs.id,
+      name: clubs.name,
+      locationId: clubs.locationId,
+      usesReservations: clubs.usesReservations,
+      needsSetup: clubs.needsSetup,
+      slotMinutes: clubs.slotMinutes,
+      timeZone: clubs.timeZone,
+      isLocationHidden: sql<boolean>`${locations.status} = 'hidden'`,
+      courts: sql<ClubCourt[]>`(
+        SELECT coalesce(json_agg(json_build_object(
+          'id', ${courts.id}, 'label', ${courts.label}, 'reservable', ${courts.reservable},
+          'isArchived', ${courts.archivedAt} IS NOT NULL
+        ) ORDER BY ${courts.number}), '[]')
+        FROM ${courts} WHERE ${courts.locationId} = ${clubs.locationId})`,
+      openingSlots: sql<OpeningSlot[]>`(
+        SELECT coalesce(json_agg(json_build_object(
+          'weekday', ${openingSlots.weekday},
+          'start', left(${openingSlots.start}::text, 5), 'end', left(${openingSlots.end}::text, 5)
+        ) ORDER BY ${openingSlots.weekday}, ${openingSlots.start}), '[]')
+        FROM ${openingSlots} WHERE ${openingSlots.clubId} = ${clubs.id})`,
+      blockedDates: sql<BlockedDates[]>`(
+        SELECT coalesce(json_agg(json_build_object(
+          'id', ${blockedDates.id}, 'firstDate', ${blockedDates.firstDate}, 'lastDate', ${blockedDates.lastDate},
+          'courtIds', ${blockedDates.courtIds}, 'reason', ${blockedDates.reason}
+        ) ORDER BY ${blockedDates.firstDate}, ${blockedDates.id}), '[]')
+        FROM ${blockedDates} WHERE ${blockedDates.clubId} = ${clubs.id})`,
+    })
+    .from(clubs)
+    .innerJoin(locations, eq(locations.id, clubs.locationId))
+    .where(eq(clubs.locationId, sql.placeholder('locationId')))
+    .prepare('find_club_schedule');
+}
+
+const getClubQuery = definePreparedQuery(prepareClubQuery);
+
+export async function findClub(database: Database, locationId: string) {
+  const [club] = await getClubQuery(database).execute({locationId});
+  return club;
+}
+
+export async function findClubInTransaction(transaction: Transaction, locationId: string) {
+  const [club] = await prepareClubQuery(transaction).execute({locationId});
+  return club;
+}
+
+export async function lockLocation(
+  transaction: Transaction,
+  locationId: string,
+  strength: 'share' | 'no key update',
+) {
+  await transaction
+    .select({id: locations.id})
+    .from(locations)
+    .where(eq(locations.id, locationId))
+    .for(strength);
+}
+
+export async function findLocationName(executor: Executor, locationId: string) {
+  const [location] = await executor
+    .select({name: locations.name})
+    .from(locations)
+    .where(eq(locations.id, locationId));
+  return location?.name;
+}
+
+export async function updateClubRow(executor: Executor, clubId: string, values: Partial<ClubRow>) {
+  await executor.update(clubs).set(values).where(eq(clubs.id, clubId));
+}
+
+export async function replaceOpeningSlots(
+  transaction: Transaction,
+  clubId: string,
+  ranges: OpeningSlot[],
+) {
+  await transaction.delete(openingSlots).where(eq(openingSlots.clubId, clubId));
+  if (ranges.length > 0) {
+    await transaction.insert(openingSlots).values(ranges.map(range => ({...range, clubId})));
+  }
+}
+
+export async function insertBlockedDates(
+  executor: Executor,
+  values: typeof blockedDates.$inferInsert,
+) {
+  return getFirstRow(await executor.insert(blockedDates).values(values).returning());
+}
+
+export async function deleteBlockedDates(executor: Executor, clubId: string, id: string) {
+  await executor
+    .delete(blockedDates)
+    .where(and(eq(blockedDates.clubId, clubId), eq(blockedDates.id, id)));
+}
+
+export async function deleteBlockedDatesBefore(executor: Executor, date: string) {
+  await executor.delete(blockedDates).where(lt(blockedDates.lastDate, date));
+}

@@ -1,0 +1,51 @@
+import type {Context} from '../../context.ts';
+import type {Transaction} from '../../db/database.ts';
+import {ProblemError} from '../../http/problem.ts';
+import {addLocalDays, convertToLocal} from './localTime.ts';
+import * as queries from './scheduleQueries.ts';
+import type {Club} from './schemas.ts';
+
+function completeClub(row: Omit<Club, 'today'> | undefined, now: Date): Club {
+  if (!row) {
+    throw new ProblemError(422, 'reservations_disabled', 'The location has no club');
+  }
+  const today = convertToLocal(now, row.timeZone).date;
+  return {...row, today, blockedDates: row.blockedDates.filter(({lastDate}) => lastDate >= today)};
+}
+
+export async function getClubAtLocation(
+  {database, clock}: Context,
+  locationId: string,
+): Promise<Club> {
+  return completeClub(await queries.findClub(database, locationId), clock.now());
+}
+
+/**
+ * The location's row guards its schedule. Bookings share the lock; a schedule change, or hiding the
+ * location, holds it alone, and so sees every booking that was validated against the old schedule.
+ */
+export function lockSchedule(
+  transaction: Transaction,
+  locationId: string,
+  mode: 'shared' | 'exclusive',
+): Promise<void> {
+  return queries.lockLocation(
+    transaction,
+    locationId,
+    mode === 'shared' ? 'share' : 'no key update',
+  );
+}
+
+/** Call it after `lockSchedule`. */
+export async function getLockedClub(
+  {clock}: Context,
+  transaction: Transaction,
+  locationId: string,
+): Promise<Club> {
+  return completeClub(await queries.findClubInTransaction(transaction, locationId), clock.now());
+}
+
+export function deleteExpiredBlockedDates({database, clock}: Context): Promise<void> {
+  const yesterday = addLocalDays(convertToLocal(clock.now(), 'UTC').date, -1);
+  return queries.deleteBlockedDatesBefore(database, yesterday);
+}

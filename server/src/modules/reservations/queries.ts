@@ -1,0 +1,198 @@
+import {and, asc, count, desc, eq, gt, gte, lt, lte, not, type SQL, sql} from 'drizzle-orm';
+import {type Database, definePreparedQuery, type Executor, getFirstRow} from '../../db/database.ts';
+import type {Cursor} from '../../http/pagination.ts';
+import {clubs} from '../clubs/tables.ts';
+import {courts, locations} from '../locations/tables.ts';
+import {users} from '../users/tables.ts';
+import {reservations} from './tables.ts';
+
+export type Cancellation = Pick<
+  typeof reservations.$inferInsert,
+  'cancelledBy' | 'cancellationReason'
+>;
+export type ReservationDetails = Awaited<ReturnType<typeof selectDetails>>[number];
+export type BookedInterval = [courtId: string, startMs: number, endMs: number, isOwn: boolean];
+
+const isBooked = sql`${reservations.status} = 'booked'`;
+
+function selectDetails(executor: Executor, condition: SQL | undefined) {
+  return executor
+    .select({
+      id: reservations.id,
+      userId: reservations.userId,
+      courtId: reservations.courtId,
+      courtLabel: courts.label,
+      clubId: clubs.id,
+      clubName: clubs.name,
+      timeZone: clubs.timeZone,
+      location: {
+        id: locations.id,
+        name: locations.name,
+        address: locations.address,
+        city: locations.city,
+        lat: locations.lat,
+        lon: locations.lon,
+      },
+      start: reservations.start,
+      end: reservations.end,
+      status: reservations.status,
+      cancelledBy: reservations.cancelledBy,
+      cancellationReason: reservations.cancellationReason,
+    })
+    .from(reservations)
+    .innerJoin(courts, eq(courts.id, reservations.courtId))
+    .innerJoin(locations, eq(locations.id, courts.locationId))
+    .innerJoin(clubs, eq(clubs.locationId, locations.id))
+    .where(condition);
+}
+
+const getReservationQuery = definePreparedQuery(database =>
+  selectDetails(database, eq(reservations.id, sql.placeholder('id'))).prepare('find_reservation'),
+);
+
+export async function findReservation(database: Database, id: string) {
+  const [reservation] = await getReservationQuery(database).execute({id});
+  return reservation;
+}
+
+/** A reservation that someone else cancelled stays upcoming, so that the player sees why. */
+export function listUserReservations(
+  executor: Executor,
+  {
+    userId,
+    period,
+    now,
+    cursor,
+    limit,
+  }: {userId: string; period: 'upcoming' | 'past'; now: Date; cursor?: Cursor; limit: number},
+) {
+  const isUpcoming = sql`(${gt(reservations.end, now)} AND ${reservations.cancelledBy} IS DISTINCT FROM 'player')`;
+  const [periodCondition, direction, comparison] =
+    period === 'upcoming' ? [isUpcoming, asc, sql`>`] : [not(isUpcoming), desc, sql`<`];
+  const cursorCondition =
+    cursor &&
+    sql`(${reservations.start}, ${reservations.id}) ${comparison} (${cursor.time}, ${cursor.id})`;
+  return selectDetails(
+    executor,
+    and(eq(reservations.userId, userId), periodCondition, cursorCondition),
+  )
+    .orderBy(direction(reservations.start), direction(reservations.id))
+    .limit(limit);
+}
+
+/** Returns undefined on an overlap. A plain insert can deadlock on the exclusion constraint; ON CONFLICT cannot. */
+export async function insertReservation(
+  executor: Executor,
+  values: typeof reservations.$inferInsert,
+) {
+  const [row] = await executor
+    .insert(reservations)
+    .values(values)
+    .onConflictDoNothing()
+    .returning({id: reservations.id});
+  return row?.id;
+}
+
+/** Returns the rows that were still booked. */
+export function markCancelled(executor: Executor, ids: string[], cancellation: Cancellation) {
+  return executor
+    .update(reservations)
+    .set({status: 'cancelled', ...cancellation})
+    .where(and(sql`${reservations.id} = ANY(${sql.param(ids)}::uuid[])`, isBooked))
+    .returning({reservationId: reservations.id, userId: reservations.userId});
+}
+
+function prepareFutureCountQuery(executor: Executor) {
+  return executor
+    .select({reservationCount: count()})
+    .from(reservations)
+    .innerJoin(courts, eq(courts.id, reservations.courtId))
+    .where(
+      and(
+        eq(reservations.userId, sql.placeholder('userId')),
+        gt(reservations.start, sql.placeholder('now')),
+        eq(courts.locationId, sql.placeholder('locationId')),
+        isBooked,
+      ),
+    )
+    .prepare('count_future_reservations');
+}
+
+const getFutureCountQuery = definePreparedQuery(prepareFutureCountQuery);
+
+export async function countFutureReservations(
+  executor: Executor,
+  parameters: {userId: string; locationId: string; now: Date},
+) {
+  const query =
+    '$client' in executor ? getFutureCountQuery(executor) : prepareFutureCountQuery(executor);
+  return getFirstRow(await query.execute(parameters)).reservationCount;
+}
+
+// One JSON value: mapping a row and parsing two timestamps for each of several hundred reservations dominates the request.
+const getBookedIntervalsQuery = definePreparedQuery(database =>
+  database
+    .select({
+      intervals: sql<BookedInterval[]>`coalesce(json_agg(json_build_array(
+        ${reservations.courtId}, date_part('epoch', ${reservations.start}) * 1000,
+        date_part('epoch', ${reservations.end}) * 1000, ${reservations.userId} = ${sql.placeholder('userId')}
+      )), '[]')`,
+    })
+    .from(reservations)
+    .innerJoin(courts, eq(courts.id, reservations.courtId))
+    .where(
+      and(
+        eq(courts.locationId, sql.placeholder('locationId')),
+        gte(reservations.start, sql.placeholder('start')),
+        lt(reservations.start, sql.placeholder('end')),
+        isBooked,
+      ),
+    )
+    .prepare('list_booked_intervals'),
+);
+
+/** The booked intervals that start within `start` to `end`. No reservation crosses midnight. */
+export async function listBookedIntervals(
+  database: Database,
+  parameters: {userId: string; locationId: string; start: Date; end: Date},
+) {
+  return getFirstRow(await getBookedIntervalsQuery(database).execute(parameters)).intervals;
+}
+
+export function listClubReservations(
+  executor: Executor,
+  locationId: string,
+  {start, end}: {start: Date; end?: Date},
+) {
+  return executor
+    .select({
+      id: reservations.id,
+      courtId: reservations.courtId,
+      courtLabel: courts.label,
+      displayName: users.displayName,
+      start: reservations.start,
+      end: reservations.end,
+    })
+    .from(reservations)
+    .innerJoin(courts, eq(courts.id, reservations.courtId))
+    .innerJoin(users, eq(users.id, reservations.userId))
+    .where(
+      and(
+        eq(courts.locationId, locationId),
+        gte(reservations.start, start),
+        end && lt(reservations.start, end),
+        isBooked,
+      ),
+    )
+    .orderBy(asc(reservations.start), asc(courts.number));
+}
+
+export async function findReservationAt(executor: Executor, courtId: string, time: Date) {
+  const [reservation] = await executor
+    .select({userId: reservations.userId, end: reservations.end})
+    .from(reservations)
+    .where(and(eq(reservations.courtId, courtId), lte(reservations.start, time), isBooked))
+    .orderBy(desc(reservations.start))
+    .limit(1);
+  return reservation && reservation.end > time ? reservation : undefined;
+}
