@@ -27,6 +27,25 @@ CREATE TABLE "check_ins" (
 	CONSTRAINT "check_ins_userId_unique" UNIQUE("user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "access_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"club_name" text NOT NULL,
+	"role" text NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocked_dates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"court_ids" uuid[],
+	"reason" text
+);
+--> statement-breakpoint
 CREATE TABLE "club_admins" (
 	"club_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -41,7 +60,16 @@ CREATE TABLE "clubs" (
 	"uses_reservations" boolean DEFAULT false NOT NULL,
 	"slot_minutes" integer DEFAULT 60 NOT NULL,
 	"time_zone" text DEFAULT 'Europe/Amsterdam' NOT NULL,
+	"needs_setup" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "clubs_locationId_unique" UNIQUE("location_id")
+);
+--> statement-breakpoint
+CREATE TABLE "opening_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"club_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"start" time NOT NULL,
+	"end" time NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -180,6 +208,7 @@ CREATE TABLE "reservations" (
 	"start" timestamp (3) with time zone NOT NULL,
 	"end" timestamp (3) with time zone NOT NULL,
 	"status" text DEFAULT 'booked' NOT NULL,
+	"cancelled_by" text,
 	"cancellation_reason" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
@@ -224,9 +253,13 @@ CREATE TABLE "users" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocked_dates" ADD CONSTRAINT "blocked_dates_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_admins" ADD CONSTRAINT "club_admins_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "club_admins" ADD CONSTRAINT "club_admins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clubs" ADD CONSTRAINT "clubs_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_slots" ADD CONSTRAINT "opening_slots_club_id_clubs_id_fk" FOREIGN KEY ("club_id") REFERENCES "public"."clubs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -255,7 +288,12 @@ CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used
 CREATE INDEX "sign_in_codes_email_hash_created_at_index" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_hash_created_at_index" ON "sign_in_codes" USING btree ("ip_hash","created_at");--> statement-breakpoint
 CREATE INDEX "check_ins_location_id_expires_at_index" ON "check_ins" USING btree ("location_id","expires_at");--> statement-breakpoint
+CREATE INDEX "access_requests_user_id_index" ON "access_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "access_requests_status_created_at_index" ON "access_requests" USING btree ("status","created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "access_requests_user_id_location_id_index" ON "access_requests" USING btree ("user_id","location_id") WHERE "access_requests"."status" = 'open';--> statement-breakpoint
+CREATE INDEX "blocked_dates_club_id_last_date_index" ON "blocked_dates" USING btree ("club_id","last_date");--> statement-breakpoint
 CREATE INDEX "club_admins_user_id_index" ON "club_admins" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "opening_slots_club_id_index" ON "opening_slots" USING btree ("club_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
@@ -273,6 +311,7 @@ CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_resolved_at_created_at_index" ON "reports" USING btree ("resolved_at","created_at");--> statement-breakpoint
 CREATE INDEX "reservations_user_id_start_index" ON "reservations" USING btree ("user_id","start");--> statement-breakpoint
+CREATE INDEX "reservations_court_id_start_index" ON "reservations" USING btree ("court_id","start");--> statement-breakpoint
 CREATE INDEX "sticker_requests_user_id_created_at_index" ON "sticker_requests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "stickers_request_id_index" ON "stickers" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "stickers_court_id_index" ON "stickers" USING btree ("court_id");
