@@ -1,26 +1,57 @@
-import {index, integer, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
 import {courts, locations} from '../locations/tables.ts';
 import {users} from '../users/tables.ts';
 
-export const games = pgTable('games', {
-  id: createIdColumn(),
-  courtId: uuid()
-    .notNull()
-    .references(() => courts.id),
-  locationId: uuid()
-    .notNull()
-    .references(() => locations.id),
-  format: text({enum: ['1v1', '2v2', '3v3']}).notNull(),
-  status: text({enum: ['lobby', 'live', 'finished', 'abandoned']}).notNull(),
-  revision: integer().notNull().default(1),
-  scoreA: integer().notNull().default(0),
-  scoreB: integer().notNull().default(0),
-  createdBy: uuid().references(() => users.id, {onDelete: 'set null'}),
-  createdAt: createTimestampColumn().notNull(),
-  startedAt: createTimestampColumn(),
-  endedAt: createTimestampColumn(),
-});
+export const games = pgTable(
+  'games',
+  {
+    id: createIdColumn(),
+    courtId: uuid()
+      .notNull()
+      .references(() => courts.id),
+    locationId: uuid()
+      .notNull()
+      .references(() => locations.id),
+    format: text({enum: ['1v1', '2v2', '3v3']}).notNull(),
+    status: text({enum: ['lobby', 'live', 'finished', 'abandoned']}).notNull(),
+    revision: integer().notNull().default(1),
+    scoreA: integer().notNull().default(0),
+    scoreB: integer().notNull().default(0),
+    createdBy: uuid().references(() => users.id, {onDelete: 'set null'}),
+    createdAt: createTimestampColumn().notNull(),
+    startedAt: createTimestampColumn(),
+    endedAt: createTimestampColumn(),
+    /** False once the lobby starts, loses its last player, or is replaced after it expired. */
+    isOpenLobby: boolean().notNull().default(false),
+    /** Until the creator's first `update_lobby`, the format and teams follow the player count. */
+    isFormatChosen: boolean().notNull().default(false),
+  },
+  table => [
+    uniqueIndex('games_one_lobby_per_court')
+      .on(table.courtId)
+      .where(sql`${table.isOpenLobby}`),
+    index()
+      .on(table.locationId)
+      .where(sql`${table.status} = 'lobby'`),
+    index().on(table.createdBy),
+    check(
+      'games_score_range',
+      sql`${table.scoreA} BETWEEN 0 AND 13 AND ${table.scoreB} BETWEEN 0 AND 13`,
+    ),
+  ],
+);
 
 export const gamePlayers = pgTable(
   'game_players',
@@ -35,8 +66,55 @@ export const gamePlayers = pgTable(
     ratingBefore: integer().notNull(),
     ratingAfter: integer(),
     joinedAt: createTimestampColumn().notNull(),
+    /** The game's revision when the player joined. Unlike `joinedAt`, it has no ties. */
+    joinRevision: integer().notNull().default(0),
+    /** True while the game is a lobby or live. */
+    isActive: boolean().notNull().default(false),
   },
-  table => [index().on(table.gameId), index().on(table.userId, table.joinedAt)],
+  table => [
+    index().on(table.gameId),
+    index().on(table.userId, table.joinedAt),
+    uniqueIndex('game_players_one_active_game')
+      .on(table.userId)
+      .where(sql`${table.isActive}`),
+  ],
+);
+
+export const ends = pgTable(
+  'ends',
+  {
+    gameId: uuid()
+      .notNull()
+      .references(() => games.id, {onDelete: 'cascade'}),
+    index: integer().notNull(),
+    /** The `clientId` of the command that entered the end. */
+    clientId: text().notNull(),
+    team: text({enum: ['A', 'B']}).notNull(),
+    points: integer().notNull(),
+    enteredBy: uuid().references(() => users.id, {onDelete: 'set null'}),
+    at: createTimestampColumn().notNull(),
+  },
+  table => [
+    primaryKey({columns: [table.gameId, table.index]}),
+    index().on(table.enteredBy),
+    check('ends_points_range', sql`${table.points} BETWEEN 1 AND 6`),
+  ],
+);
+
+/** The `clientId` of every accepted command, and of every end that was undone before it arrived. */
+export const gameCommands = pgTable(
+  'game_commands',
+  {
+    gameId: uuid()
+      .notNull()
+      .references(() => games.id, {onDelete: 'cascade'}),
+    clientId: text().notNull(),
+    userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+  },
+  table => [
+    primaryKey({columns: [table.gameId, table.clientId]}),
+    index().on(table.userId, table.clientId),
+  ],
 );
 
 export const leaderboardEntries = pgTable(
@@ -53,5 +131,17 @@ export const leaderboardEntries = pgTable(
     games: integer().notNull(),
     reachedAt: createTimestampColumn().notNull(),
   },
-  table => [primaryKey({columns: [table.locationId, table.userId]}), index().on(table.userId)],
+  table => [
+    primaryKey({columns: [table.locationId, table.userId]}),
+    index().on(table.userId),
+    index('leaderboard_entries_ranking').on(
+      table.locationId,
+      table.points.desc().nullsFirst(),
+      table.wins.desc().nullsFirst(),
+      table.reachedAt,
+      table.userId,
+    ),
+  ],
 );
+
+export type GameRow = typeof games.$inferSelect;

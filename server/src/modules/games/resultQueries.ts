@@ -1,0 +1,43 @@
+import {and, eq, sql} from 'drizzle-orm';
+import type {Executor} from '../../db/database.ts';
+import {users} from '../users/tables.ts';
+import type {Team} from './schemas.ts';
+import {gamePlayers, leaderboardEntries} from './tables.ts';
+
+/** Adds `ratingChange` to each winner's rating and subtracts it from each loser's. */
+export async function updateRatings(
+  executor: Executor,
+  gameId: string,
+  winningTeam: Team,
+  ratingChange: number,
+): Promise<void> {
+  const sign = sql`CASE WHEN ${gamePlayers.team} = ${winningTeam} THEN 1 ELSE -1 END`;
+  await executor
+    .update(gamePlayers)
+    .set({ratingAfter: sql`${gamePlayers.ratingBefore} + ${ratingChange} * ${sign}`})
+    .where(eq(gamePlayers.gameId, gameId));
+  await executor
+    .update(users)
+    .set({rating: sql`${gamePlayers.ratingAfter}`})
+    .from(gamePlayers)
+    .where(and(eq(gamePlayers.gameId, gameId), eq(gamePlayers.userId, users.id)));
+}
+
+/** Adds the points, wins and games of `increments` to the players' entries. */
+export async function incrementLeaderboardEntries(
+  executor: Executor,
+  increments: (typeof leaderboardEntries.$inferInsert)[],
+): Promise<void> {
+  await executor
+    .insert(leaderboardEntries)
+    .values(increments)
+    .onConflictDoUpdate({
+      target: [leaderboardEntries.locationId, leaderboardEntries.userId],
+      set: {
+        points: sql`${leaderboardEntries.points} + excluded.points`,
+        wins: sql`${leaderboardEntries.wins} + excluded.wins`,
+        games: sql`${leaderboardEntries.games} + excluded.games`,
+        reachedAt: sql`excluded.reached_at`,
+      },
+    });
+}

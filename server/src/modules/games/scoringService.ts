@@ -1,0 +1,128 @@
+import * as queries from './commandQueries.ts';
+import {type CommandScope, createRefusal} from './commandService.ts';
+import {calculateRatingChange} from './rating.ts';
+import {incrementLeaderboardEntries, updateRatings} from './resultQueries.ts';
+import {
+  type EndEnteredCommand,
+  type EndUndoneCommand,
+  type Game,
+  type Team,
+  WINNING_SCORE,
+} from './schemas.ts';
+
+const LEADERBOARD_POINTS_PER_GAME = 1;
+const LEADERBOARD_POINTS_PER_WIN = 3;
+
+const SCORE_KEYS = {A: 'scoreA', B: 'scoreB'} as const;
+
+function assertLive(game: Game): void {
+  if (game.status !== 'live') {
+    throw createRefusal('game_not_live', `Expected status live, received ${game.status}`, game);
+  }
+}
+
+async function finishGame(
+  {transaction, game, now}: CommandScope,
+  winningTeam: Team,
+): Promise<void> {
+  await queries.updateGame(transaction, game.id, {
+    [SCORE_KEYS[winningTeam]]: WINNING_SCORE,
+    status: 'finished',
+    endedAt: now,
+  });
+  await queries.deactivatePlayers(transaction, game.id);
+  await updateRatings(
+    transaction,
+    game.id,
+    winningTeam,
+    calculateRatingChange(game.players, winningTeam),
+  );
+  await incrementLeaderboardEntries(
+    transaction,
+    game.players.flatMap(({userId, team}) => {
+      const wins = team === winningTeam ? 1 : 0;
+      const points = LEADERBOARD_POINTS_PER_GAME + wins * LEADERBOARD_POINTS_PER_WIN;
+      return userId
+        ? [{locationId: game.locationId, userId, points, wins, games: 1, reachedAt: now}]
+        : [];
+    }),
+  );
+}
+
+export async function enterEnd(scope: CommandScope, command: EndEnteredCommand): Promise<void> {
+  const {transaction, game, userId, now} = scope;
+  const {clientId, index, previousEndClientId, team, points} = command;
+  // Before the status, so that the second entry of a winning end is recognized as a duplicate.
+  if (index <= game.ends.length) {
+    throw createRefusal('already_entered', `The game has an end with index ${index}`, game);
+  }
+  assertLive(game);
+  if (
+    index !== game.ends.length + 1 ||
+    previousEndClientId !== (game.ends.at(-1)?.clientId ?? null)
+  ) {
+    throw createRefusal(
+      'index_mismatch',
+      'index and previousEndClientId do not follow the last end',
+      game,
+    );
+  }
+  const score = game[SCORE_KEYS[team]] + points;
+  if (score > WINNING_SCORE) {
+    throw createRefusal('score_limit_exceeded', `Score ${score} exceeds ${WINNING_SCORE}`, game);
+  }
+
+  await queries.insertEnd(transaction, {
+    gameId: game.id,
+    clientId,
+    index,
+    team,
+    points,
+    enteredBy: userId,
+    at: now,
+  });
+  if (score === WINNING_SCORE) {
+    await finishGame(scope, team);
+  } else {
+    await queries.updateGame(transaction, game.id, {[SCORE_KEYS[team]]: score});
+  }
+}
+
+export async function undoEnd(
+  {transaction, game, userId}: CommandScope,
+  {endClientId}: EndUndoneCommand,
+): Promise<void> {
+  const end = game.ends.find(({clientId}) => clientId === endClientId);
+  if (!end) {
+    // The end may still be in transit. With its clientId recorded, it arrives as a repeat and changes nothing.
+    await queries.insertCommand(transaction, {gameId: game.id, clientId: endClientId, userId});
+    return;
+  }
+  assertLive(game);
+  if (end.index !== game.ends.length) {
+    throw createRefusal(
+      'not_last_end',
+      `End ${end.index} is not the last of ${game.ends.length}`,
+      game,
+    );
+  }
+  if (userId !== end.enteredBy && userId !== game.createdBy) {
+    throw createRefusal(
+      'undo_not_allowed',
+      'The sender neither entered the end nor created the game',
+      game,
+    );
+  }
+  const scoreKey = SCORE_KEYS[end.team];
+  await queries.deleteEnd(transaction, game.id, end.index);
+  await queries.updateGame(transaction, game.id, {[scoreKey]: game[scoreKey] - end.points});
+}
+
+export async function abandonGame({transaction, game, now}: CommandScope): Promise<void> {
+  if (game.status === 'abandoned') {
+    return;
+  }
+  assertLive(game);
+  await queries.updateGame(transaction, game.id, {status: 'abandoned', endedAt: now});
+  await queries.deactivatePlayers(transaction, game.id);
+}
