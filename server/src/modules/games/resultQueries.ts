@@ -10,11 +10,12 @@ export async function updateRatings(
   gameId: string,
   winningTeam: Team,
   ratingChange: number,
+  ratedAt: Date,
 ): Promise<void> {
   const sign = sql`CASE WHEN ${gamePlayers.team} = ${winningTeam} THEN 1 ELSE -1 END`;
   await executor
     .update(gamePlayers)
-    .set({ratingAfter: sql`${gamePlayers.ratingBefore} + ${ratingChange} * ${sign}`})
+    .set({ratingAfter: sql`${gamePlayers.ratingBefore} + ${ratingChange} * ${sign}`, ratedAt})
     .where(eq(gamePlayers.gameId, gameId));
   await executor
     .update(users)
@@ -23,7 +24,7 @@ export async function updateRatings(
     .where(and(eq(gamePlayers.gameId, gameId), eq(gamePlayers.userId, users.id)));
 }
 
-/** Adds the points, wins and games of `increments` to the players' entries. */
+/** Adds the counts in `increments` to the players' entries. */
 export async function incrementLeaderboardEntries(
   executor: Executor,
   increments: (typeof leaderboardEntries.$inferInsert)[],
@@ -37,6 +38,8 @@ export async function incrementLeaderboardEntries(
         points: sql`${leaderboardEntries.points} + excluded.points`,
         wins: sql`${leaderboardEntries.wins} + excluded.wins`,
         games: sql`${leaderboardEntries.games} + excluded.games`,
+        scoreTotal: sql`${leaderboardEntries.scoreTotal} + excluded.score_total`,
+        endCount: sql`${leaderboardEntries.endCount} + excluded.end_count`,
         reachedAt: sql`excluded.reached_at`,
       },
     });

@@ -21,32 +21,37 @@ function assertLive(game: Game): void {
   }
 }
 
+/** `game` is the state before the winning end. */
 async function finishGame(
   {transaction, game, now}: CommandScope,
   winningTeam: Team,
 ): Promise<void> {
-  await queries.updateGame(transaction, game.id, {
+  const scores = {
+    scoreA: game.scoreA,
+    scoreB: game.scoreB,
     [SCORE_KEYS[winningTeam]]: WINNING_SCORE,
-    status: 'finished',
-    endedAt: now,
+  };
+  const ratingChange = calculateRatingChange(game.players, winningTeam);
+  const leaderboardIncrements = game.players.flatMap(({userId, team}) => {
+    if (!userId || !team) {
+      return [];
+    }
+    const wins = team === winningTeam ? 1 : 0;
+    return {
+      locationId: game.locationId,
+      userId,
+      points: LEADERBOARD_POINTS_PER_GAME + wins * LEADERBOARD_POINTS_PER_WIN,
+      wins,
+      games: 1,
+      scoreTotal: scores[SCORE_KEYS[team]],
+      endCount: game.ends.length + 1,
+      reachedAt: now,
+    };
   });
+  await queries.updateGame(transaction, game.id, {...scores, status: 'finished', endedAt: now});
   await queries.deactivatePlayers(transaction, game.id);
-  await updateRatings(
-    transaction,
-    game.id,
-    winningTeam,
-    calculateRatingChange(game.players, winningTeam),
-  );
-  await incrementLeaderboardEntries(
-    transaction,
-    game.players.flatMap(({userId, team}) => {
-      const wins = team === winningTeam ? 1 : 0;
-      const points = LEADERBOARD_POINTS_PER_GAME + wins * LEADERBOARD_POINTS_PER_WIN;
-      return userId
-        ? [{locationId: game.locationId, userId, points, wins, games: 1, reachedAt: now}]
-        : [];
-    }),
-  );
+  await updateRatings(transaction, game.id, winningTeam, ratingChange, now);
+  await incrementLeaderboardEntries(transaction, leaderboardIncrements);
 }
 
 export async function enterEnd(scope: CommandScope, command: EndEnteredCommand): Promise<void> {

@@ -65,6 +65,8 @@ export const gamePlayers = pgTable(
     team: text({enum: ['A', 'B']}),
     ratingBefore: integer().notNull(),
     ratingAfter: integer(),
+    /** When the game finished and `ratingAfter` was set. */
+    ratedAt: createTimestampColumn(),
     joinedAt: createTimestampColumn().notNull(),
     /** The game's revision when the player joined. Unlike `joinedAt`, it has no ties. */
     joinRevision: integer().notNull().default(0),
@@ -73,7 +75,8 @@ export const gamePlayers = pgTable(
   },
   table => [
     index().on(table.gameId),
-    index().on(table.userId, table.joinedAt),
+    index().on(table.userId, table.joinedAt, table.gameId),
+    index().on(table.userId, table.ratedAt, table.ratingAfter),
     uniqueIndex('game_players_one_active_game')
       .on(table.userId)
       .where(sql`${table.isActive}`),
@@ -129,7 +132,11 @@ export const leaderboardEntries = pgTable(
     points: integer().notNull(),
     wins: integer().notNull(),
     games: integer().notNull(),
+    /** When the entry reached its current `points`. */
     reachedAt: createTimestampColumn().notNull(),
+    /** The score of the player's team and the number of ends, summed over these games. */
+    scoreTotal: integer().notNull().default(0),
+    endCount: integer().notNull().default(0),
   },
   table => [
     primaryKey({columns: [table.locationId, table.userId]}),

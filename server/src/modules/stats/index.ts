@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../serverModule.ts';
+import {statsRoutes} from './routes.ts';
 
-export const statsModule: ServerModule = {};
+export const statsModule: ServerModule = {routes: statsRoutes};
