@@ -87,6 +87,25 @@ CREATE TABLE "friendships" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "ends" (
+	"game_id" uuid NOT NULL,
+	"index" integer NOT NULL,
+	"client_id" text NOT NULL,
+	"team" text NOT NULL,
+	"points" integer NOT NULL,
+	"entered_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ends_game_id_index_pk" PRIMARY KEY("game_id","index"),
+	CONSTRAINT "ends_points_range" CHECK ("ends"."points" BETWEEN 1 AND 6)
+);
+--> statement-breakpoint
+CREATE TABLE "game_commands" (
+	"game_id" uuid NOT NULL,
+	"client_id" text NOT NULL,
+	"user_id" uuid,
+	CONSTRAINT "game_commands_game_id_client_id_pk" PRIMARY KEY("game_id","client_id")
+);
+--> statement-breakpoint
 CREATE TABLE "game_players" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"game_id" uuid NOT NULL,
@@ -94,7 +113,10 @@ CREATE TABLE "game_players" (
 	"team" text,
 	"rating_before" integer NOT NULL,
 	"rating_after" integer,
-	"joined_at" timestamp (3) with time zone NOT NULL
+	"rated_at" timestamp (3) with time zone,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"join_revision" integer DEFAULT 0 NOT NULL,
+	"is_active" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "games" (
@@ -109,7 +131,10 @@ CREATE TABLE "games" (
 	"created_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"started_at" timestamp (3) with time zone,
-	"ended_at" timestamp (3) with time zone
+	"ended_at" timestamp (3) with time zone,
+	"is_open_lobby" boolean DEFAULT false NOT NULL,
+	"is_format_chosen" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "games_score_range" CHECK ("games"."score_a" BETWEEN 0 AND 13 AND "games"."score_b" BETWEEN 0 AND 13)
 );
 --> statement-breakpoint
 CREATE TABLE "leaderboard_entries" (
@@ -119,6 +144,8 @@ CREATE TABLE "leaderboard_entries" (
 	"wins" integer NOT NULL,
 	"games" integer NOT NULL,
 	"reached_at" timestamp (3) with time zone NOT NULL,
+	"score_total" integer DEFAULT 0 NOT NULL,
+	"end_count" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "leaderboard_entries_location_id_user_id_pk" PRIMARY KEY("location_id","user_id")
 );
 --> statement-breakpoint
@@ -264,6 +291,10 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "friendships" ADD CONSTRAINT "friendships_addressee_id_users_id_fk" FOREIGN KEY ("addressee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ends" ADD CONSTRAINT "ends_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ends" ADD CONSTRAINT "ends_entered_by_users_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_commands" ADD CONSTRAINT "game_commands_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "game_commands" ADD CONSTRAINT "game_commands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_players" ADD CONSTRAINT "game_players_game_id_games_id_fk" FOREIGN KEY ("game_id") REFERENCES "public"."games"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "game_players" ADD CONSTRAINT "game_players_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "games" ADD CONSTRAINT "games_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -297,9 +328,17 @@ CREATE INDEX "opening_slots_club_id_index" ON "opening_slots" USING btree ("club
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE INDEX "ends_entered_by_index" ON "ends" USING btree ("entered_by");--> statement-breakpoint
+CREATE INDEX "game_commands_user_id_client_id_index" ON "game_commands" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "game_players_game_id_index" ON "game_players" USING btree ("game_id");--> statement-breakpoint
-CREATE INDEX "game_players_user_id_joined_at_index" ON "game_players" USING btree ("user_id","joined_at");--> statement-breakpoint
+CREATE INDEX "game_players_user_id_joined_at_game_id_index" ON "game_players" USING btree ("user_id","joined_at","game_id");--> statement-breakpoint
+CREATE INDEX "game_players_user_id_rated_at_rating_after_index" ON "game_players" USING btree ("user_id","rated_at","rating_after");--> statement-breakpoint
+CREATE UNIQUE INDEX "game_players_one_active_game" ON "game_players" USING btree ("user_id") WHERE "game_players"."is_active";--> statement-breakpoint
+CREATE UNIQUE INDEX "games_one_lobby_per_court" ON "games" USING btree ("court_id") WHERE "games"."is_open_lobby";--> statement-breakpoint
+CREATE INDEX "games_location_id_index" ON "games" USING btree ("location_id") WHERE "games"."status" = 'lobby';--> statement-breakpoint
+CREATE INDEX "games_created_by_index" ON "games" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "leaderboard_entries_ranking" ON "leaderboard_entries" USING btree ("location_id","points" DESC NULLS FIRST,"wins" DESC NULLS FIRST,"reached_at","user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "courts_location_id_number_index" ON "courts" USING btree ("location_id","number");--> statement-breakpoint
 CREATE INDEX "locations_created_by_created_at_index" ON "locations" USING btree ("created_by","created_at");--> statement-breakpoint
