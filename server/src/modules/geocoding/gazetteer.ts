@@ -6,7 +6,7 @@ import {LocalityIndex} from './localityIndex.ts';
 import {findNearest, PositionIndex} from './positionIndex.ts';
 
 /** A position that is further from every point of the gazetteer is outside the region. */
-export const REGION_MARGIN_METERS = 15_000;
+const REGION_MARGIN_METERS = 15_000;
 
 export interface Locality extends Position {
   countryCode: CountryCode;

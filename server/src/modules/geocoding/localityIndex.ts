@@ -61,6 +61,12 @@ export class LocalityIndex {
       : this.rankMatches(createTypoVariants(term), countryCode);
   }
 
+  /** The localities that have `name` as a whole name. */
+  findByName(name: string): Locality[] {
+    const term = splitSearchWords(name).join('');
+    return this.findEntries(term, entryTerm => entryTerm === term).map(entry => entry.locality);
+  }
+
   private rankMatches(prefixes: string[], countryCode?: CountryCode): Locality[] {
     const matches = prefixes
       .flatMap(prefix =>
@@ -77,13 +83,18 @@ export class LocalityIndex {
     return [...new Set(matches.map(match => match.locality))];
   }
 
-  private findEntries(prefix: string): Entry[] {
+  private findEntries(
+    prefix: string,
+    isMatch = (term: string) => term.startsWith(prefix),
+  ): Entry[] {
     const startIndex = this.findLowerBound(prefix);
-    let endIndex = startIndex;
-    while (this.sortedEntries[endIndex]?.term.startsWith(prefix)) {
-      endIndex++;
+    const entries: Entry[] = [];
+    let entry = this.sortedEntries[startIndex];
+    while (entry && isMatch(entry.term)) {
+      entries.push(entry);
+      entry = this.sortedEntries[startIndex + entries.length];
     }
-    return this.sortedEntries.slice(startIndex, endIndex);
+    return entries;
   }
 
   private findLowerBound(term: string): number {

@@ -26,19 +26,25 @@ export class PositionIndex<Item extends Position> {
     return this.cells.get(this.getCellKey(item))?.delete(item) ?? false;
   }
 
+  hasWithinRadius(position: Position): boolean {
+    return !this.iterateWithinRadius(position).next().done;
+  }
+
   findWithinRadius(position: Position): Item[] {
-    const items: Item[] = [];
-    for (const rowOffset of [-1, 0, 1]) {
-      for (const columnOffset of [-1, 0, 1]) {
+    return [...this.iterateWithinRadius(position)];
+  }
+
+  private *iterateWithinRadius(position: Position): Generator<Item> {
+    for (const rowOffset of [0, -1, 1]) {
+      for (const columnOffset of [0, -1, 1]) {
         for (const item of this.cells.get(this.getCellKey(position, rowOffset, columnOffset)) ??
           []) {
           if (calculateDistanceMeters(position, item) <= this.radiusMeters) {
-            items.push(item);
+            yield item;
           }
         }
       }
     }
-    return items;
   }
 
   private getCellKey({lat, lon}: Position, rowOffset = 0, columnOffset = 0): string {

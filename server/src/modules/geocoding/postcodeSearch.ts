@@ -14,7 +14,7 @@ const POSTCODE_PATTERN = /\b(?:(nl|be?) ?)?([1-9]\d{3})(?!\d)(?: ?([a-z]{2})\b)?
 const MAX_CITY_COUNT = 3;
 const MAX_CITY_DISTANCE_METERS = 15_000;
 
-function isInCountry(point: GazetteerPoint, countryCode: CountryCode | undefined): boolean {
+export function isInCountry(point: GazetteerPoint, countryCode: CountryCode | undefined): boolean {
   return !countryCode || point.locality.countryCode === countryCode;
 }
 

@@ -1,8 +1,8 @@
-import type {Language} from '../../http/schemas.ts';
+import type {CountryCode, Language} from '../../http/schemas.ts';
 import type {Position} from '../locations/distance.ts';
 import {type GazetteerPoint, getGazetteer, getLocalityPoint} from './gazetteer.ts';
 import {findNearest} from './positionIndex.ts';
-import {resolvePostcode, searchByPostcode} from './postcodeSearch.ts';
+import {isInCountry, resolvePostcode, searchByPostcode} from './postcodeSearch.ts';
 import {PROVINCE_NAMES} from './provinces.ts';
 import type {AddressQuery, Place, PlaceSearch, ReverseQuery} from './schemas.ts';
 
@@ -45,16 +45,30 @@ export function geocodeAddress({
   return point ? formatPlace(point, language) : null;
 }
 
-/** The nearest locality with its nearest postcode, or null outside the region. */
-export function reverseGeocode({language, ...position}: ReverseQuery): Place | null {
-  const points = getGazetteer().pointIndex.findWithinRadius(position);
-  const nearestPoint = findNearest(points, position);
+/**
+ * The nearest locality with its nearest postcode, or null outside the region.
+ * Near the border, a known `countryCode` or `city` decides on which side the position lies.
+ */
+export function reverseGeocode(
+  {language, ...position}: ReverseQuery,
+  knownAddress: {countryCode?: CountryCode; city?: string} = {},
+): Place | null {
+  const {pointIndex, localityIndex} = getGazetteer();
+  const points = pointIndex.findWithinRadius(position);
+  const cities = knownAddress.city ? localityIndex.findByName(knownAddress.city) : [];
+  const countryCode =
+    knownAddress.countryCode ??
+    points.find(point => cities.includes(point.locality))?.locality.countryCode;
+  const nearestPoint = findNearest(
+    points.filter(point => isInCountry(point, countryCode)),
+    position,
+  );
   if (!nearestPoint) {
     return null;
   }
   const {locality} = nearestPoint;
   const postcodePoints = points.filter(
-    point => point.postcode && point.locality.countryCode === locality.countryCode,
+    point => point.postcode && isInCountry(point, locality.countryCode),
   );
   const ownPostcodePoints = postcodePoints.filter(point => point.locality === locality);
   const postcodePoint =
@@ -64,5 +78,5 @@ export function reverseGeocode({language, ...position}: ReverseQuery): Place | n
 
 /** True in or near the Netherlands and Belgium. */
 export function isInRegion(position: Position): boolean {
-  return getGazetteer().pointIndex.findWithinRadius(position).length > 0;
+  return getGazetteer().pointIndex.hasWithinRadius(position);
 }
