@@ -1,0 +1,6 @@
+import BootSplash from 'react-native-bootsplash';
+import type {Services} from '../types';
+
+export const splashScreen: Services['splashScreen'] = {
+  hide: () => void BootSplash.hide({fade: true}),
+};
