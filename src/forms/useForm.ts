@@ -82,6 +82,7 @@ export function useForm<Values extends FormikValues>({
     values: formik.values,
     isDirty: formik.dirty,
     isSubmitting: formik.isSubmitting,
+    hasSubmitted: formik.submitCount > 0,
     submitError,
     submitErrorMessage: submitError === undefined ? undefined : getErrorMessage(submitError),
     submit: () => void (formik.isSubmitting || formik.submitForm()),

@@ -1,4 +1,139 @@
 import type english from '../en/location';
 import type {Translation} from '../types';
 
-export default {errors: {}} satisfies Translation<typeof english>;
+export default {
+  surfaces: {
+    gravel: 'Grind',
+    sand: 'Zand',
+    other: 'Anders',
+  },
+  otherSurface: 'Andere ondergrond',
+  club: 'Club',
+  reservationsAvailable: 'Reserveren mogelijk',
+  reservations: 'Reserveren',
+  noReservations: 'Geen reserveringen',
+  startGame: 'Start partij',
+  directions: 'Route',
+  openDirections: 'Open de route',
+  buzz: 'Buzz',
+  reserve: 'Reserveren',
+  leaderboard: 'Ranglijst',
+  hereNow: {
+    one: '{{count}} speler aanwezig',
+    other: '{{count}} spelers aanwezig',
+  },
+  otherPlayers: {
+    one: '{{count}} ander',
+    other: '{{count}} anderen',
+  },
+  friendsOnly: 'Alleen zichtbaar voor hun vrienden',
+  nobodyHere: 'Er is niemand ingecheckt',
+  nobodyHereHint: 'Check in, dan weten anderen dat er gespeeld wordt.',
+  since: 'Sinds {{time}}',
+  source: 'Bron: {{credit}}',
+  shareMessage: 'Jeu de boules bij {{name}}, {{address}}: {{url}}',
+  edit: 'Locatie bewerken',
+  checkIn: {
+    action: 'Inchecken',
+    checkOut: 'Uitchecken',
+    checkedOut: 'Je bent uitgecheckt',
+    offline: 'Je bent offline. Inchecken kan alleen met verbinding.',
+    active: 'Je bent ingecheckt · nog {{duration}}',
+    replaces: 'Dit vervangt je check-in bij {{name}}.',
+    locatingTitle: 'Positie bepalen…',
+    locatingMessage: 'Onder de open lucht gaat dit het snelst.',
+    successTitle: 'Je bent ingecheckt',
+    successMessage: 'Je staat {{duration}} bij {{name}} vermeld, tot {{time}}.',
+    distanceTitle: 'Je bent {{distance}} verderop',
+    distanceMessage: 'Je kunt inchecken zodra je binnen {{range}} van {{name}} bent.',
+    failedTitle: 'Je bent niet ingecheckt',
+  },
+  position: {
+    allow: 'Locatie toestaan',
+    permission_denied: {
+      title: 'Carreau heeft je locatie nodig',
+      message: 'Zo zien we dat je bij de baan bent. Je positie wordt nooit bewaard.',
+    },
+    permission_blocked: {
+      title: 'Locatie is geblokkeerd',
+      message: 'Sta locatie toe voor Carreau in Instellingen en probeer het opnieuw.',
+    },
+    services_disabled: {
+      title: 'Locatie staat uit',
+      message: 'Zet de locatievoorzieningen van je telefoon aan en probeer het opnieuw.',
+    },
+    inaccurate: {
+      title: 'Zet exacte locatie aan',
+      message:
+        'Je telefoon geeft alleen een globale positie. Sta in Instellingen de exacte locatie toe voor Carreau, of ga naar buiten.',
+    },
+    mocked: {
+      title: 'Je positie wordt nagebootst',
+      message: 'Zet de app uit die je positie instelt en probeer het opnieuw.',
+    },
+    timeout: {
+      title: 'Dat duurde te lang',
+      message:
+        'We konden je positie niet vinden. Ga weg van bomen en gebouwen en probeer het opnieuw.',
+    },
+    unavailable: {
+      title: 'Nog geen positie',
+      message:
+        'Je telefoon heeft geen recente positie. Wacht even onder de open lucht en probeer het opnieuw.',
+    },
+  },
+  report: {
+    title: 'Probleem melden',
+    comment: 'Toelichting (optioneel)',
+    submit: 'Melding versturen',
+    sent: 'Bedankt. We kijken ernaar.',
+    reasons: {
+      wrong_position: 'De pin staat verkeerd',
+      wrong_details: 'De gegevens kloppen niet',
+      does_not_exist: 'Hier ligt geen baan',
+      duplicate: 'Staat dubbel op de kaart',
+      inappropriate: 'De naam is ongepast',
+      other: 'Iets anders',
+    },
+  },
+  form: {
+    registerTitle: 'Locatie registreren',
+    step: '{{step}} van 2',
+    name: 'Naam',
+    namePlaceholder: 'Park, plein of club',
+    addressHeading: 'Adres',
+    useMyPosition: 'Gebruik mijn positie',
+    positionUsed: 'De pin staat op jouw positie.',
+    country: 'Land',
+    address: 'Straat en nummer',
+    postcode: 'Postcode',
+    city: 'Plaats',
+    courtsHeading: 'Banen',
+    courtCount: 'Aantal banen',
+    surface: 'Ondergrond',
+    isClub: 'Dit is een club',
+    isClubHint: 'Het bestuur kan reserveren apart aanvragen.',
+    next: 'Volgende: pin plaatsen',
+    pinTitle: 'Plaats de pin',
+    pinHint: 'Tik op de kaart, of houd de pin vast en sleep hem precies naar de banen.',
+    pinTilesFailed:
+      'De kaart is niet geladen. Probeer het opnieuw, of gebruik je positie bij de baan.',
+    confirmPin: 'De pin staat op de banen',
+    confirmPinHint: 'Spelers checken in binnen 200 m van de pin.',
+    save: 'Locatie opslaan',
+    registered: '{{name}} staat op de kaart',
+    updated: 'Wijzigingen opgeslagen',
+    offline: 'Je bent offline. Een locatie opslaan kan alleen met verbinding.',
+    duplicateTitle: 'Staat deze al op de kaart?',
+    duplicateMessage:
+      'Binnen 50 m van je pin ligt al een locatie. Met één locatie staat iedereen op dezelfde ranglijst.',
+    saveAnyway: 'Toch opslaan',
+  },
+  errors: {
+    location_hidden: 'Deze locatie staat niet meer op de kaart.',
+    position_outside_region: 'Zet de pin in Nederland of België.',
+    location_limit_exceeded: 'Je hebt vandaag 20 locaties toegevoegd. Morgen kun je verder.',
+    report_limit_exceeded: 'Je hebt vandaag veel meldingen gedaan. Probeer het morgen opnieuw.',
+    courts_managed_by_club: 'Wijzig de banen in het clubbeheer.',
+  },
+} satisfies Translation<typeof english>;

@@ -1,8 +1,20 @@
+import {LocationDetailScene} from 'scenes/location-detail';
+import {EditLocationScene, RegisterLocationScene} from 'scenes/location-form';
 import {MapScene} from 'scenes/map';
 import type {Feature} from '../types';
 
 export type CourtsParamList = {
   LocationDetail: {locationId: string; buzzId?: string};
+  RegisterLocation: undefined;
+  EditLocation: {locationId: string};
 };
 
-export const courtsFeature: Feature = {tabs: {Map: MapScene}};
+export const courtsFeature: Feature = {
+  tabs: {Map: MapScene},
+  screens: {
+    LocationDetail: LocationDetailScene,
+    RegisterLocation: RegisterLocationScene,
+    EditLocation: EditLocationScene,
+  },
+  links: {LocationDetail: 'locations/:locationId'},
+};

@@ -1,0 +1,42 @@
+import {createStylesHook, radius, spacing} from 'theme';
+
+export const useStyles = createStylesHook(colors => ({
+  content: {paddingTop: 0},
+  fill: {flex: 1},
+  map: {marginHorizontal: -spacing.lg, overflow: 'hidden', backgroundColor: colors.surfaceVariant},
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  solidHeader: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+    pointerEvents: 'auto',
+  },
+  tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  tile: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: 62,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  halfTile: {flexBasis: '40%'},
+}));

@@ -1,0 +1,110 @@
+import {Fragment} from 'react';
+import {View} from 'react-native';
+import {Divider} from 'components/Card';
+import {EmptyState} from 'components/EmptyState';
+import {LocationRow} from 'components/LocationRow';
+import {QueryState} from 'components/QueryState';
+import {SectionHeader} from 'components/SectionHeader';
+import {useTranslation} from 'i18n';
+import {MapNotices} from './MapNotices';
+import {useStyles} from './styles';
+import type {MapViewModel} from './useMapViewModel';
+
+const NEARBY_RANGE_METERS = 10_000;
+
+export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {
+    origin,
+    nearbyQuery,
+    isShowingLastResults,
+    isOnline,
+    hasFilters,
+    clearFilters,
+    registerLocation,
+    openLocation,
+  } = viewModel;
+  const locations = nearbyQuery.data ?? [];
+  const nearestDistance = locations[0]?.distanceMeters ?? Infinity;
+  const isNothingNearby =
+    !hasFilters &&
+    !isShowingLastResults &&
+    (origin.kind === 'area' ? locations.length === 0 : nearestDistance > NEARBY_RANGE_METERS);
+
+  function getTitle() {
+    if (isShowingLastResults) {
+      return t('map.lastResults');
+    }
+    if (origin.kind === 'place') {
+      return t('map.nearPlace', {place: origin.name});
+    }
+    return origin.kind === 'player' ? t('map.nearYou') : t('map.inArea');
+  }
+
+  return (
+    <>
+      <View style={styles.inset}>
+        <SectionHeader
+          title={getTitle()}
+          action={
+            isOnline
+              ? {label: t('map.addLocation'), icon: 'add', onPress: registerLocation}
+              : undefined
+          }
+        />
+      </View>
+      <MapNotices viewModel={viewModel} />
+      <View style={styles.inset}>
+        <QueryState query={nearbyQuery} isCompact>
+          {() => (
+            <>
+              {isNothingNearby && (
+                <EmptyState
+                  isCompact
+                  title={t('map.emptyTitle')}
+                  message={t('map.emptyMessage')}
+                  action={{
+                    label: t('map.register'),
+                    icon: 'add',
+                    isDisabled: !isOnline,
+                    onPress: registerLocation,
+                  }}
+                />
+              )}
+              {isNothingNearby && locations.length > 0 && (
+                <View style={styles.fartherHeader}>
+                  <SectionHeader title={t('map.fartherAway')} />
+                </View>
+              )}
+              {hasFilters && locations.length === 0 && (
+                <EmptyState
+                  isCompact
+                  title={t('map.noMatchTitle')}
+                  message={t('map.noMatchMessage')}
+                  action={{
+                    label: t('map.clearFilters'),
+                    variant: 'secondary',
+                    onPress: clearFilters,
+                  }}
+                />
+              )}
+            </>
+          )}
+        </QueryState>
+      </View>
+      <View testID="nearby-list">
+        {locations.map((location, index) => (
+          <Fragment key={location.id}>
+            {index > 0 && <Divider />}
+            <LocationRow
+              location={location}
+              distanceMeters={origin.kind === 'area' ? undefined : location.distanceMeters}
+              onPress={() => openLocation(location.id)}
+            />
+          </Fragment>
+        ))}
+      </View>
+    </>
+  );
+}

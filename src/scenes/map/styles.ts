@@ -1,0 +1,80 @@
+import {createStylesHook, fonts, radius, sizes, spacing} from 'theme';
+
+export const useStyles = createStylesHook(colors => ({
+  screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
+  fill: {flex: 1},
+  inset: {paddingHorizontal: spacing.lg},
+
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  searchBox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    paddingRight: 3,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  searchButton: {
+    flex: 1,
+    minHeight: sizes.button - 2,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  searchText: {flex: 1, fontSize: 17},
+  searchHeader: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+  filters: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  recenter: {position: 'absolute', top: 0, right: spacing.lg},
+
+  pinTarget: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  clusterTarget: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  cluster: {
+    width: 38,
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  clusterCount: {fontFamily: fonts.black},
+
+  sheetBackground: {
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  handleArea: {height: 20, alignItems: 'center', justifyContent: 'center'},
+  handle: {width: 40, height: 4, borderRadius: radius.pill, backgroundColor: colors.border},
+  sheetContent: {paddingBottom: spacing.xxl},
+  notices: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+  fartherHeader: {marginTop: spacing.xl},
+
+  preview: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+  previewHeader: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
+  previewRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  previewButton: {flexGrow: 1},
+}));

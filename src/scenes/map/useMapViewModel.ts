@@ -1,0 +1,138 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useCheckInFlow} from 'components/CheckIn/useCheckInFlow';
+import {CHECK_IN_RANGE_METERS} from 'data/queries/checkIns';
+import {
+  type LocationFilters,
+  type LocationSummary,
+  sortByDistance,
+  useNearbyLocations,
+  useViewport,
+} from 'data/queries/locations';
+import {MAX_ACCURACY_METERS, usePosition} from 'data/queries/position';
+import {useStoredState} from 'data/storage/useStoredState';
+import {useIsOnline} from 'hooks/useIsOnline';
+import {useMapRetry} from 'hooks/useMapRetry';
+import {useStackNavigation} from 'navigation/hooks';
+import {
+  prepareForStorage,
+  type RecentSearch,
+  storedLastResults,
+  storedRecentSearches,
+} from './storedMapState';
+import {useMapCamera} from './useMapCamera';
+import {usePositionNotice} from './usePositionNotice';
+
+const MAX_RECENT_SEARCHES = 6;
+const LOCATION_ZOOM = 15;
+
+export type MapViewModel = ReturnType<typeof useMapViewModel>;
+
+export function useMapViewModel() {
+  const navigation = useStackNavigation();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const position = usePosition({isTracking: isFocused});
+  const positionNotice = usePositionNotice();
+  const checkInFlow = useCheckInFlow();
+  const {value: recentSearches = [], setValue: setRecentSearches} =
+    useStoredState(storedRecentSearches);
+  const {value: lastResults, setValue: setLastResults} = useStoredState(storedLastResults);
+  const [filters, setFilters] = useState<LocationFilters>({});
+  const [selectedLocation, setSelectedLocation] = useState<LocationSummary>();
+  const [isSearching, setIsSearching] = useState(false);
+  const mapCamera = useMapCamera({
+    position: position.fix,
+    lastSearchedPlace: recentSearches[0]?.target,
+    lastResult: isOnline ? undefined : lastResults?.[0],
+  });
+
+  const {origin} = mapCamera;
+  const hasFilters = Object.keys(filters).length > 0;
+  const isAwaitingPosition =
+    position.fix === undefined && positionNotice === undefined && origin.kind === 'area';
+  const nearbyQuery = useNearbyLocations(
+    isAwaitingPosition ? undefined : origin,
+    filters,
+    isFocused,
+  );
+  const viewportQuery = useViewport(mapCamera.region, filters);
+
+  const freshResults = nearbyQuery.isPlaceholderData || hasFilters ? undefined : nearbyQuery.data;
+  useEffect(() => {
+    if (freshResults) {
+      setLastResults(prepareForStorage(freshResults));
+    }
+  }, [freshResults, setLastResults]);
+
+  const isShowingLastResults = (!isOnline || nearbyQuery.isError) && Boolean(lastResults?.length);
+  const results = isShowingLastResults ? lastResults : nearbyQuery.data;
+  const locations = results && sortByDistance(results, origin);
+  const nearestLocation = origin.kind === 'player' ? locations?.[0] : undefined;
+  const isAtNearestLocation =
+    nearestLocation !== undefined &&
+    nearestLocation.distanceMeters <= CHECK_IN_RANGE_METERS &&
+    (position.fix?.accuracyMeters ?? Infinity) <= MAX_ACCURACY_METERS;
+
+  const openLocation = (locationId: string) => navigation.navigate('LocationDetail', {locationId});
+
+  return {
+    ...mapCamera,
+    isOnline,
+    tiles: useMapRetry(),
+    position: position.fix,
+    positionNotice,
+    recenter() {
+      mapCamera.showPosition();
+      void (positionNotice ? positionNotice.action.onPress() : position.refetch());
+    },
+
+    viewport: isShowingLastResults
+      ? {locations: lastResults ?? [], clusters: []}
+      : viewportQuery.data,
+    nearbyQuery: {
+      data: locations,
+      error: nearbyQuery.error,
+      isFetching: nearbyQuery.isFetching,
+      refetch: nearbyQuery.refetch,
+    },
+    isShowingLastResults,
+    checkInFlow,
+    locationInRange: isAtNearestLocation ? nearestLocation : undefined,
+
+    filters,
+    hasFilters,
+    clearFilters: () => setFilters({}),
+    toggleFilter(name: keyof LocationFilters) {
+      const {[name]: isSet, ...otherFilters} = filters;
+      setFilters(isSet ? otherFilters : {...otherFilters, [name]: true});
+    },
+
+    selectedLocation,
+    selectPin: (location: LocationSummary) =>
+      location.id === selectedLocation?.id
+        ? openLocation(location.id)
+        : setSelectedLocation(location),
+    clearSelection: () => setSelectedLocation(undefined),
+    openLocation,
+    registerLocation: () => navigation.navigate('RegisterLocation'),
+
+    isSearching,
+    setIsSearching,
+    recentSearches,
+    clearRecentSearches: () => setRecentSearches([]),
+    selectSearchResult(search: RecentSearch) {
+      const {name, lat, lon} = search.target;
+      const otherSearches = recentSearches.filter(
+        ({target}) => target.name !== name || target.lat !== lat || target.lon !== lon,
+      );
+      setRecentSearches([search, ...otherSearches].slice(0, MAX_RECENT_SEARCHES));
+      setIsSearching(false);
+      setSelectedLocation(undefined);
+      mapCamera.showPlace(search.target, search.kind === 'location' ? LOCATION_ZOOM : undefined);
+      if (search.kind === 'location') {
+        openLocation(search.target.id);
+      }
+    },
+  };
+}
