@@ -1,0 +1,80 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createDeviceAtCourt, sarphatipark} from '../../../test/fixtures/locations';
+import {fill, press, renderApp} from '../../../test/renderApp';
+
+const FREE_POSITION = {lat: 52.36, lon: 4.9};
+
+async function fillDetails(postcode = '1073cz') {
+  const device = createDeviceAtCourt();
+  device.api.respond('get', '/geocoding/address', {
+    place: {name: 'Amsterdam', countryCode: 'NL', lat: 52.35, lon: 4.89},
+  });
+  device.api.respond('post', '/locations', sarphatipark);
+  await renderApp(device);
+  await press('Add location');
+  await fill('Name', 'Gerard Douplein');
+  await fill('Street and number', 'Gerard Douplein 1');
+  await fill('Postcode', postcode);
+  await fill('City', 'Amsterdam');
+  await press('Next: place the pin');
+  return device;
+}
+
+async function placePin(coordinates) {
+  await screen.findByRole('checkbox', {name: /The pin is on the courts/});
+  act(() => screen.getByTestId('map').props.draggablePin.onDragEnd(coordinates));
+  await screen.findByRole('checkbox', {checked: true});
+}
+
+test('a geocoded pin cannot be saved until it is confirmed', async () => {
+  await fillDetails();
+  expect(await screen.findByRole('button', {name: 'Save location'})).toBeDisabled();
+  await press(/The pin is on the courts/, 'checkbox');
+  expect(screen.getByRole('button', {name: 'Save location'})).toBeEnabled();
+});
+
+test('the dragged position is saved', async () => {
+  const device = await fillDetails();
+  await placePin(FREE_POSITION);
+  await press('Save location');
+  await screen.findByText('Sarphatipark is on the map');
+  expect(device.api.listRequests('post', '/locations')[0].body).toMatchObject(FREE_POSITION);
+});
+
+test('a pin within 50 m of a location warns, and can still be saved', async () => {
+  const device = await fillDetails();
+  await placePin({lat: 52.3546, lon: 4.8965});
+  await press('Save location');
+  await screen.findByText('Is it already on the map?');
+  expect(device.api.listRequests('post', '/locations')).toHaveLength(0);
+  await press('Save anyway');
+  await waitFor(() => expect(device.api.listRequests('post', '/locations')).toHaveLength(1));
+});
+
+test('a retry after a failure repeats the idempotency key', async () => {
+  const device = await fillDetails();
+  device.api.refuse('post', '/locations', 503, 'service_unavailable');
+  await placePin(FREE_POSITION);
+  await press('Save location');
+  await screen.findByText(/unavailable for a moment/);
+  await press('Save location');
+  await waitFor(() => expect(device.api.listRequests('post', '/locations')).toHaveLength(2));
+  const [firstKey, secondKey] = device.api
+    .listRequests('post', '/locations')
+    .map(request => request.headers['Idempotency-Key']);
+  expect(secondKey).toMatch(firstKey);
+});
+
+test('an invalid postcode is explained at the field', async () => {
+  await fillDetails('12AB');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /A Dutch postcode has 4 digits and 2 letters/,
+  );
+});
+
+test('leaving a filled form asks first', async () => {
+  await fillDetails('12AB');
+  await screen.findByRole('alert');
+  fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,66 @@
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {createDeviceAtCourt, sarphatiparkSummary} from '../../../test/fixtures/locations';
+import {press, renderApp} from '../../../test/renderApp';
+
+const listNearbyQueries = device =>
+  device.api.listRequests('get', '/locations/nearby').map(request => request.query);
+
+async function openMap(device = createDeviceAtCourt()) {
+  await renderApp(device);
+  await screen.findByText('Sarphatipark');
+  return device;
+}
+
+test('the nearby request carries a position rounded to three decimals', async () => {
+  expect(listNearbyQueries(await openMap())).toEqual([{lat: 52.353, lon: 4.897, limit: 20}]);
+});
+
+test('the list shows the distance from the exact position', async () => {
+  await openMap();
+  expect(screen.getByText(/^120\sm$/)).toBeOnTheScreen();
+});
+
+test('a filter narrows the request', async () => {
+  const device = await openMap();
+  await press('Clubs', 'checkbox');
+  await waitFor(() => expect(listNearbyQueries(device).at(-1)).toMatchObject({isClub: true}));
+});
+
+test('moving the map away lists the courts of that area', async () => {
+  const device = await openMap();
+  fireEvent(screen.getByTestId('map'), 'regionChange', {
+    lat: 51.05,
+    lon: 3.72,
+    zoom: 12,
+    bounds: {north: 51.1, south: 51, east: 3.8, west: 3.6},
+  });
+  await screen.findByText('Courts in this area');
+  await waitFor(() =>
+    expect(listNearbyQueries(device).at(-1)).toMatchObject({lat: 51.05, lon: 3.72}),
+  );
+});
+
+test('a distant nearest court prompts to register one', async () => {
+  const device = createDeviceAtCourt();
+  device.api.respond('get', '/locations/nearby', {
+    items: [{...sarphatiparkSummary, lat: 53, distanceMeters: 72_000}],
+  });
+  await openMap(device);
+  expect(screen.getByRole('button', {name: 'Register a location'})).toBeOnTheScreen();
+});
+
+test('failed tiles give a retry notice beside the list', async () => {
+  await openMap();
+  fireEvent(screen.getByTestId('map'), 'loadError');
+  expect(await screen.findByText("The map didn't load. The list still works.")).toBeOnTheScreen();
+});
+
+test('the location permission is requested on the first visit only', async () => {
+  const device = createDeviceAtCourt();
+  device.state.permissions.location = 'denied';
+  await openMap(device);
+  await waitFor(() => expect(device.services.permissions.request).toHaveBeenCalled());
+  screen.unmount();
+  await openMap(device);
+  expect(device.services.permissions.request).toHaveBeenCalledTimes(1);
+});
