@@ -24,3 +24,8 @@ export function isWellFormedCode(code: string): boolean {
 export function formatCode(code: string): string {
   return code.replace(/(.{4})(?=.)/g, '$1-');
 }
+
+/** The content of a sticker's QR code. */
+export function createCodeUrl(publicUrl: string, code: string): string {
+  return `${publicUrl}/c/${code}`;
+}

@@ -23,7 +23,7 @@ export const stickerRequests = pgTable(
     createdAt: createTimestampColumn().notNull(),
     shippedAt: createTimestampColumn(),
   },
-  table => [index().on(table.userId, table.createdAt)],
+  table => [index().on(table.userId, table.createdAt), index().on(table.status, table.createdAt)],
 );
 
 export const stickers = pgTable(
@@ -40,3 +40,6 @@ export const stickers = pgTable(
   },
   table => [index().on(table.requestId), index().on(table.courtId)],
 );
+
+export type StickerRequestRow = typeof stickerRequests.$inferSelect;
+export type StickerRow = typeof stickers.$inferSelect;
