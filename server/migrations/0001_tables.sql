@@ -218,6 +218,29 @@ CREATE TABLE "notices" (
 	CONSTRAINT "notices_reservationId_unique" UNIQUE("reservation_id")
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"operator_email" text NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"detail" text DEFAULT '' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "import_uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"file_name" text NOT NULL,
+	"source_credit" text NOT NULL,
+	"content" "bytea" NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "operator_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"location_id" uuid NOT NULL,
@@ -352,5 +375,6 @@ CREATE INDEX "reports_resolved_at_created_at_index" ON "reports" USING btree ("r
 CREATE INDEX "reservations_user_id_start_index" ON "reservations" USING btree ("user_id","start");--> statement-breakpoint
 CREATE INDEX "reservations_court_id_start_index" ON "reservations" USING btree ("court_id","start");--> statement-breakpoint
 CREATE INDEX "sticker_requests_user_id_created_at_index" ON "sticker_requests" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "sticker_requests_status_created_at_index" ON "sticker_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "stickers_request_id_index" ON "stickers" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "stickers_court_id_index" ON "stickers" USING btree ("court_id");
