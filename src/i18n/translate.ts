@@ -18,6 +18,10 @@ export const messages = {en, nl, fr};
 const i18n = new I18n(messages);
 i18n.pluralization.register('fr', (_i18n, count) => [Math.abs(count) < 2 ? 'one' : 'other']);
 
+// The default substitutes one placeholder at a time, so it would also replace "{{name}}" inside a player's text.
+i18n.interpolate = (_i18n, message, parameters) =>
+  message.replace(/\{\{(\w+)\}\}/g, (_match, name: string) => String(parameters[name]));
+
 export function createTranslate(language: Language): Translate {
   return (key: MessageKey, ...[parameters]: [object?]) =>
     i18n.t(key, {...parameters, locale: language});

@@ -21,7 +21,7 @@ function getInitials(name: string): string {
 
 function selectColor(name: string) {
   const hash = [...name].reduce(
-    (sum, character) => (sum * 31 + (character.codePointAt(0) ?? 0)) % 9973,
+    (sum, character) => (sum * 37 + (character.codePointAt(0) ?? 0)) % 9973,
     0,
   );
   return avatarColors[hash % avatarColors.length];

@@ -20,7 +20,7 @@ export default {
     other: '{{count}} playing',
   },
   viewLocation: 'View location',
-  atLocation: "You're at {{name}}",
+  checkInAt: 'Check in at {{name}}',
   checkedInAt: 'Checked in at {{name}} · {{duration}} left',
   offline: "You're offline. Checking in and adding a location need a connection.",
   tilesFailed: "The map didn't load. The list still works.",

@@ -23,7 +23,7 @@ export default {
     other: '{{count}} joueurs',
   },
   viewLocation: 'Voir le lieu',
-  atLocation: 'Vous êtes à {{name}}',
+  checkInAt: 'Je suis à {{name}}',
   checkedInAt: 'Sur place à {{name}} · encore {{duration}}',
   offline: 'Vous êtes hors ligne. Il faut du réseau pour signaler sa présence ou ajouter un lieu.',
   tilesFailed: 'La carte n’a pas chargé. La liste reste disponible.',

@@ -23,7 +23,7 @@ export default {
     other: '{{count}} spelen',
   },
   viewLocation: 'Bekijk locatie',
-  atLocation: 'Je bent bij {{name}}',
+  checkInAt: 'Inchecken bij {{name}}',
   checkedInAt: 'Ingecheckt bij {{name}} · nog {{duration}}',
   offline: 'Je bent offline. Inchecken en een locatie toevoegen kan alleen met verbinding.',
   tilesFailed: 'De kaart is niet geladen. De lijst werkt wel.',

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {Banner, OfflineBanner} from 'components/Banner';
+import {Button} from 'components/Button';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
@@ -54,14 +55,11 @@ export function MapNotices({viewModel}: {viewModel: MapViewModel}) {
         />
       )}
       {isOnline && locationInRange && locationInRange.id !== activeCheckIn?.location.id && (
-        <Banner
+        <Button
+          isCompact
           icon="location"
-          tone="primary"
-          message={t('map.atLocation', {name: locationInRange.name})}
-          action={{
-            label: t('location.checkIn.action'),
-            onPress: () => checkInFlow.start(locationInRange),
-          }}
+          label={t('map.checkInAt', {name: locationInRange.name})}
+          onPress={() => checkInFlow.start(locationInRange)}
         />
       )}
     </View>

@@ -10,8 +10,6 @@ import {MapNotices} from './MapNotices';
 import {useStyles} from './styles';
 import type {MapViewModel} from './useMapViewModel';
 
-const NEARBY_RANGE_METERS = 10_000;
-
 export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -19,6 +17,7 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
     origin,
     nearbyQuery,
     isShowingLastResults,
+    isNothingNearby,
     isOnline,
     hasFilters,
     clearFilters,
@@ -26,11 +25,6 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
     openLocation,
   } = viewModel;
   const locations = nearbyQuery.data ?? [];
-  const nearestDistance = locations[0]?.distanceMeters ?? Infinity;
-  const isNothingNearby =
-    !hasFilters &&
-    !isShowingLastResults &&
-    (origin.kind === 'area' ? locations.length === 0 : nearestDistance > NEARBY_RANGE_METERS);
 
   function getTitle() {
     if (isShowingLastResults) {

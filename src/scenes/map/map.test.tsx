@@ -64,3 +64,12 @@ test('the location permission is requested on the first visit only', async () =>
   await openMap(device);
   expect(device.services.permissions.request).toHaveBeenCalledTimes(1);
 });
+
+test('the map zooms out until a court a few kilometres away is in view', async () => {
+  const device = createDeviceAtCourt();
+  device.api.respond('get', '/locations/nearby', {
+    items: [{...sarphatiparkSummary, lat: 52.39, distanceMeters: 4000}],
+  });
+  await openMap(device);
+  expect(screen.getByTestId('map').props.camera.zoom).toBeCloseTo(10.5, 1);
+});

@@ -5,6 +5,9 @@ import type {Coordinates, MapCamera, MapRegion} from 'services';
 export const COUNTRY_CAMERA: MapCamera = {lat: 51.5, lon: 4.9, zoom: 5.8};
 const NEIGHBORHOOD_ZOOM = 13.4;
 const TOWN_ZOOM = 12;
+const MIN_FITTED_ZOOM = 9.5;
+const FITTED_RADIUS_POINTS = 125;
+const METERS_PER_POINT_AT_ZOOM_0 = 78_271.5;
 
 type NamedPoint = Coordinates & {name: string};
 
@@ -29,10 +32,13 @@ export function useMapCamera({position, lastSearchedPlace, lastResult}: MapCamer
   // How good the source of the camera is: a better one that arrives later takes over.
   const [sourceRank, setSourceRank] = useState(0);
 
+  const [isFitPending, setIsFitPending] = useState(false);
+
   function moveTo(target: Coordinates, zoom: number, rank = Infinity) {
     setCamera(createCamera(target, zoom));
     setRegion(undefined);
     setSourceRank(rank);
+    setIsFitPending(true);
   }
 
   if (position && sourceRank < 3) {
@@ -62,6 +68,19 @@ export function useMapCamera({position, lastSearchedPlace, lastResult}: MapCamer
     origin: findOrigin(),
     onRegionChange: setRegion,
     zoomTo: (target: Coordinates, zoom: number) => setCamera(createCamera(target, zoom)),
+    isFitPending,
+    /** Zooms out, once after each move, until the courts within `meters` of the centre are in view. */
+    fitRadius(meters: number) {
+      const metersPerPoint = METERS_PER_POINT_AT_ZOOM_0 * Math.cos((camera.lat * Math.PI) / 180);
+      const zoom = Math.max(
+        MIN_FITTED_ZOOM,
+        Math.log2((metersPerPoint * FITTED_RADIUS_POINTS) / meters),
+      );
+      setIsFitPending(false);
+      if (zoom < camera.zoom) {
+        setCamera({...camera, zoom});
+      }
+    },
     showPlace(place: NamedPoint, zoom = TOWN_ZOOM) {
       setSearchedPlace(place);
       moveTo(place, zoom);

@@ -25,6 +25,8 @@ import {usePositionNotice} from './usePositionNotice';
 
 const MAX_RECENT_SEARCHES = 6;
 const LOCATION_ZOOM = 15;
+const NEARBY_RANGE_METERS = 10_000;
+const FITTED_LOCATION_COUNT = 3;
 
 export type MapViewModel = ReturnType<typeof useMapViewModel>;
 
@@ -68,6 +70,12 @@ export function useMapViewModel() {
   const isShowingLastResults = (!isOnline || nearbyQuery.isError) && Boolean(lastResults?.length);
   const results = isShowingLastResults ? lastResults : nearbyQuery.data;
   const locations = results && sortByDistance(results, origin);
+  const closeLocations =
+    locations?.filter(({distanceMeters}) => distanceMeters <= NEARBY_RANGE_METERS) ?? [];
+  if (mapCamera.isFitPending && freshResults) {
+    mapCamera.fitRadius(closeLocations.slice(0, FITTED_LOCATION_COUNT).at(-1)?.distanceMeters ?? 0);
+  }
+
   const nearestLocation = origin.kind === 'player' ? locations?.[0] : undefined;
   const isAtNearestLocation =
     nearestLocation !== undefined &&
@@ -97,6 +105,10 @@ export function useMapViewModel() {
       refetch: nearbyQuery.refetch,
     },
     isShowingLastResults,
+    isNothingNearby:
+      !hasFilters &&
+      !isShowingLastResults &&
+      (origin.kind === 'area' ? locations : closeLocations)?.length === 0,
     checkInFlow,
     locationInRange: isAtNearestLocation ? nearestLocation : undefined,
 
