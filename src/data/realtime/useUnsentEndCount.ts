@@ -1,3 +1,6 @@
+import {useLiveGameState} from './liveGame';
+import {listQueuedEnds} from './liveGame/commandQueue';
+
 export function useUnsentEndCount(): number {
-  return 0;
+  return listQueuedEnds(useLiveGameState().queue).length;
 }

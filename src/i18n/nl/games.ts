@@ -1,4 +1,218 @@
 import type english from '../en/games';
 import type {Translation} from '../types';
 
-export default {errors: {}} satisfies Translation<typeof english>;
+export default {
+  team: 'Team {{team}}',
+  score: 'Team A {{A}}, team B {{B}}',
+  resume: 'Partij hervatten',
+  connecting: 'Verbinden…',
+  formats: {
+    '1v1': 'Tête-à-tête',
+    '2v2': 'Doublette',
+    '3v3': 'Triplette',
+  },
+  play: {
+    introductionTitle: 'Scan de baan en speel',
+    introduction:
+      'Iedereen scant dezelfde sticker, en jullie houden samen de stand bij. Geen sticker? Kies een baan op de kaart en start daar een partij.',
+    scan: 'Scan een baan',
+    instruction: 'Richt op de sticker of op de code van een speler',
+    torchOn: 'Zaklamp aanzetten',
+    torchOff: 'Zaklamp uitzetten',
+    typeCode: 'Code intypen',
+    codeLabel: 'Baancode',
+    codeHint: 'De 12 tekens op de sticker.',
+    codeInvalid: 'Een baancode heeft 12 letters en cijfers.',
+    findCourt: 'Zoek de baan',
+    withoutSticker: 'Geen sticker? Kies een baan op de kaart en start daar een partij.',
+    cameraDenied: 'Carreau mag de camera niet gebruiken.',
+    cameraFailed: 'De camera is niet gestart.',
+    allowCamera: 'Camera toestaan',
+    offline: 'Je bent offline. Om een partij te starten heb je verbinding nodig.',
+  },
+  courtCode: {
+    unknownTitle: 'Dat is geen baancode',
+    unknown: 'Controleer de 12 tekens op de sticker, of scan hem opnieuw.',
+    tryAnother: 'Probeer een andere code',
+    unlinkedTitle: 'Deze sticker is nog niet gekoppeld',
+    unlinked: 'Koppel hem één keer aan een baan, dan kan iedereen hem scannen om daar te spelen.',
+    link: 'Sticker koppelen',
+  },
+  chooseCourt: {
+    title: 'Kies een baan',
+    instruction: 'De anderen doen mee door dezelfde baan te kiezen of je code te scannen.',
+  },
+  openLobbies: {
+    title: 'Begint zo',
+    join: 'Meedoen',
+  },
+  lobby: {
+    title: 'Nieuwe partij',
+    timeLeft: '{{time}}',
+    qrCode: 'QR-code om mee te doen',
+    invitation: 'Anderen doen mee door de sticker op de baan of deze code te scannen.',
+    format: 'Spelvorm',
+    teams: 'Teams',
+    balance: 'Verdeel op rating',
+    rating: 'Rating {{rating}}',
+    noTeam: 'Geen team',
+    moveTo: 'Naar team {{team}}',
+    sitOut: 'Deze partij overslaan',
+    remove: 'Speler verwijderen',
+    leave: 'Verlaten',
+    start: 'Start',
+    waitingForPlayers: {
+      one: 'Wachten op nog één speler…',
+      other: 'Wachten op nog {{count}} spelers…',
+    },
+    teamNeeds: {
+      one: 'Team {{team}} mist nog één speler',
+      other: 'Team {{team}} mist nog {{count}} spelers',
+    },
+    teamSurplus: {
+      one: 'Team {{team}} heeft één speler te veel',
+      other: 'Team {{team}} heeft {{count}} spelers te veel',
+    },
+    leftOut: {
+      one: 'Eén speler heeft geen team en speelt niet mee',
+      other: '{{count}} spelers hebben geen team en spelen niet mee',
+    },
+    ready: 'De teams zijn compleet',
+    waitingForStart: 'Wachten tot {{name}} start',
+    reserved: 'Deze baan is nu gereserveerd, tot {{time}}.',
+    reservedByYou: 'Je hebt deze baan gereserveerd tot {{time}}.',
+    disconnected: 'Geen verbinding. De partij kan starten zodra die terug is.',
+    offline:
+      'Je doet mee zodra je verbinding hebt. Is de partij gestart, dan kun je ook zonder bereik de stand bijhouden.',
+    failedTitle: 'Meedoen is niet gelukt',
+    inGameTitle: 'Je speelt al een partij',
+    abandonAndJoin: 'Afbreken en meedoen',
+    expired: {
+      title: 'De tijd is om',
+      message: 'Deze partij is niet binnen 10 minuten gestart.',
+      action: 'Opnieuw beginnen',
+    },
+    removed: {
+      title: 'Je doet niet mee aan deze partij',
+      message: 'Je bent verwijderd, of de partij is zonder jou gestart.',
+      action: 'Opnieuw meedoen',
+    },
+  },
+  bar: {
+    live: 'Partij bezig',
+    unsent: 'Wacht op verbinding',
+    conflict: 'Controleer de stand',
+  },
+  live: {
+    title: 'Mène {{index}}',
+    live: 'Live',
+    jack: 'Team {{team}} werpt het but',
+    toss: 'Toss om het but',
+    panel: {
+      one: 'Team {{team}}, {{members}}: {{count}} punt',
+      other: 'Team {{team}}, {{members}}: {{count}} punten',
+    },
+    teamScored: '{{team}} scoort',
+    offline: 'Je bent offline.',
+    keepScoring: 'Je kunt doortellen.',
+    savedEnds: {
+      one: '{{count}} mène is bewaard.',
+      other: '{{count}} mènes zijn bewaard.',
+    },
+    winPending: 'Team {{team}} wint. De uitslag is bewaard en wacht op verbinding.',
+    abandonPending: 'Je hebt deze partij afgebroken. Wacht op verbinding.',
+    gameUnavailable: 'Je mènes zijn bewaard. De stand verschijnt zodra je verbinding hebt.',
+    speechOn: 'Stand uitspreken',
+    speechOff: 'Stand niet meer uitspreken',
+    saveFailed: 'Je telefoon kon dat niet bewaren. Maak ruimte vrij en probeer het opnieuw.',
+    undoNotAllowed: 'Alleen wie deze mène invoerde of de partij startte, kan haar ongedaan maken.',
+  },
+  ends: {
+    title: 'Mènes',
+    stored: 'Mène {{index}}: team {{team}} scoort {{points}}',
+    pending: 'Mène {{index}}: team {{team}} scoort {{points}}, nog niet verzonden',
+  },
+  win: {
+    title: 'Wint team {{team}}?',
+    limitTitle: 'Maximaal 13',
+    limit: {
+      one: 'Team {{team}} heeft nog maar {{count}} punt nodig.',
+      other: 'Team {{team}} heeft nog maar {{count}} punten nodig.',
+    },
+    message: 'De partij eindigt op {{A}} – {{B}}, en dat is definitief.',
+    action: 'Scoor {{points}} en win',
+  },
+  undo: {
+    last: 'Laatste mène wissen',
+    title: 'Mène {{index}} wissen?',
+    message: 'Team {{team}} scoorde {{points}}. De stand gaat terug naar {{A}} – {{B}}.',
+    action: 'Wis mène {{index}}',
+  },
+  abandon: {
+    title: 'Deze partij afbreken?',
+    message:
+      'De partij stopt voor alle spelers. Ze blijft in je geschiedenis en niemands rating verandert.',
+    action: 'Partij afbreken',
+    cancel: 'Doorspelen',
+  },
+  notices: {
+    alreadyEntered: 'Die mène was al ingevoerd en telt één keer.',
+    conflict: 'Je mènes kloppen niet met de stand.',
+    undoRefused: 'Die mène kon niet meer worden gewist: de partij was al verder.',
+    abandonRefused: 'De partij was al uitgespeeld en is dus niet afgebroken.',
+  },
+  conflict: {
+    review: 'Bekijk',
+    live: {
+      title: 'De standen verschillen',
+      message:
+        'Een andere speler voerde al een andere stand in. Vink de mènes aan die nog ontbreken.',
+    },
+    finished: {
+      title: 'De partij is al uitgespeeld',
+      message: 'De uitslag is definitief, dus deze mènes tellen niet meer mee.',
+    },
+    abandoned: {
+      title: 'De partij is afgebroken',
+      message: 'Deze mènes tellen niet meer mee.',
+    },
+    storedScore: {
+      one: 'Stand na {{count}} mène',
+      other: 'Stand na {{count}} mènes',
+    },
+    yourEnds: 'Op jouw telefoon',
+    otherVersion: 'Al ingevoerd: team {{team}} scoort {{points}}',
+    noOtherVersion: 'Niemand anders voerde deze mène in',
+    outcome: 'De stand wordt {{A}} – {{B}}',
+    overLimit: 'Maximaal 13: vink een mène uit.',
+    add: {
+      one: '{{count}} mène toevoegen',
+      other: '{{count}} mènes toevoegen',
+    },
+    discard: {
+      one: 'Mijn mène weggooien',
+      other: 'Mijn {{count}} mènes weggooien',
+    },
+  },
+  summary: {
+    title: 'Partij',
+    won: 'Je hebt gewonnen!',
+    teamWon: 'Team {{team}} heeft gewonnen',
+    abandoned: 'Partij afgebroken',
+    rating: 'Rating',
+    unrated: 'Een afgebroken partij verandert geen ratings.',
+    rematch: 'Revanche',
+    shareMessage:
+      'Jeu de boules bij {{location}}: {{namesA}} {{A}} – {{B}} {{namesB}}. Bijgehouden met Carreau.',
+  },
+  errors: {
+    unknown_code: 'Dat is geen baancode.',
+    already_in_game:
+      'Je kunt één partij tegelijk spelen. Hervat je partij, of breek haar af om hier mee te doen.',
+    lobby_full: 'Deze partij heeft al zes spelers.',
+    lobby_expired: 'Deze partij is niet meer open. Doe opnieuw mee op de baan.',
+    teams_incomplete: 'De teams passen nog niet bij de spelvorm.',
+    not_creator: 'Dat kan alleen de speler die deze partij opende.',
+    not_in_game: 'Die speler doet niet meer mee.',
+  },
+} satisfies Translation<typeof english>;

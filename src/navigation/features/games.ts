@@ -1,3 +1,10 @@
+import {LiveGameProvider} from 'components/LiveGameProvider';
+import {ChooseCourtScene} from 'scenes/choose-court';
+import {CourtCodeScene} from 'scenes/court-code';
+import {GameSummaryScene} from 'scenes/game-summary';
+import {LiveScoreScene} from 'scenes/live-score';
+import {LobbyScene} from 'scenes/lobby';
+import {PlayScene} from 'scenes/play';
 import type {Feature} from '../types';
 
 export type GamesParamList = {
@@ -7,6 +14,19 @@ export type GamesParamList = {
   Lobby: {courtId: string};
   /** Looks a sticker code up, and continues to its lobby or to Link Sticker. */
   CourtCode: {code: string};
+  LiveScore: undefined;
+  GameSummary: {gameId: string};
 };
 
-export const gamesFeature: Feature = {};
+export const gamesFeature: Feature = {
+  tabs: {Play: PlayScene},
+  screens: {
+    ChooseCourt: ChooseCourtScene,
+    CourtCode: CourtCodeScene,
+    Lobby: LobbyScene,
+    LiveScore: LiveScoreScene,
+    GameSummary: GameSummaryScene,
+  },
+  links: {CourtCode: 'c/:code', Lobby: 'courts/:courtId', GameSummary: 'games/:gameId'},
+  Provider: LiveGameProvider,
+};

@@ -1,0 +1,56 @@
+import {Badge} from 'components/Badge';
+import {OfflineBanner} from 'components/Banner';
+import {ListCard} from 'components/Card';
+import {Header} from 'components/Header';
+import {ListRow} from 'components/ListRow';
+import {QueryState} from 'components/QueryState';
+import {Screen} from 'components/Screen';
+import {Text} from 'components/Text';
+import {useOpenLobbies} from 'data/queries/games';
+import {useLocation} from 'data/queries/locations';
+import {useIsOnline} from 'hooks/useIsOnline';
+import {useTranslation} from 'i18n';
+import {useRouteParams, useStackNavigation} from 'navigation/hooks';
+
+export function ChooseCourtScene() {
+  const navigation = useStackNavigation();
+  const {t, formatCourtLabel, formatList} = useTranslation();
+  const {locationId} = useRouteParams<'ChooseCourt'>();
+  const locationQuery = useLocation(locationId);
+  const lobbiesQuery = useOpenLobbies(locationId);
+  const isOnline = useIsOnline();
+
+  function renderCourt({id, label}: {id: string; label: string}) {
+    const lobby = lobbiesQuery.data?.find(({courtId}) => courtId === id);
+    return (
+      <ListRow
+        key={id}
+        icon={lobby ? 'people' : 'flag'}
+        title={formatCourtLabel(label)}
+        subtitle={lobby && formatList(lobby.playerNames)}
+        trailing={lobby && <Badge tone="success" label={t('games.openLobbies.join')} />}
+        isDisabled={!isOnline}
+        onPress={() => navigation.replace('Lobby', {courtId: id})}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('games.chooseCourt.title')} />}
+      onRefresh={() => Promise.all([locationQuery.refetch(), lobbiesQuery.refetch()])}>
+      <QueryState query={locationQuery}>
+        {location => (
+          <>
+            <OfflineBanner message={t('games.play.offline')} />
+            <Text role="heading" variant="subtitle">
+              {location.name}
+            </Text>
+            <Text color="textMuted">{t('games.chooseCourt.instruction')}</Text>
+            <ListCard>{location.courts.map(renderCourt)}</ListCard>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import {View} from 'react-native';
+import {Avatar} from 'components/Avatar';
+import {Badge} from 'components/Badge';
+import {ListRow} from 'components/ListRow';
+import {Text} from 'components/Text';
+import type {Schemas} from 'data/api';
+import {useGameFormatters} from 'hooks/useGameFormatters';
+import {useTranslation} from 'i18n';
+import {useStyles} from './styles';
+
+export function RatingRow({player}: {player: Schemas['GamePlayer']}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatPlayerName} = useGameFormatters();
+  const {ratingBefore, ratingAfter, team} = player;
+  const change = (ratingAfter ?? ratingBefore) - ratingBefore;
+  return (
+    <ListRow
+      leading={<Avatar name={player.displayName} />}
+      title={formatPlayerName(player)}
+      subtitle={team ? t('games.team', {team}) : undefined}
+      trailing={
+        <View style={styles.rating}>
+          <Text variant="bodyStrong">{ratingAfter ?? ratingBefore}</Text>
+          {ratingAfter !== null && (
+            <Badge
+              tone={change > 0 ? 'success' : 'neutral'}
+              label={`${change < 0 ? '−' : '+'}${Math.abs(change)}`}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}

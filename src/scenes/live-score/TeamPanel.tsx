@@ -1,0 +1,73 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import Svg from 'react-native-svg';
+import {Jack} from 'components/Boule';
+import {Text} from 'components/Text';
+import {type Team, WINNING_SCORE} from 'data/realtime/liveGame/score';
+import {useTranslation} from 'i18n';
+import {useTheme} from 'theme';
+import {teamColors} from 'theme/teams';
+import {useStyles} from './styles';
+
+interface TeamPanelProps {
+  team: Team;
+  members: string;
+  points: number;
+  hasJack: boolean;
+  isCompact: boolean;
+}
+
+export const TeamPanel = memo(function TeamPanel({
+  team,
+  members,
+  points,
+  hasJack,
+  isCompact,
+}: TeamPanelProps) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  const {fill, text, container} = teamColors[team];
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={t('games.live.panel', {team, members, count: points})}
+      style={[
+        styles.panel,
+        isCompact && styles.compactPanel,
+        {backgroundColor: colors[container], borderColor: colors[fill]},
+      ]}>
+      <View style={styles.panelTitle}>
+        <Text variant="bodyStrong" color={text} maxFontSizeMultiplier={1.5}>
+          {t('games.team', {team})}
+        </Text>
+        {hasJack && (
+          <Svg width={14} height={14}>
+            <Jack x={7} y={7} radius={7} />
+          </Svg>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        color="textMuted"
+        align="center"
+        numberOfLines={isCompact ? 1 : 2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.members}>
+        {members}
+      </Text>
+      <Text variant="score" numberOfLines={1} style={isCompact && styles.compactScore}>
+        {points}
+      </Text>
+      <View style={styles.progress}>
+        {Array.from({length: WINNING_SCORE}, (_, index) => (
+          <View
+            key={index}
+            style={[styles.segment, index < points && {backgroundColor: colors[text]}]}
+          />
+        ))}
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,39 @@
+import {createStylesHook, radius, sizes, spacing} from 'theme';
+
+export const useStyles = createStylesHook(colors => ({
+  content: {paddingBottom: 0},
+  compactContent: {gap: spacing.sm, paddingTop: 0},
+  teams: {flexDirection: 'row', gap: spacing.md},
+  panel: {
+    flex: 1,
+    alignItems: 'center',
+    padding: spacing.md,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+  },
+  compactPanel: {paddingTop: 6, paddingBottom: spacing.sm},
+  panelTitle: {flexDirection: 'row', alignItems: 'center', gap: 6},
+  members: {flexGrow: 1},
+  compactScore: {fontSize: 64, lineHeight: 68},
+  progress: {flexDirection: 'row', alignSelf: 'stretch', gap: 2},
+  segment: {flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.border},
+  keypad: {flex: 1, justifyContent: 'flex-end', gap: spacing.xs},
+  keys: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  key: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    height: sizes.scoreKey,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  winningMark: {position: 'absolute', top: 6, right: spacing.sm},
+  storedScore: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: spacing.sm,
+    rowGap: 0,
+  },
+}));

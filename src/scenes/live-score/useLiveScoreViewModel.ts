@@ -1,0 +1,122 @@
+import {useEffect, useState} from 'react';
+import {useToast} from 'components/Toast';
+import {useCurrentUser} from 'data/queries/currentUser';
+import {useLiveGameStore} from 'data/realtime/liveGame';
+import {
+  type CommandQueue,
+  hasQueuedAbandonment,
+  projectEnds,
+} from 'data/realtime/liveGame/commandQueue';
+import {
+  calculateScore,
+  type EndResult,
+  findWinner,
+  type Game,
+  WINNING_SCORE,
+} from 'data/realtime/liveGame/score';
+import {useAppDispatch, useAppSelector} from 'data/store';
+import {updatePreferences} from 'data/store/preferences';
+import {useTranslation} from 'i18n';
+import {useStackNavigation} from 'navigation/hooks';
+import {useServices} from 'services';
+import {useScoreFeedback} from './useScoreFeedback';
+
+/** The keys ignore a double tap, and a tap that crosses the same end from another phone. */
+const KEY_LOCK_MS = 600;
+
+/** A confirmation names the last end at the time of asking, and closes when that changes. */
+type OpenSheet =
+  | {name: 'menu' | 'abandon'}
+  | {name: 'undo'; lastEndClientId: string}
+  | {name: 'win'; lastEndClientId: string | null; result: EndResult; isOverLimit: boolean};
+
+export type LiveScoreViewModel = ReturnType<typeof useLiveScoreViewModel>;
+
+function useIsKeyLocked(lastEndClientId: string | null): boolean {
+  const [settledClientId, setSettledClientId] = useState(lastEndClientId);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettledClientId(lastEndClientId), KEY_LOCK_MS);
+    return () => clearTimeout(timer);
+  }, [lastEndClientId]);
+  return settledClientId !== lastEndClientId;
+}
+
+export function useLiveScoreViewModel(game: Game, queue: CommandQueue) {
+  const navigation = useStackNavigation();
+  const dispatch = useAppDispatch();
+  const store = useLiveGameStore();
+  const {haptics, speech} = useServices();
+  const {t, language} = useTranslation();
+  const showToast = useToast();
+  const userId = useCurrentUser().id;
+  const isScoreSpoken = useAppSelector(state => state.preferences.isScoreSpoken);
+  const [sheet, setSheet] = useState<OpenSheet>();
+
+  const ends = projectEnds(game, queue);
+  const score = calculateScore(ends);
+  const winner = findWinner(score);
+  const lastEnd = ends.at(-1);
+  const lastEndClientId = lastEnd?.clientId ?? null;
+  const isAbandoning = hasQueuedAbandonment(queue);
+  const isOpen = game.status === 'live' && !queue.hasConflict && !isAbandoning;
+  const isSheetStale =
+    sheet && 'lastEndClientId' in sheet && sheet.lastEndClientId !== lastEndClientId;
+  if (sheet && (isSheetStale || queue.hasConflict)) {
+    setSheet(undefined);
+  }
+  useScoreFeedback(score);
+
+  function saveCommand(saving: Promise<void>) {
+    setSheet(undefined);
+    saving.catch(() => showToast(t('games.live.saveFailed'), 'error'));
+  }
+
+  function pressKey({team, points}: EndResult) {
+    const pointsToWin = WINNING_SCORE - score[team];
+    if (points < pointsToWin) {
+      saveCommand(store.enterEnd({team, points}, lastEndClientId));
+      return;
+    }
+    const isOverLimit = points > pointsToWin;
+    haptics.trigger(isOverLimit ? 'error' : 'selection');
+    setSheet({name: 'win', lastEndClientId, result: {team, points: pointsToWin}, isOverLimit});
+  }
+
+  function requestUndo() {
+    const enteredBy = game.ends.find(end => end.clientId === lastEndClientId)?.enteredBy;
+    if (lastEnd && (lastEnd.isPending || enteredBy === userId || game.createdBy === userId)) {
+      setSheet({name: 'undo', lastEndClientId: lastEnd.clientId});
+    } else {
+      showToast(t('games.live.undoNotAllowed'), 'info');
+    }
+  }
+
+  return {
+    ends,
+    lastEnd,
+    score,
+    winner,
+    sheet,
+    isAbandoning,
+    isScoreSpoken,
+    endNumber: (lastEnd?.index ?? 0) + (winner ? 0 : 1),
+    canScore: isOpen && !winner,
+    canUndo: isOpen && lastEnd !== undefined,
+    isKeyLocked: useIsKeyLocked(lastEndClientId),
+    pressKey,
+    requestUndo,
+    openSheet: (name: 'menu' | 'abandon') => setSheet({name}),
+    closeSheet: () => setSheet(undefined),
+    confirmWin: (result: EndResult) => saveCommand(store.enterEnd(result, lastEndClientId)),
+    confirmUndo: (endClientId: string) => saveCommand(store.undoEnd(endClientId)),
+    openRules: () => navigation.navigate('RulesOverview'),
+    toggleSpokenScore() {
+      dispatch(updatePreferences({isScoreSpoken: !isScoreSpoken}));
+      if (isScoreSpoken) {
+        speech.stop();
+      } else {
+        speech.speak(t('games.score', score), language);
+      }
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import {createStylesHook, radius, spacing} from 'theme';
+
+export const useStyles = createStylesHook(colors => ({
+  invitation: {flexDirection: 'row', alignItems: 'center', padding: spacing.md},
+  stackedInvitation: {alignItems: 'flex-start'},
+  invitationHint: {marginTop: spacing.xs},
+  qrCode: {padding: spacing.sm, borderRadius: radius.sm, backgroundColor: colors.white},
+  shrinking: {flexShrink: 1},
+  formats: {flexDirection: 'row', gap: spacing.sm},
+  stackedFormats: {gap: spacing.sm},
+  equalWidth: {flex: 1},
+  format: {
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedFormat: {borderColor: colors.primaryText, backgroundColor: colors.primaryContainer},
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 7,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+  vacancy: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  vacantAvatar: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.textMuted,
+  },
+}));
