@@ -71,7 +71,7 @@ export class LiveGameStore {
     return this.runTask(async () => {
       const queue = (await queueStorage.read()) ?? EMPTY_QUEUE;
       const game = (await gameStorage.read().catch(onError)) ?? undefined;
-      this.setState({game, queue});
+      this.setState({game: game?.id === getActiveGameId({game, queue}) ? game : undefined, queue});
     });
   }
 
