@@ -1,12 +1,23 @@
 import {randomUUID} from 'node:crypto';
+import {createRequire} from 'node:module';
 import {setImmediate} from 'node:timers/promises';
 import type {TestPlayer} from '../../server/test/support/factories.ts';
 import type {TestServer} from '../../server/test/support/testServer.ts';
 import {connectSocket, type TestSocket} from '../../server/test/support/testSocket.ts';
-import {listQueuedEnds, projectEnds} from '../../src/data/realtime/liveGame/commandQueue.ts';
-import {LiveGameStore} from '../../src/data/realtime/liveGame/liveGameStore.ts';
+import type * as CommandQueueModule from '../../src/data/realtime/liveGame/commandQueue.ts';
+import type * as StoreModule from '../../src/data/realtime/liveGame/liveGameStore.ts';
 import type {EndResult} from '../../src/data/realtime/liveGame/score.ts';
 import type {SocketEvent} from '../../src/data/realtime/socketClient.ts';
+
+// The app's package is CommonJS, and Node finds no named exports in its TypeScript source.
+const require = createRequire(import.meta.url);
+const {
+  listQueuedEnds,
+  projectEnds,
+}: typeof CommandQueueModule = require('../../src/data/realtime/liveGame/commandQueue.ts');
+const {
+  LiveGameStore,
+}: typeof StoreModule = require('../../src/data/realtime/liveGame/liveGameStore.ts');
 
 /** Long enough never to fire: a lost message is resent on reconnect only, which keeps a seed reproducible. */
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 3_600_000;
@@ -31,7 +42,7 @@ function createMemoryValue<Value>() {
 
 /** The app's `LiveGameStore` on a real socket that can lose messages, with storage that outlives a restart. */
 export class QueueClient {
-  store: LiveGameStore;
+  store: StoreModule.LiveGameStore;
   sentCount = 0;
   /** Applies until the next connect. */
   lostDirection?: 'outgoing' | 'incoming';

@@ -160,7 +160,7 @@ test('a live game from the server is pinned above the tabs', async () => {
   device.api.respond('get', '/games/current', {game: gameAt11});
   await renderApp(device);
   await press('Resume game. Live game. Team A 11, Team B 4');
-  expect(await screen.findByText('End 4')).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', {name: /^End 4/})).toBeOnTheScreen();
 });
 
 test('signing out warns about unsent ends', async () => {

@@ -67,7 +67,7 @@ test('going back leaves the lobby', async () => {
 test('the start of the game opens Live Score without leaving the game', async () => {
   const device = await joinLobby();
   await emitGame(device, 'start', createGame({revision: 2}));
-  await screen.findByText('End 1');
+  await screen.findByRole('heading', {name: /^End 1/});
   expect(device.socketServer.commands).toHaveLength(1);
 });
 
@@ -106,7 +106,7 @@ describe('with another live game', () => {
   test('Resume opens that game', async () => {
     await openLobby(refusal);
     await press('Resume game');
-    expect(await screen.findByText('End 1')).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', {name: /^End 1/})).toBeOnTheScreen();
   });
 
   test('Abandon joins the lobby once the server has acknowledged it', async () => {
