@@ -12,7 +12,6 @@ import {groupsModule} from './groups/index.ts';
 import {healthModule} from './health/index.ts';
 import {idempotencyModule} from './idempotency/index.ts';
 import {locationsModule} from './locations/index.ts';
-import {noticesModule} from './notices/index.ts';
 import {pushModule} from './push/index.ts';
 import {reportsModule} from './reports/index.ts';
 import {reservationsModule} from './reservations/index.ts';
@@ -39,7 +38,6 @@ export const serverModules: ServerModule[] = [
   friendsModule,
   groupsModule,
   buzzesModule,
-  noticesModule,
   pushModule,
   accountModule,
   backofficeModule,

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../serverModule.ts';
+import {friendRoutes} from './routes.ts';
 
-export const friendsModule: ServerModule = {};
+export const friendsModule: ServerModule = {routes: friendRoutes};

@@ -1,4 +1,5 @@
-import {index, pgTable, primaryKey, text, uuid} from 'drizzle-orm/pg-core';
+import {sql} from 'drizzle-orm';
+import {index, pgTable, primaryKey, text, uniqueIndex, uuid} from 'drizzle-orm/pg-core';
 import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
 import {users} from '../users/tables.ts';
 
@@ -15,7 +16,7 @@ export const friendships = pgTable(
     status: text({enum: ['pending', 'accepted', 'declined']}).notNull(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.requesterId), index().on(table.addresseeId)],
+  table => [index().on(table.requesterId), index().on(table.addresseeId), uniqueIndex('friendships_pair_index').on(sql`least(requester_id, addressee_id)`, sql`greatest(requester_id, addressee_id)`)],
 );
 
 export const blocks = pgTable(

@@ -1,3 +1,4 @@
 import type {ServerModule} from '../../serverModule.ts';
+import {groupRoutes} from './routes.ts';
 
-export const groupsModule: ServerModule = {};
+export const groupsModule: ServerModule = {routes: groupRoutes};

@@ -1,5 +1,5 @@
-import {eq} from 'drizzle-orm';
-import {type Executor, getFirstRow} from '../../db/database.ts';
+import {eq, inArray} from 'drizzle-orm';
+import {type Executor, getFirstRow, type Transaction} from '../../db/database.ts';
 import type {UserUpdate} from './schemas.ts';
 import {type UserRow, users} from './tables.ts';
 
@@ -39,4 +39,10 @@ export async function updateUserRow(
   update: UserUpdate,
 ): Promise<void> {
   await executor.update(users).set(update).where(eq(users.id, userId));
+}
+
+/** Returns the ids that exist, and keeps those accounts from being deleted until the transaction ends. */
+export async function retainExistingUserIds(transaction: Transaction, userIds: string[]): Promise<string[]> {
+  const rows = await transaction.select({id: users.id}).from(users).where(inArray(users.id, userIds)).for('key share');
+  return rows.map(row => row.id);
 }

@@ -18,6 +18,8 @@ export const userSchema = settingsSchema
   })
   .meta({id: 'User'});
 
+export const playerReferenceSchema = z.object({id: idSchema, displayName: z.string()}).meta({id: 'PlayerReference'});
+
 const displayNameSchema = createTextSchema(2, 30).refine(
   name => /[\p{L}\p{N}\p{S}]/u.test(name.replace(/\p{Default_Ignorable_Code_Point}/gu, '')),
   'Must contain a visible letter, digit or symbol',

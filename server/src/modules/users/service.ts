@@ -6,6 +6,8 @@ import * as queries from './queries.ts';
 import type {User, UserUpdate} from './schemas.ts';
 import type {UserRow} from './tables.ts';
 
+export {retainExistingUserIds} from './queries.ts';
+
 function serializeUser(row: UserRow | undefined): User {
   if (!row) {
     throw new ProblemError(401, 'unauthorized', 'The account no longer exists');

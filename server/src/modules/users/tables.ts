@@ -1,11 +1,18 @@
-import {boolean, integer, pgTable, text} from 'drizzle-orm/pg-core';
+import {type SQL, sql} from 'drizzle-orm';
+import {boolean, index, integer, pgTable, text} from 'drizzle-orm/pg-core';
 import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
+
+/** `name` in lower case, without accents, and with a space for each hyphen. */
+export function createSearchName(name: SQL): SQL {
+  return sql`replace(lower(regexp_replace(normalize(${name}, NFD), '[\\u0300-\\u036f]', '', 'g')), '-', ' ')`;
+}
 
 export const users = pgTable('users', {
   id: createIdColumn(),
   /** Trimmed and lower-case. */
   email: text().notNull().unique(),
   displayName: text(),
+  searchName: text().generatedAlwaysAs(createSearchName(sql`display_name`)),
   language: text({enum: ['en', 'nl', 'fr']})
     .notNull()
     .default('en'),
@@ -14,6 +21,9 @@ export const users = pgTable('users', {
   buzzEmailEnabled: boolean().notNull().default(true),
   checkInsFriendsOnly: boolean().notNull().default(false),
   createdAt: createTimestampColumn().notNull(),
-});
+}, () => [
+  index('users_search_name_prefix_index').on(sql`search_name COLLATE "C"`),
+  index('users_search_name_trigram_index').using('gin', sql`search_name gin_trgm_ops`),
+]);
 
 export type UserRow = typeof users.$inferSelect;

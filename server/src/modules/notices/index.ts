@@ -1,3 +1,0 @@
-import type {ServerModule} from '../../serverModule.ts';
-
-export const noticesModule: ServerModule = {};
