@@ -47,7 +47,9 @@ export function createBuzzMail(
 ): MailContent {
   const text = messages[language];
   const subject = text.createSubject(sender.displayName);
-  const time = proposedAt && format(proposedAt, 'EEEE d MMMM, HH:mm', {locale: text.locale, in: tz(BUZZ_TIME_ZONE)});
+  const time =
+    proposedAt &&
+    format(proposedAt, 'EEEE d MMMM, HH:mm', {locale: text.locale, in: tz(BUZZ_TIME_ZONE)});
   return {
     language,
     subject,

@@ -27,7 +27,11 @@ export function isExpired(buzz: Buzz, now: Date): boolean {
   return new Date(buzz.expiresAt) <= now;
 }
 
-export async function listBuzzes(database: Database, userId: string, buzzIds: string[]): Promise<Buzz[]> {
+export async function listBuzzes(
+  database: Database,
+  userId: string,
+  buzzIds: string[],
+): Promise<Buzz[]> {
   return (await queries.listBuzzRows(database, userId, buzzIds)).map(serializeBuzz);
 }
 
@@ -39,7 +43,12 @@ export async function getBuzz(database: Database, userId: string, buzzId: string
   return buzz;
 }
 
-export async function replyToBuzz({database, clock}: Context, userId: string, buzzId: string, reply: Reply): Promise<Buzz> {
+export async function replyToBuzz(
+  {database, clock}: Context,
+  userId: string,
+  buzzId: string,
+  reply: Reply,
+): Promise<Buzz> {
   const buzz = await getBuzz(database, userId, buzzId);
   if (buzz.isOwn) {
     throw new ProblemError(403, 'forbidden', 'The sender cannot reply to their own Buzz');
@@ -55,12 +64,20 @@ export async function replyToBuzz({database, clock}: Context, userId: string, bu
   return {...buzz, ownReply: reply, isUnread: false};
 }
 
-export async function markBuzzRead({database, clock}: Context, userId: string, buzzId: string): Promise<void> {
+export async function markBuzzRead(
+  {database, clock}: Context,
+  userId: string,
+  buzzId: string,
+): Promise<void> {
   await getBuzz(database, userId, buzzId);
   await queries.updateRecipient(database, buzzId, userId, {readAt: clock.now()});
 }
 
 /** Cancels the fallback mail to `userId`. */
-export function markBuzzDelivered({database, clock}: Context, userId: string, buzzId: string): Promise<void> {
+export function markBuzzDelivered(
+  {database, clock}: Context,
+  userId: string,
+  buzzId: string,
+): Promise<void> {
   return queries.updateRecipient(database, buzzId, userId, {deliveredAt: clock.now()});
 }

@@ -35,12 +35,24 @@ const getEntriesQuery = definePreparedQuery(database => {
     selectPage('buzz', buzzRecipients, buzzRecipients.userId, buzzRecipients.buzzId),
     selectPage('notice', notices, notices.userId, notices.id),
   );
-  return entries.orderBy(sql`time DESC, id DESC`).limit(limit).prepare('list_inbox_entries');
+  return entries
+    .orderBy(sql`time DESC, id DESC`)
+    .limit(limit)
+    .prepare('list_inbox_entries');
 });
 
 /** The ids of the sent Buzzes, received Buzzes and notices that follow `cursor`, newest first. */
-export function listInboxEntries(database: Database, userId: string, limit: number, cursor: Cursor | undefined) {
-  return getEntriesQuery(database).execute({userId, limit, ...(cursor ?? {time: 'infinity', id: MAX_UUID})});
+export function listInboxEntries(
+  database: Database,
+  userId: string,
+  limit: number,
+  cursor: Cursor | undefined,
+) {
+  return getEntriesQuery(database).execute({
+    userId,
+    limit,
+    ...(cursor ?? {time: 'infinity', id: MAX_UUID}),
+  });
 }
 
 function matchUnreadBuzzes(userId: string) {
@@ -51,6 +63,14 @@ export function countUnreadBuzzes(executor: Executor, userId: string): Promise<n
   return executor.$count(buzzRecipients, matchUnreadBuzzes(userId));
 }
 
-export async function markBuzzesRead(executor: Executor, userId: string, until: Date, readAt: Date): Promise<void> {
-  await executor.update(buzzRecipients).set({readAt}).where(and(matchUnreadBuzzes(userId), lte(buzzRecipients.createdAt, until)));
+export async function markBuzzesRead(
+  executor: Executor,
+  userId: string,
+  until: Date,
+  readAt: Date,
+): Promise<void> {
+  await executor
+    .update(buzzRecipients)
+    .set({readAt})
+    .where(and(matchUnreadBuzzes(userId), lte(buzzRecipients.createdAt, until)));
 }

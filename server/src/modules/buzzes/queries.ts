@@ -33,8 +33,13 @@ const getBuzzesQuery = definePreparedQuery(database => {
     .innerJoin(users, eq(users.id, buzzes.senderId))
     .leftJoin(groups, eq(groups.id, buzzes.groupId))
     .leftJoin(locations, eq(locations.id, buzzes.locationId))
-    .leftJoin(buzzRecipients, and(eq(buzzRecipients.buzzId, buzzes.id), eq(buzzRecipients.userId, viewerId)))
-    .where(sql`${buzzes.id} = ANY(${sql.placeholder('buzzIds')}::uuid[]) AND (${isOwn} OR ${buzzRecipients.userId} IS NOT NULL)`)
+    .leftJoin(
+      buzzRecipients,
+      and(eq(buzzRecipients.buzzId, buzzes.id), eq(buzzRecipients.userId, viewerId)),
+    )
+    .where(
+      sql`${buzzes.id} = ANY(${sql.placeholder('buzzIds')}::uuid[]) AND (${isOwn} OR ${buzzRecipients.userId} IS NOT NULL)`,
+    )
     .prepare('list_buzzes');
 });
 
@@ -45,13 +50,25 @@ export function listBuzzRows(database: Database, viewerId: string, buzzIds: stri
 
 export type BuzzRow = Awaited<ReturnType<typeof listBuzzRows>>[number];
 
-export function countBuzzesSince(executor: Executor, senderId: string, since: Date): Promise<number> {
+export function countBuzzesSince(
+  executor: Executor,
+  senderId: string,
+  since: Date,
+): Promise<number> {
   return executor.$count(buzzes, and(eq(buzzes.senderId, senderId), gte(buzzes.createdAt, since)));
 }
 
-export async function insertBuzz(executor: Executor, buzz: typeof buzzes.$inferInsert, recipientIds: string[]): Promise<string> {
-  const {id: buzzId, createdAt} = getFirstRow(await executor.insert(buzzes).values(buzz).returning());
-  await executor.insert(buzzRecipients).values(recipientIds.map(userId => ({buzzId, userId, createdAt})));
+export async function insertBuzz(
+  executor: Executor,
+  buzz: typeof buzzes.$inferInsert,
+  recipientIds: string[],
+): Promise<string> {
+  const {id: buzzId, createdAt} = getFirstRow(
+    await executor.insert(buzzes).values(buzz).returning(),
+  );
+  await executor
+    .insert(buzzRecipients)
+    .values(recipientIds.map(userId => ({buzzId, userId, createdAt})));
   return buzzId;
 }
 
@@ -61,16 +78,25 @@ export async function updateRecipient(
   userId: string,
   update: Partial<typeof buzzRecipients.$inferInsert>,
 ): Promise<void> {
-  await executor.update(buzzRecipients).set(update).where(and(eq(buzzRecipients.buzzId, buzzId), eq(buzzRecipients.userId, userId)));
+  await executor
+    .update(buzzRecipients)
+    .set(update)
+    .where(and(eq(buzzRecipients.buzzId, buzzId), eq(buzzRecipients.userId, userId)));
 }
 
 export async function listPushEnabledIds(executor: Executor, userIds: string[]): Promise<string[]> {
-  const rows = await executor.select({id: users.id}).from(users).where(and(inArray(users.id, userIds), eq(users.pushEnabled, true)));
+  const rows = await executor
+    .select({id: users.id})
+    .from(users)
+    .where(and(inArray(users.id, userIds), eq(users.pushEnabled, true)));
   return rows.map(row => row.id);
 }
 
 export async function listRecipientIds(executor: Executor, buzzId: string): Promise<string[]> {
-  const rows = await executor.select({userId: buzzRecipients.userId}).from(buzzRecipients).where(eq(buzzRecipients.buzzId, buzzId));
+  const rows = await executor
+    .select({userId: buzzRecipients.userId})
+    .from(buzzRecipients)
+    .where(eq(buzzRecipients.buzzId, buzzId));
   return rows.map(row => row.userId);
 }
 

@@ -4,7 +4,16 @@ import {idParamsSchema} from '../../http/schemas.ts';
 import {defineSocketCommand} from '../../realtime/socketCommand.ts';
 import {getBuzz, markBuzzDelivered, markBuzzRead, replyToBuzz} from './buzzService.ts';
 import {countUnreadItems, listInbox, markInboxRead} from './inboxService.ts';
-import {acknowledgementSchema, allowanceSchema, buzzReplySchema, buzzSchema, inboxPageSchema, inboxReadSchema, newBuzzSchema, unreadCountSchema} from './schemas.ts';
+import {
+  acknowledgementSchema,
+  allowanceSchema,
+  buzzReplySchema,
+  buzzSchema,
+  inboxPageSchema,
+  inboxReadSchema,
+  newBuzzSchema,
+  unreadCountSchema,
+} from './schemas.ts';
 import {countRemainingBuzzes, sendBuzz} from './sendService.ts';
 
 export const buzzRoutes = [
@@ -20,10 +29,18 @@ export const buzzRoutes = [
     isIdempotent: true,
     problems: {
       404: ['not_found'],
-      422: ['no_recipients', 'too_many_recipients', 'recipient_not_allowed', 'buzz_time_past', 'buzz_time_too_distant', 'location_hidden'],
+      422: [
+        'no_recipients',
+        'too_many_recipients',
+        'recipient_not_allowed',
+        'buzz_time_past',
+        'buzz_time_too_distant',
+        'location_hidden',
+      ],
       429: ['buzz_limit_reached'],
     },
-    handle: ({context, session, body, idempotencyKey}) => sendBuzz(context, session.userId, body, idempotencyKey),
+    handle: ({context, session, body, idempotencyKey}) =>
+      sendBuzz(context, session.userId, body, idempotencyKey),
   }),
   defineRoute({
     method: 'get',
@@ -57,7 +74,8 @@ export const buzzRoutes = [
     body: buzzReplySchema,
     response: buzzSchema,
     problems: {403: ['forbidden'], 404: ['not_found'], 422: ['buzz_expired']},
-    handle: ({context, session, params, body}) => replyToBuzz(context, session.userId, params.id, body.reply),
+    handle: ({context, session, params, body}) =>
+      replyToBuzz(context, session.userId, params.id, body.reply),
   }),
   defineRoute({
     method: 'post',
@@ -86,7 +104,9 @@ export const buzzRoutes = [
     summary: 'The number of unread Buzzes and notices',
     access: 'player',
     response: unreadCountSchema,
-    handle: async ({context, session}) => ({count: await countUnreadItems(context, session.userId)}),
+    handle: async ({context, session}) => ({
+      count: await countUnreadItems(context, session.userId),
+    }),
   }),
   defineRoute({
     method: 'post',
@@ -95,11 +115,13 @@ export const buzzRoutes = [
     summary: 'Mark the items created up to a time as read',
     access: 'player',
     body: inboxReadSchema,
-    handle: ({context, session, body}) => markInboxRead(context, session.userId, new Date(body.until)),
+    handle: ({context, session, body}) =>
+      markInboxRead(context, session.userId, new Date(body.until)),
   }),
 ];
 
 export const acknowledgePushCommand = defineSocketCommand({
   schema: acknowledgementSchema,
-  handle: ({context, session, command}) => markBuzzDelivered(context, session.userId, command.buzzId),
+  handle: ({context, session, command}) =>
+    markBuzzDelivered(context, session.userId, command.buzzId),
 });

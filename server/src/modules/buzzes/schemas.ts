@@ -43,13 +43,20 @@ export const newBuzzSchema = z
   .meta({id: 'NewBuzz'});
 
 export const buzzReplySchema = z.object({reply: replySchema});
-export const allowanceSchema = z.object({remainingCount: z.int().max(MAX_DAILY_BUZZ_COUNT)}).meta({id: 'BuzzAllowance'});
-export const inboxPageSchema = createPageSchema(z.union([buzzSchema, noticeSchema]).meta({id: 'InboxItem'}));
+export const allowanceSchema = z
+  .object({remainingCount: z.int().max(MAX_DAILY_BUZZ_COUNT)})
+  .meta({id: 'BuzzAllowance'});
+export const inboxPageSchema = createPageSchema(
+  z.union([buzzSchema, noticeSchema]).meta({id: 'InboxItem'}),
+);
 export const unreadCountSchema = z.object({count: z.int()});
 export const inboxReadSchema = z.object({
   until: timestampSchema.refine(time => time >= '1970', 'Must not precede 1970'),
 });
-export const acknowledgementSchema = z.object({type: z.literal('acknowledge_push'), buzzId: idSchema});
+export const acknowledgementSchema = z.object({
+  type: z.literal('acknowledge_push'),
+  buzzId: idSchema,
+});
 
 export type Buzz = z.infer<typeof buzzSchema>;
 export type NewBuzz = z.infer<typeof newBuzzSchema>;

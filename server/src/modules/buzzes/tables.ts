@@ -9,7 +9,9 @@ export const buzzes = pgTable(
   'buzzes',
   {
     id: createIdColumn(),
-    senderId: uuid().notNull().references(() => users.id, {onDelete: 'cascade'}),
+    senderId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
     /** Set when the Buzz went to this group and nobody else. */
     groupId: uuid().references(() => groups.id, {onDelete: 'set null'}),
     locationId: uuid().references(() => locations.id),
@@ -23,8 +25,12 @@ export const buzzes = pgTable(
 export const buzzRecipients = pgTable(
   'buzz_recipients',
   {
-    buzzId: uuid().notNull().references(() => buzzes.id, {onDelete: 'cascade'}),
-    userId: uuid().notNull().references(() => users.id, {onDelete: 'cascade'}),
+    buzzId: uuid()
+      .notNull()
+      .references(() => buzzes.id, {onDelete: 'cascade'}),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
     reply: text({enum: ['join', 'cant']}),
     /** When a device acknowledged the push, or the fallback mail was sent. */
     deliveredAt: createTimestampColumn(),
@@ -35,6 +41,8 @@ export const buzzRecipients = pgTable(
   table => [
     primaryKey({columns: [table.buzzId, table.userId]}),
     index().on(table.userId, table.createdAt, table.buzzId),
-    index('buzz_recipients_unread_index').on(table.userId).where(sql`read_at IS NULL`),
+    index('buzz_recipients_unread_index')
+      .on(table.userId)
+      .where(sql`read_at IS NULL`),
   ],
 );

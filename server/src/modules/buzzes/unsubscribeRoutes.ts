@@ -1,7 +1,6 @@
 import {Router} from 'express';
 import type {Context} from '../../context.ts';
-import {renderMessagePage} from '../../http/renderPage.ts';
-import {languageSchema} from '../../http/schemas.ts';
+import {renderMessagePage, selectPageLanguage} from '../../http/renderPage.ts';
 import {updateUser} from '../users/service.ts';
 import {createUnsubscribeUrl, findUserByUnsubscribeLink} from './mailService.ts';
 
@@ -48,7 +47,9 @@ const messages = {
     },
     invalid: {
       heading: 'Ce lien ne fonctionne plus',
-      paragraphs: ['Vous pouvez désactiver ces e-mails dans l’application, sous Profil, Notifications.'],
+      paragraphs: [
+        'Vous pouvez désactiver ces e-mails dans l’application, sous Profil, Notifications.',
+      ],
     },
   },
 };
@@ -66,7 +67,9 @@ export function createUnsubscribeRouter(context: Context): Router {
       const {language} = user;
       const {question, confirm} = messages[language];
       const url = createUnsubscribeUrl(context.config, user.id);
-      response.send(renderMessagePage({language, ...question, action: {label: confirm, url, method: 'post'}}));
+      response.send(
+        renderMessagePage({language, ...question, action: {label: confirm, url, method: 'post'}}),
+      );
     })
     .post(async (request, response, next) => {
       const user = await findUserByUnsubscribeLink(context, request.params);
@@ -77,7 +80,7 @@ export function createUnsubscribeRouter(context: Context): Router {
       response.send(renderMessagePage({language, ...messages[language].done}));
     })
     .all((request, response) => {
-      const language = languageSchema.catch('en').parse(request.acceptsLanguages(languageSchema.options));
+      const language = selectPageLanguage(request);
       response.status(404).send(renderMessagePage({language, ...messages[language].invalid}));
     });
   return router;

@@ -1,6 +1,22 @@
-import {and, desc, eq, inArray, isNotNull, isNull, ne, not, type Placeholder, sql} from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  not,
+  type Placeholder,
+  sql,
+} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
-import {type Database, definePreparedQuery, escapeLikePattern, type Executor} from '../../db/database.ts';
+import {
+  type Database,
+  definePreparedQuery,
+  escapeLikePattern,
+  type Executor,
+} from '../../db/database.ts';
 import {gamePlayers, leaderboardEntries} from '../games/tables.ts';
 import {locations} from '../locations/tables.ts';
 import {createSearchName, users} from '../users/tables.ts';
@@ -68,12 +84,22 @@ const getPrefixQuery = definePreparedQuery(database => {
     .prepare('list_players_by_prefix');
 });
 
-export function listPlayersByPrefix(database: Database, viewerId: string, query: string, limit: number) {
+export function listPlayersByPrefix(
+  database: Database,
+  viewerId: string,
+  query: string,
+  limit: number,
+) {
   return getPrefixQuery(database).execute({viewerId, query, limit});
 }
 
 /** Excludes the results of `listPlayersByPrefix`. A query too short for the trigram index matches the start of a word. */
-export function listPlayersBySubstring(executor: Executor, viewerId: string, query: string, limit: number) {
+export function listPlayersBySubstring(
+  executor: Executor,
+  viewerId: string,
+  query: string,
+  limit: number,
+) {
   const pattern = `%${query.length < TRIGRAM_LENGTH ? ' ' : ''}${escapeLikePattern(query)}%`;
   return selectPlayers(executor, viewerId)
     .where(
@@ -87,7 +113,9 @@ export function listPlayersBySubstring(executor: Executor, viewerId: string, que
 }
 
 export async function findPlayer(executor: Executor, viewerId: string, playerId: string) {
-  const [player] = await selectPlayers(executor, viewerId).where(and(eq(users.id, playerId), isVisibleTo(viewerId)));
+  const [player] = await selectPlayers(executor, viewerId).where(
+    and(eq(users.id, playerId), isVisibleTo(viewerId)),
+  );
   return player;
 }
 
@@ -103,7 +131,9 @@ export function listRelatedPlayers(executor: Executor, viewerId: string) {
 }
 
 export function listBlockedPlayers(executor: Executor, viewerId: string) {
-  return selectPlayers(executor, viewerId).where(isNotNull(blocks.blockedId)).orderBy(sortableSearchName);
+  return selectPlayers(executor, viewerId)
+    .where(isNotNull(blocks.blockedId))
+    .orderBy(sortableSearchName);
 }
 
 /** Players from the viewer's latest games who have no relation with the viewer, most recent first. */

@@ -22,7 +22,10 @@ export async function lockUsers(transaction: Transaction, userIds: string[]): Pr
 }
 
 export async function findFriendship(executor: Executor, firstId: string, secondId: string) {
-  const [friendship] = await executor.select().from(friendships).where(matchPair(firstId, secondId));
+  const [friendship] = await executor
+    .select()
+    .from(friendships)
+    .where(matchPair(firstId, secondId));
   return friendship;
 }
 
@@ -34,7 +37,10 @@ function matchAcceptedFriendships(userId: string) {
 }
 
 export function countFriendsAndSentRequests(executor: Executor, userId: string): Promise<number> {
-  return executor.$count(friendships, or(eq(friendships.requesterId, userId), matchAcceptedFriendships(userId)));
+  return executor.$count(
+    friendships,
+    or(eq(friendships.requesterId, userId), matchAcceptedFriendships(userId)),
+  );
 }
 
 export async function listFriendIds(executor: Executor, userId: string): Promise<string[]> {
@@ -51,22 +57,42 @@ export async function listBlockRelationIds(executor: Executor, userId: string): 
   return rows.map(row => (row.blockerId === userId ? row.blockedId : row.blockerId));
 }
 
-export async function insertFriendship(executor: Executor, friendship: typeof friendships.$inferInsert): Promise<void> {
+export async function insertFriendship(
+  executor: Executor,
+  friendship: typeof friendships.$inferInsert,
+): Promise<void> {
   await executor.insert(friendships).values(friendship);
 }
 
-export async function updateFriendshipStatus(executor: Executor, friendshipId: string, status: 'accepted' | 'declined'): Promise<void> {
+export async function updateFriendshipStatus(
+  executor: Executor,
+  friendshipId: string,
+  status: 'accepted' | 'declined',
+): Promise<void> {
   await executor.update(friendships).set({status}).where(eq(friendships.id, friendshipId));
 }
 
-export async function deleteFriendship(executor: Executor, firstId: string, secondId: string): Promise<void> {
+export async function deleteFriendship(
+  executor: Executor,
+  firstId: string,
+  secondId: string,
+): Promise<void> {
   await executor.delete(friendships).where(matchPair(firstId, secondId));
 }
 
-export async function insertBlock(executor: Executor, block: typeof blocks.$inferInsert): Promise<void> {
+export async function insertBlock(
+  executor: Executor,
+  block: typeof blocks.$inferInsert,
+): Promise<void> {
   await executor.insert(blocks).values(block).onConflictDoNothing();
 }
 
-export async function deleteBlock(executor: Executor, blockerId: string, blockedId: string): Promise<void> {
-  await executor.delete(blocks).where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
+export async function deleteBlock(
+  executor: Executor,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  await executor
+    .delete(blocks)
+    .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
 }

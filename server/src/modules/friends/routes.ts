@@ -1,6 +1,11 @@
 import {defineRoute} from '../../http/route.ts';
 import {idParamsSchema} from '../../http/schemas.ts';
-import {friendListSchema, playerListSchema, playerSchema, playerSearchQuerySchema} from './schemas.ts';
+import {
+  friendListSchema,
+  playerListSchema,
+  playerSchema,
+  playerSearchQuerySchema,
+} from './schemas.ts';
 import * as service from './service.ts';
 
 const RELATION_PROBLEMS = {404: ['not_found'], 422: ['own_account']};
@@ -14,7 +19,9 @@ export const friendRoutes = [
     access: 'player',
     query: playerSearchQuerySchema,
     response: playerListSchema,
-    handle: async ({context, session, query}) => ({items: await service.searchPlayers(context, session.userId, query.query)}),
+    handle: async ({context, session, query}) => ({
+      items: await service.searchPlayers(context, session.userId, query.query),
+    }),
   }),
   defineRoute({
     method: 'get',
@@ -23,7 +30,9 @@ export const friendRoutes = [
     summary: 'Players from recent games who are not friends yet',
     access: 'player',
     response: playerListSchema,
-    handle: async ({context, session}) => ({items: await service.listSuggestedPlayers(context.database, session.userId)}),
+    handle: async ({context, session}) => ({
+      items: await service.listSuggestedPlayers(context.database, session.userId),
+    }),
   }),
   defineRoute({
     method: 'get',
@@ -34,7 +43,8 @@ export const friendRoutes = [
     params: idParamsSchema,
     response: playerSchema,
     problems: {404: ['not_found']},
-    handle: ({context, session, params}) => service.getPlayer(context.database, session.userId, params.id),
+    handle: ({context, session, params}) =>
+      service.getPlayer(context.database, session.userId, params.id),
   }),
   defineRoute({
     method: 'get',
@@ -67,7 +77,8 @@ export const friendRoutes = [
     access: 'player',
     params: idParamsSchema,
     problems: RELATION_PROBLEMS,
-    handle: ({context, session, params}) => service.removeFriend(context, session.userId, params.id),
+    handle: ({context, session, params}) =>
+      service.removeFriend(context, session.userId, params.id),
   }),
   defineRoute({
     method: 'get',
@@ -76,7 +87,9 @@ export const friendRoutes = [
     summary: 'Blocked players',
     access: 'player',
     response: playerListSchema,
-    handle: async ({context, session}) => ({items: await service.listBlockedPlayers(context.database, session.userId)}),
+    handle: async ({context, session}) => ({
+      items: await service.listBlockedPlayers(context.database, session.userId),
+    }),
   }),
   defineRoute({
     method: 'put',
@@ -96,6 +109,7 @@ export const friendRoutes = [
     access: 'player',
     params: idParamsSchema,
     problems: RELATION_PROBLEMS,
-    handle: ({context, session, params}) => service.unblockPlayer(context, session.userId, params.id),
+    handle: ({context, session, params}) =>
+      service.unblockPlayer(context, session.userId, params.id),
   }),
 ];

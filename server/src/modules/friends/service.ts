@@ -17,15 +17,31 @@ function createNotFoundError(playerId: string): ProblemError {
 }
 
 /** Names that start with `query` come first. */
-export async function searchPlayers({database}: Context, userId: string, query: string): Promise<Player[]> {
-  const players = await playerQueries.listPlayersByPrefix(database, userId, query, MAX_SEARCH_RESULT_COUNT);
+export async function searchPlayers(
+  {database}: Context,
+  userId: string,
+  query: string,
+): Promise<Player[]> {
+  const players = await playerQueries.listPlayersByPrefix(
+    database,
+    userId,
+    query,
+    MAX_SEARCH_RESULT_COUNT,
+  );
   const remainingCount = MAX_SEARCH_RESULT_COUNT - players.length;
   return remainingCount === 0
     ? players
-    : [...players, ...(await playerQueries.listPlayersBySubstring(database, userId, query, remainingCount))];
+    : [
+        ...players,
+        ...(await playerQueries.listPlayersBySubstring(database, userId, query, remainingCount)),
+      ];
 }
 
-export async function getPlayer(executor: Executor, userId: string, playerId: string): Promise<Player> {
+export async function getPlayer(
+  executor: Executor,
+  userId: string,
+  playerId: string,
+): Promise<Player> {
   const player = await playerQueries.findPlayer(executor, userId, playerId);
   if (!player) {
     throw createNotFoundError(playerId);
@@ -53,7 +69,11 @@ function changeRelation(
 }
 
 /** Sends a request, or accepts the other player's. Repeating it changes nothing. */
-export async function addFriend(context: Context, userId: string, playerId: string): Promise<Player> {
+export async function addFriend(
+  context: Context,
+  userId: string,
+  playerId: string,
+): Promise<Player> {
   await changeRelation(context, userId, playerId, async transaction => {
     const {relation} = await getPlayer(transaction, userId, playerId);
     if (relation === 'blocked') {
@@ -63,7 +83,11 @@ export async function addFriend(context: Context, userId: string, playerId: stri
       return;
     }
     if ((await queries.countFriendsAndSentRequests(transaction, userId)) >= MAX_FRIEND_COUNT) {
-      throw new ProblemError(422, 'friend_limit_reached', `A player can have ${MAX_FRIEND_COUNT} friends and sent requests`);
+      throw new ProblemError(
+        422,
+        'friend_limit_reached',
+        `A player can have ${MAX_FRIEND_COUNT} friends and sent requests`,
+      );
     }
     const request = await queries.findFriendship(transaction, userId, playerId);
     if (request) {
@@ -95,10 +119,16 @@ export function removeFriend(context: Context, userId: string, playerId: string)
 export function blockPlayer(context: Context, userId: string, playerId: string): Promise<void> {
   return changeRelation(context, userId, playerId, async transaction => {
     await queries.deleteFriendship(transaction, userId, playerId);
-    await queries.insertBlock(transaction, {blockerId: userId, blockedId: playerId, createdAt: context.clock.now()});
+    await queries.insertBlock(transaction, {
+      blockerId: userId,
+      blockedId: playerId,
+      createdAt: context.clock.now(),
+    });
   });
 }
 
 export function unblockPlayer(context: Context, userId: string, playerId: string): Promise<void> {
-  return changeRelation(context, userId, playerId, transaction => queries.deleteBlock(transaction, userId, playerId));
+  return changeRelation(context, userId, playerId, transaction =>
+    queries.deleteBlock(transaction, userId, playerId),
+  );
 }

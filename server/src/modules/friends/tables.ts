@@ -16,7 +16,14 @@ export const friendships = pgTable(
     status: text({enum: ['pending', 'accepted', 'declined']}).notNull(),
     createdAt: createTimestampColumn().notNull(),
   },
-  table => [index().on(table.requesterId), index().on(table.addresseeId), uniqueIndex('friendships_pair_index').on(sql`least(requester_id, addressee_id)`, sql`greatest(requester_id, addressee_id)`)],
+  table => [
+    index().on(table.requesterId),
+    index().on(table.addresseeId),
+    uniqueIndex('friendships_pair_index').on(
+      sql`least(requester_id, addressee_id)`,
+      sql`greatest(requester_id, addressee_id)`,
+    ),
+  ],
 );
 
 export const blocks = pgTable(

@@ -6,7 +6,10 @@ import {groupMembers, groups} from './tables.ts';
 
 /** The groups of which `userId` is a member; with `groupId`, that one only. Members are in joining order. */
 export function listGroups(executor: Executor, userId: string, groupId?: string): Promise<Group[]> {
-  const ownGroupIds = executor.select({id: groupMembers.groupId}).from(groupMembers).where(eq(groupMembers.userId, userId));
+  const ownGroupIds = executor
+    .select({id: groupMembers.groupId})
+    .from(groupMembers)
+    .where(eq(groupMembers.userId, userId));
   return executor
     .select({
       id: groups.id,
@@ -25,18 +28,29 @@ export function listGroups(executor: Executor, userId: string, groupId?: string)
 }
 
 export async function lockGroupRow(transaction: Transaction, groupId: string): Promise<void> {
-  await transaction.select({id: groups.id}).from(groups).where(eq(groups.id, groupId)).for('update');
+  await transaction
+    .select({id: groups.id})
+    .from(groups)
+    .where(eq(groups.id, groupId))
+    .for('update');
 }
 
 export function countOwnedGroups(executor: Executor, ownerId: string): Promise<number> {
   return executor.$count(groups, eq(groups.ownerId, ownerId));
 }
 
-export async function insertGroup(executor: Executor, group: typeof groups.$inferInsert): Promise<string> {
+export async function insertGroup(
+  executor: Executor,
+  group: typeof groups.$inferInsert,
+): Promise<string> {
   return getFirstRow(await executor.insert(groups).values(group).returning()).id;
 }
 
-export async function updateGroup(executor: Executor, groupId: string, update: {name: string} | {ownerId: string}): Promise<void> {
+export async function updateGroup(
+  executor: Executor,
+  groupId: string,
+  update: {name: string} | {ownerId: string},
+): Promise<void> {
   await executor.update(groups).set(update).where(eq(groups.id, groupId));
 }
 
@@ -44,12 +58,25 @@ export async function deleteGroup(executor: Executor, groupId: string): Promise<
   await executor.delete(groups).where(eq(groups.id, groupId));
 }
 
-export async function insertMembers(executor: Executor, groupId: string, userIds: string[], joinedAt: Date): Promise<void> {
+export async function insertMembers(
+  executor: Executor,
+  groupId: string,
+  userIds: string[],
+  joinedAt: Date,
+): Promise<void> {
   if (userIds.length > 0) {
-    await executor.insert(groupMembers).values(userIds.map(userId => ({groupId, userId, joinedAt})));
+    await executor
+      .insert(groupMembers)
+      .values(userIds.map(userId => ({groupId, userId, joinedAt})));
   }
 }
 
-export async function deleteMember(executor: Executor, groupId: string, userId: string): Promise<void> {
-  await executor.delete(groupMembers).where(and(eq(groupMembers.groupId, groupId), eq(groupMembers.userId, userId)));
+export async function deleteMember(
+  executor: Executor,
+  groupId: string,
+  userId: string,
+): Promise<void> {
+  await executor
+    .delete(groupMembers)
+    .where(and(eq(groupMembers.groupId, groupId), eq(groupMembers.userId, userId)));
 }

@@ -1,6 +1,12 @@
 import {defineRoute} from '../../http/route.ts';
 import {createListSchema, idParamsSchema} from '../../http/schemas.ts';
-import {groupNameSchema, groupSchema, memberIdsSchema, memberParamsSchema, newGroupSchema} from './schemas.ts';
+import {
+  groupNameSchema,
+  groupSchema,
+  memberIdsSchema,
+  memberParamsSchema,
+  newGroupSchema,
+} from './schemas.ts';
 import * as service from './service.ts';
 
 const OWNER_PROBLEMS = {403: ['forbidden'], 404: ['not_found']};
@@ -13,7 +19,9 @@ export const groupRoutes = [
     summary: 'The groups of which the player is a member',
     access: 'player',
     response: createListSchema(groupSchema),
-    handle: async ({context, session}) => ({items: await service.listGroups(context.database, session.userId)}),
+    handle: async ({context, session}) => ({
+      items: await service.listGroups(context.database, session.userId),
+    }),
   }),
   defineRoute({
     method: 'post',
@@ -26,7 +34,8 @@ export const groupRoutes = [
     status: 201,
     isIdempotent: true,
     problems: {422: ['not_a_friend', 'group_full', 'group_limit_reached']},
-    handle: ({context, session, body, idempotencyKey}) => service.createGroup(context, session.userId, body, idempotencyKey),
+    handle: ({context, session, body, idempotencyKey}) =>
+      service.createGroup(context, session.userId, body, idempotencyKey),
   }),
   defineRoute({
     method: 'patch',
@@ -37,7 +46,8 @@ export const groupRoutes = [
     params: idParamsSchema,
     body: groupNameSchema,
     problems: OWNER_PROBLEMS,
-    handle: ({context, session, params, body}) => service.renameGroup(context, session.userId, params.id, body.name),
+    handle: ({context, session, params, body}) =>
+      service.renameGroup(context, session.userId, params.id, body.name),
   }),
   defineRoute({
     method: 'delete',
@@ -58,7 +68,8 @@ export const groupRoutes = [
     params: idParamsSchema,
     body: memberIdsSchema,
     problems: {...OWNER_PROBLEMS, 422: ['not_a_friend', 'group_full']},
-    handle: ({context, session, params, body}) => service.addMembers(context, session.userId, params.id, body.memberIds),
+    handle: ({context, session, params, body}) =>
+      service.addMembers(context, session.userId, params.id, body.memberIds),
   }),
   defineRoute({
     method: 'delete',
@@ -68,6 +79,7 @@ export const groupRoutes = [
     access: 'owner',
     params: memberParamsSchema,
     problems: OWNER_PROBLEMS,
-    handle: ({context, session, params}) => service.removeMember(context, session.userId, params.id, params.userId),
+    handle: ({context, session, params}) =>
+      service.removeMember(context, session.userId, params.id, params.userId),
   }),
 ];

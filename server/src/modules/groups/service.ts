@@ -25,7 +25,11 @@ async function getGroup(executor: Executor, userId: string, groupId: string): Pr
 }
 
 /** Throws a 404 unless `userId` is a member. */
-export async function lockGroup(transaction: Transaction, userId: string, groupId: string): Promise<Group> {
+export async function lockGroup(
+  transaction: Transaction,
+  userId: string,
+  groupId: string,
+): Promise<Group> {
   await queries.lockGroupRow(transaction, groupId);
   return getGroup(transaction, userId, groupId);
 }
@@ -51,7 +55,12 @@ function changeGroup(
   });
 }
 
-async function insertFriendsAsMembers(transaction: Transaction, group: Group, memberIds: string[], now: Date): Promise<void> {
+async function insertFriendsAsMembers(
+  transaction: Transaction,
+  group: Group,
+  memberIds: string[],
+  now: Date,
+): Promise<void> {
   const currentIds = getMemberIds(group);
   const newIds = [...new Set(memberIds)].filter(id => !currentIds.includes(id));
   if (currentIds.length + newIds.length > MAX_MEMBER_COUNT) {
@@ -61,40 +70,81 @@ async function insertFriendsAsMembers(transaction: Transaction, group: Group, me
   if (!newIds.every(id => friendIds.includes(id))) {
     throw new ProblemError(422, 'not_a_friend', "memberIds must contain only the owner's friends");
   }
-  await queries.insertMembers(transaction, group.id, await retainExistingUserIds(transaction, newIds), now);
+  await queries.insertMembers(
+    transaction,
+    group.id,
+    await retainExistingUserIds(transaction, newIds),
+    now,
+  );
   await publishChange(transaction, 'contacts_changed', newIds);
 }
 
-export async function createGroup(context: Context, userId: string, {name, memberIds}: NewGroup, idempotencyKey: string | undefined): Promise<Group> {
-  const groupId = await createIdempotently(context, {userId, idempotencyKey, resourceType: 'group'}, async transaction => {
-    if ((await queries.countOwnedGroups(transaction, userId)) >= MAX_OWNED_GROUP_COUNT) {
-      throw new ProblemError(422, 'group_limit_reached', `A player can own ${MAX_OWNED_GROUP_COUNT} groups`);
-    }
-    const now = context.clock.now();
-    const id = await queries.insertGroup(transaction, {ownerId: userId, name, createdAt: now});
-    await queries.insertMembers(transaction, id, [userId], now);
-    await insertFriendsAsMembers(transaction, await getGroup(transaction, userId, id), memberIds, now);
-    return id;
-  });
+export async function createGroup(
+  context: Context,
+  userId: string,
+  {name, memberIds}: NewGroup,
+  idempotencyKey: string | undefined,
+): Promise<Group> {
+  const groupId = await createIdempotently(
+    context,
+    {userId, idempotencyKey, resourceType: 'group'},
+    async transaction => {
+      if ((await queries.countOwnedGroups(transaction, userId)) >= MAX_OWNED_GROUP_COUNT) {
+        throw new ProblemError(
+          422,
+          'group_limit_reached',
+          `A player can own ${MAX_OWNED_GROUP_COUNT} groups`,
+        );
+      }
+      const now = context.clock.now();
+      const id = await queries.insertGroup(transaction, {ownerId: userId, name, createdAt: now});
+      await queries.insertMembers(transaction, id, [userId], now);
+      await insertFriendsAsMembers(
+        transaction,
+        await getGroup(transaction, userId, id),
+        memberIds,
+        now,
+      );
+      return id;
+    },
+  );
   return getGroup(context.database, userId, groupId);
 }
 
-export function renameGroup(context: Context, userId: string, groupId: string, name: string): Promise<void> {
-  return changeGroup(context, userId, groupId, transaction => queries.updateGroup(transaction, groupId, {name}));
+export function renameGroup(
+  context: Context,
+  userId: string,
+  groupId: string,
+  name: string,
+): Promise<void> {
+  return changeGroup(context, userId, groupId, transaction =>
+    queries.updateGroup(transaction, groupId, {name}),
+  );
 }
 
-export function addMembers(context: Context, userId: string, groupId: string, memberIds: string[]): Promise<void> {
+export function addMembers(
+  context: Context,
+  userId: string,
+  groupId: string,
+  memberIds: string[],
+): Promise<void> {
   return changeGroup(context, userId, groupId, (transaction, group) =>
     insertFriendsAsMembers(transaction, group, memberIds, context.clock.now()),
   );
 }
 
 export function deleteGroup(context: Context, userId: string, groupId: string): Promise<void> {
-  return changeGroup(context, userId, groupId, transaction => queries.deleteGroup(transaction, groupId));
+  return changeGroup(context, userId, groupId, transaction =>
+    queries.deleteGroup(transaction, groupId),
+  );
 }
 
 /** An owner's group passes to the member who joined first. A group without members is deleted. */
-async function removeFromGroup(transaction: Transaction, group: Group, memberId: string): Promise<void> {
+async function removeFromGroup(
+  transaction: Transaction,
+  group: Group,
+  memberId: string,
+): Promise<void> {
   await queries.deleteMember(transaction, group.id, memberId);
   if (group.ownerId === memberId) {
     const successorId = getMemberIds(group).find(id => id !== memberId);
@@ -108,7 +158,12 @@ async function removeFromGroup(transaction: Transaction, group: Group, memberId:
 }
 
 /** The owner removes any member; a member removes only themselves. */
-export function removeMember({database}: Context, userId: string, groupId: string, memberId: string): Promise<void> {
+export function removeMember(
+  {database}: Context,
+  userId: string,
+  groupId: string,
+  memberId: string,
+): Promise<void> {
   return database.transaction(async transaction => {
     const group = await lockGroup(transaction, userId, groupId);
     if (memberId !== userId) {
@@ -118,7 +173,10 @@ export function removeMember({database}: Context, userId: string, groupId: strin
   });
 }
 
-export async function removeUserFromGroups(transaction: Transaction, userId: string): Promise<void> {
+export async function removeUserFromGroups(
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
   for (const {id} of await queries.listGroups(transaction, userId)) {
     await queries.lockGroupRow(transaction, id);
   }

@@ -7,7 +7,9 @@ export const groups = pgTable(
   {
     id: createIdColumn(),
     /** Always a member. */
-    ownerId: uuid().notNull().references(() => users.id),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
     name: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
   },
@@ -17,8 +19,12 @@ export const groups = pgTable(
 export const groupMembers = pgTable(
   'group_members',
   {
-    groupId: uuid().notNull().references(() => groups.id, {onDelete: 'cascade'}),
-    userId: uuid().notNull().references(() => users.id, {onDelete: 'cascade'}),
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, {onDelete: 'cascade'}),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, {onDelete: 'cascade'}),
     joinedAt: createTimestampColumn().notNull(),
   },
   table => [primaryKey({columns: [table.groupId, table.userId]}), index().on(table.userId)],

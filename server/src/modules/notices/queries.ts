@@ -5,7 +5,10 @@ import {courts, locations} from '../locations/tables.ts';
 import {reservations} from '../reservations/tables.ts';
 import {notices} from './tables.ts';
 
-export async function insertNotice(executor: Executor, notice: typeof notices.$inferInsert): Promise<void> {
+export async function insertNotice(
+  executor: Executor,
+  notice: typeof notices.$inferInsert,
+): Promise<void> {
   await executor.insert(notices).values(notice).onConflictDoNothing();
 }
 
@@ -36,6 +39,14 @@ export function countUnreadNotices(executor: Executor, userId: string): Promise<
   return executor.$count(notices, matchUnreadNotices(userId));
 }
 
-export async function markNoticesRead(executor: Executor, userId: string, until: Date, readAt: Date): Promise<void> {
-  await executor.update(notices).set({readAt}).where(and(matchUnreadNotices(userId), lte(notices.createdAt, until)));
+export async function markNoticesRead(
+  executor: Executor,
+  userId: string,
+  until: Date,
+  readAt: Date,
+): Promise<void> {
+  await executor
+    .update(notices)
+    .set({readAt})
+    .where(and(matchUnreadNotices(userId), lte(notices.createdAt, until)));
 }

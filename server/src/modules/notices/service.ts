@@ -18,5 +18,9 @@ export async function createReservationNotice(
 
 export async function listNotices(executor: Executor, noticeIds: string[]): Promise<Notice[]> {
   const rows = noticeIds.length === 0 ? [] : await queries.listNoticeRows(executor, noticeIds);
-  return rows.map(row => ({...row, type: 'reservation_cancelled', createdAt: row.createdAt.toISOString()}));
+  return rows.map(row => ({
+    ...row,
+    type: 'reservation_cancelled',
+    createdAt: row.createdAt.toISOString(),
+  }));
 }

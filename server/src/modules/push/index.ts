@@ -12,7 +12,8 @@ export const pushModule: ServerModule = {
       summary: "Register the device's push token for this session",
       access: 'player',
       body: pushTokenSchema,
-      handle: ({context, session, body}) => context.pushGateway.register({sessionId: session.id, value: body.token}),
+      handle: ({context, session, body}) =>
+        context.pushGateway.register({sessionId: session.id, value: body.token}),
     }),
   ],
   socketMessageSchemas: [pushMessageSchema],

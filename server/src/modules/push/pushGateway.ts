@@ -23,5 +23,7 @@ export function createSocketPushGateway(database: Database): PushGateway {
 }
 
 export function subscribeToPushEvents({eventBus, sockets}: Context): void {
-  eventBus.subscribe(pushTopic, ({userIds, payload}) => sockets.sendToUsers(userIds, {type: 'push', payload}));
+  eventBus.subscribe(pushTopic, ({userIds, payload}) =>
+    sockets.sendToUsers(userIds, {type: 'push', payload}),
+  );
 }

@@ -6,6 +6,9 @@ import {type PushToken, pushTokens} from './tables.ts';
 export function savePushToken(database: Database, token: PushToken): Promise<void> {
   return database.transaction(async transaction => {
     await transaction.delete(pushTokens).where(eq(pushTokens.value, token.value));
-    await transaction.insert(pushTokens).values(token).onConflictDoUpdate({target: pushTokens.sessionId, set: token});
+    await transaction
+      .insert(pushTokens)
+      .values(token)
+      .onConflictDoUpdate({target: pushTokens.sessionId, set: token});
   });
 }

@@ -42,7 +42,14 @@ export async function updateUserRow(
 }
 
 /** Returns the ids that exist, and keeps those accounts from being deleted until the transaction ends. */
-export async function retainExistingUserIds(transaction: Transaction, userIds: string[]): Promise<string[]> {
-  const rows = await transaction.select({id: users.id}).from(users).where(inArray(users.id, userIds)).for('key share');
+export async function retainExistingUserIds(
+  transaction: Transaction,
+  userIds: string[],
+): Promise<string[]> {
+  const rows = await transaction
+    .select({id: users.id})
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .for('key share');
   return rows.map(row => row.id);
 }

@@ -18,7 +18,9 @@ export const userSchema = settingsSchema
   })
   .meta({id: 'User'});
 
-export const playerReferenceSchema = z.object({id: idSchema, displayName: z.string()}).meta({id: 'PlayerReference'});
+export const playerReferenceSchema = z
+  .object({id: idSchema, displayName: z.string()})
+  .meta({id: 'PlayerReference'});
 
 const displayNameSchema = createTextSchema(2, 30).refine(
   name => /[\p{L}\p{N}\p{S}]/u.test(name.replace(/\p{Default_Ignorable_Code_Point}/gu, '')),

@@ -7,23 +7,27 @@ export function createSearchName(name: SQL): SQL {
   return sql`replace(lower(regexp_replace(normalize(${name}, NFD), '[\\u0300-\\u036f]', '', 'g')), '-', ' ')`;
 }
 
-export const users = pgTable('users', {
-  id: createIdColumn(),
-  /** Trimmed and lower-case. */
-  email: text().notNull().unique(),
-  displayName: text(),
-  searchName: text().generatedAlwaysAs(createSearchName(sql`display_name`)),
-  language: text({enum: ['en', 'nl', 'fr']})
-    .notNull()
-    .default('en'),
-  rating: integer().notNull().default(1000),
-  pushEnabled: boolean().notNull().default(true),
-  buzzEmailEnabled: boolean().notNull().default(true),
-  checkInsFriendsOnly: boolean().notNull().default(false),
-  createdAt: createTimestampColumn().notNull(),
-}, () => [
-  index('users_search_name_prefix_index').on(sql`search_name COLLATE "C"`),
-  index('users_search_name_trigram_index').using('gin', sql`search_name gin_trgm_ops`),
-]);
+export const users = pgTable(
+  'users',
+  {
+    id: createIdColumn(),
+    /** Trimmed and lower-case. */
+    email: text().notNull().unique(),
+    displayName: text(),
+    searchName: text().generatedAlwaysAs(createSearchName(sql`display_name`)),
+    language: text({enum: ['en', 'nl', 'fr']})
+      .notNull()
+      .default('en'),
+    rating: integer().notNull().default(1000),
+    pushEnabled: boolean().notNull().default(true),
+    buzzEmailEnabled: boolean().notNull().default(true),
+    checkInsFriendsOnly: boolean().notNull().default(false),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  () => [
+    index('users_search_name_prefix_index').on(sql`search_name COLLATE "C"`),
+    index('users_search_name_trigram_index').using('gin', sql`search_name gin_trgm_ops`),
+  ],
+);
 
 export type UserRow = typeof users.$inferSelect;
