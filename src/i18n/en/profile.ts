@@ -21,6 +21,59 @@ export default {
     one: "{{count}} end hasn't been sent yet. If you sign out now, it's lost.",
     other: "{{count}} ends haven't been sent yet. If you sign out now, they're lost.",
   },
+  privacy: 'Privacy',
+  export: 'Export my data',
+  notifications: {
+    title: 'Notifications',
+    offline: 'Changing these settings needs a connection.',
+    explanation: 'Every Buzz appears in your inbox, whatever you choose here.',
+  },
+  switches: {
+    pushEnabled: {
+      title: 'Buzz notifications',
+      description: 'Shown while Carreau is open.',
+    },
+    buzzEmailEnabled: {
+      title: 'Buzz by e-mail',
+      description: "When a Buzz hasn't reached your phone after a minute.",
+    },
+    checkInsFriendsOnly: {
+      title: 'Show my check-ins to friends only',
+      description: 'Others see only how many players are there.',
+    },
+  },
+  deletion: {
+    title: 'Delete account',
+    action: 'Delete my account',
+    removed: 'What is deleted',
+    kept: 'What stays',
+    identity: {
+      title: 'Your profile',
+      description: 'Name, e-mail address, delivery addresses and playing strength.',
+    },
+    social: {
+      title: 'Friends and Buzzes',
+      description: 'Your friendships, your Buzzes and your replies.',
+    },
+    activity: {
+      title: 'Reservations and rankings',
+      description: 'Your check-in too. A game in progress is abandoned.',
+    },
+    games: {
+      title: 'Past games',
+      description: 'Other players keep them, with you as “Former player”.',
+    },
+    shared: {
+      title: 'Locations and groups',
+      description: 'Locations you registered stay on the map. Your groups pass to another member.',
+    },
+    offline: 'Deleting your account needs a connection.',
+    confirmTitle: 'Delete your account for good?',
+    confirmMessage:
+      "This deletes {{email}} and can't be undone. Past games and locations stay, without your name.",
+    confirm: 'Delete for good',
+    done: 'Your account has been deleted',
+  },
   about: {
     title: 'About Carreau',
     version: 'Version {{version}}',

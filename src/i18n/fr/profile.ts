@@ -26,6 +26,60 @@ export default {
     other:
       '{{count}} mènes n’ont pas encore été envoyées. Elles seront perdues si vous vous déconnectez.',
   },
+  privacy: 'Confidentialité',
+  export: 'Exporter mes données',
+  notifications: {
+    title: 'Notifications',
+    offline: 'Il faut une connexion pour modifier ces réglages.',
+    explanation: 'Chaque Buzz arrive dans votre boîte, quels que soient ces réglages.',
+  },
+  switches: {
+    pushEnabled: {
+      title: 'Notifications de Buzz',
+      description: 'Affichées quand Carreau est ouvert.',
+    },
+    buzzEmailEnabled: {
+      title: 'Buzz par e-mail',
+      description: 'Quand un Buzz n’a pas atteint votre téléphone après une minute.',
+    },
+    checkInsFriendsOnly: {
+      title: 'Montrer ma présence à mes amis seulement',
+      description: 'Les autres ne voient que le nombre de joueurs.',
+    },
+  },
+  deletion: {
+    title: 'Supprimer le compte',
+    action: 'Supprimer mon compte',
+    removed: 'Ce qui est supprimé',
+    kept: 'Ce qui reste',
+    identity: {
+      title: 'Votre profil',
+      description: 'Nom, adresse e-mail, adresses de livraison et niveau de jeu.',
+    },
+    social: {
+      title: 'Amis et Buzz',
+      description: 'Vos amis, vos Buzz et vos réponses.',
+    },
+    activity: {
+      title: 'Réservations et classements',
+      description: 'Votre présence aussi. Une partie en cours est abandonnée.',
+    },
+    games: {
+      title: 'Parties jouées',
+      description: 'Les autres joueurs les gardent, avec la mention « Ancien joueur ».',
+    },
+    shared: {
+      title: 'Lieux et groupes',
+      description:
+        'Les lieux que vous avez ajoutés restent sur la carte. Vos groupes passent à un autre membre.',
+    },
+    offline: 'Il faut une connexion pour supprimer votre compte.',
+    confirmTitle: 'Supprimer définitivement votre compte ?',
+    confirmMessage:
+      'Le compte {{email}} sera supprimé sans retour possible. Les parties et les lieux restent, sans votre nom.',
+    confirm: 'Supprimer définitivement',
+    done: 'Votre compte a été supprimé',
+  },
   about: {
     title: 'À propos de Carreau',
     version: 'Version {{version}}',

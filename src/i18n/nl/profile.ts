@@ -25,6 +25,60 @@ export default {
     one: '{{count}} mène is nog niet verstuurd. Als je nu uitlogt, gaat die verloren.',
     other: '{{count}} mènes zijn nog niet verstuurd. Als je nu uitlogt, gaan die verloren.',
   },
+  privacy: 'Privacy',
+  export: 'Mijn gegevens exporteren',
+  notifications: {
+    title: 'Meldingen',
+    offline: 'Voor het wijzigen heb je verbinding nodig.',
+    explanation: 'Elke Buzz komt in je inbox, wat je hier ook kiest.',
+  },
+  switches: {
+    pushEnabled: {
+      title: 'Buzz-meldingen',
+      description: 'Verschijnen zolang Carreau open is.',
+    },
+    buzzEmailEnabled: {
+      title: 'Buzz per e-mail',
+      description: 'Als een Buzz je telefoon na een minuut niet heeft bereikt.',
+    },
+    checkInsFriendsOnly: {
+      title: 'Toon mijn check-ins alleen aan vrienden',
+      description: 'Anderen zien alleen hoeveel spelers er zijn.',
+    },
+  },
+  deletion: {
+    title: 'Account verwijderen',
+    action: 'Verwijder mijn account',
+    removed: 'Dit verdwijnt',
+    kept: 'Dit blijft',
+    identity: {
+      title: 'Je profiel',
+      description: 'Naam, e-mailadres, bezorgadressen en speelsterkte.',
+    },
+    social: {
+      title: 'Vrienden en Buzzes',
+      description: 'Je vriendschappen, je Buzzes en je antwoorden.',
+    },
+    activity: {
+      title: 'Reserveringen en ranglijsten',
+      description: 'Ook je check-in. Een lopende partij wordt afgebroken.',
+    },
+    games: {
+      title: 'Gespeelde partijen',
+      description: 'Andere spelers houden ze, met jou als “Oud-speler”.',
+    },
+    shared: {
+      title: 'Locaties en groepen',
+      description:
+        'Locaties die je toevoegde blijven op de kaart. Je groepen gaan naar een ander lid.',
+    },
+    offline: 'Voor het verwijderen heb je verbinding nodig.',
+    confirmTitle: 'Je account definitief verwijderen?',
+    confirmMessage:
+      'Je verwijdert {{email}} en dat kan niet ongedaan worden gemaakt. Partijen en locaties blijven, zonder je naam.',
+    confirm: 'Definitief verwijderen',
+    done: 'Je account is verwijderd',
+  },
   about: {
     title: 'Over Carreau',
     version: 'Versie {{version}}',

@@ -14,6 +14,7 @@ import {Text} from 'components/Text';
 import {LANGUAGES, useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {NameSheet} from './NameSheet';
+import {PrivacySection} from './PrivacySection';
 import {useStyles} from './styles';
 import {useProfileViewModel} from './useProfileViewModel';
 
@@ -94,6 +95,11 @@ export function ProfileScene() {
       <SectionHeader title={t('profile.settings')} />
       <ListCard>
         <ListRow
+          icon="notifications"
+          title={t('profile.notifications.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <ListRow
           icon="language"
           title={t('profile.language')}
           subtitle={languageLabels[preferences.language]}
@@ -111,11 +117,17 @@ export function ProfileScene() {
           onPress={() => navigation.navigate('About')}
         />
       </ListCard>
+      <PrivacySection />
       <Button
         variant="secondary"
         icon="log-out-outline"
         label={t('profile.signOut')}
         onPress={() => openSheet('signOut')}
+      />
+      <Button
+        variant="text"
+        label={t('profile.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
       />
 
       {visibleSheet === 'name' && <NameSheet onClose={closeSheet} />}

@@ -1,0 +1,9 @@
+import {createStylesHook, spacing} from 'theme';
+
+export const useStyles = createStylesHook(() => ({
+  row: {flexDirection: 'row', alignItems: 'center'},
+  profile: {flex: 1},
+  profileBesideActions: {flex: 1, paddingRight: spacing.sm},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingRight: spacing.md},
+  stackedActions: {paddingLeft: spacing.lg, paddingBottom: spacing.md},
+}));

@@ -1,0 +1,48 @@
+import {parseISO} from 'date-fns/parseISO';
+import {View} from 'react-native';
+import {Button} from 'components/Button';
+import {ItemHeading} from 'components/BuzzCard/ItemHeading';
+import {Card} from 'components/Card';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import type {Schemas} from 'data/api';
+import {useTranslation} from 'i18n';
+import {useStackNavigation} from 'navigation/hooks';
+import {useStyles} from './styles';
+
+export function NoticeCard({notice}: {notice: Schemas['Notice']}) {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  const {t, formatDate, formatTime, formatTimeAgo, formatCourtLabel} = useTranslation();
+  const start = parseISO(notice.localStart);
+  return (
+    <Card>
+      <ItemHeading
+        leading={
+          <View style={styles.noticeIcon}>
+            <Icon name="calendar" size={20} color="highlightText" />
+          </View>
+        }
+        title={notice.location.name}
+        subtitle={formatTimeAgo(notice.createdAt)}
+        isUnread={notice.isUnread}
+      />
+      <Text variant="reading">
+        {t('buzz.notice.cancelled', {
+          court: formatCourtLabel(notice.courtLabel),
+          date: formatDate(start, 'EEEE d MMMM'),
+          time: formatTime(start),
+        })}
+      </Text>
+      {notice.reason ? (
+        <Text color="textMuted">{t('buzz.notice.reason', {reason: notice.reason})}</Text>
+      ) : null}
+      <Button
+        isCompact
+        variant="secondary"
+        label={t('profile.reservations')}
+        onPress={() => navigation.navigate('MyReservations')}
+      />
+    </Card>
+  );
+}

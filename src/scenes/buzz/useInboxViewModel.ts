@@ -1,0 +1,33 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
+import {useFriends} from 'data/queries/friends';
+import {useInbox, useMarkInboxRead, useUnreadCount} from 'data/queries/inbox';
+import {useIsForeground} from 'hooks/useIsForeground';
+import {useNotificationPermission} from 'hooks/useNotificationPermission';
+
+export function useInboxViewModel() {
+  const query = useInbox();
+  const friendsQuery = useFriends();
+  const {mutate: markRead} = useMarkInboxRead();
+  const {isMissing: isPermissionMissing} = useNotificationPermission();
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const hasUnreadItems = useUnreadCount() > 0;
+  const newestTime = query.data?.[0]?.createdAt;
+  const hasFriends = Boolean(friendsQuery.data?.friends.length);
+
+  useEffect(() => {
+    if (isFocused && isForeground && hasUnreadItems && newestTime) {
+      markRead(newestTime);
+    }
+  }, [hasUnreadItems, isFocused, isForeground, markRead, newestTime]);
+
+  return {
+    query,
+    hasFriends,
+    // Without friends or Buzzes, there is nothing to be notified of yet.
+    isPermissionBannerVisible: isPermissionMissing && (hasFriends || newestTime !== undefined),
+    refresh: () => Promise.all([query.refetch(), friendsQuery.refetch()]),
+    loadMore: () => query.hasNextPage && query.fetchNextPage({cancelRefetch: false}),
+  };
+}
