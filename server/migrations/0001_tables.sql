@@ -18,6 +18,26 @@ CREATE TABLE "sign_in_codes" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "buzz_recipients" (
+	"buzz_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reply" text,
+	"delivered_at" timestamp (3) with time zone,
+	"read_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "buzz_recipients_buzz_id_user_id_pk" PRIMARY KEY("buzz_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "buzzes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"group_id" uuid,
+	"location_id" uuid,
+	"proposed_at" timestamp (3) with time zone,
+	"message" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "check_ins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -149,6 +169,20 @@ CREATE TABLE "leaderboard_entries" (
 	CONSTRAINT "leaderboard_entries_location_id_user_id_pk" PRIMARY KEY("location_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "group_members" (
+	"group_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "group_members_group_id_user_id_pk" PRIMARY KEY("group_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "groups" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_keys" (
 	"user_id" uuid NOT NULL,
 	"key" text NOT NULL,
@@ -241,6 +275,11 @@ CREATE TABLE "operator_sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"location_id" uuid NOT NULL,
@@ -291,6 +330,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text,
+	"search_name" text GENERATED ALWAYS AS (replace(lower(regexp_replace(normalize(display_name, NFD), '[\u0300-\u036f]', '', 'g')), '-', ' ')) STORED,
 	"language" text DEFAULT 'en' NOT NULL,
 	"rating" integer DEFAULT 1000 NOT NULL,
 	"push_enabled" boolean DEFAULT true NOT NULL,
@@ -301,6 +341,11 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buzz_recipients" ADD CONSTRAINT "buzz_recipients_buzz_id_buzzes_id_fk" FOREIGN KEY ("buzz_id") REFERENCES "public"."buzzes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buzz_recipients" ADD CONSTRAINT "buzz_recipients_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buzzes" ADD CONSTRAINT "buzzes_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buzzes" ADD CONSTRAINT "buzzes_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "buzzes" ADD CONSTRAINT "buzzes_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "access_requests" ADD CONSTRAINT "access_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -325,11 +370,15 @@ ALTER TABLE "games" ADD CONSTRAINT "games_location_id_locations_id_fk" FOREIGN K
 ALTER TABLE "games" ADD CONSTRAINT "games_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leaderboard_entries" ADD CONSTRAINT "leaderboard_entries_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leaderboard_entries" ADD CONSTRAINT "leaderboard_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "courts" ADD CONSTRAINT "courts_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_reservation_id_reservations_id_fk" FOREIGN KEY ("reservation_id") REFERENCES "public"."reservations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_location_id_locations_id_fk" FOREIGN KEY ("location_id") REFERENCES "public"."locations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_court_id_courts_id_fk" FOREIGN KEY ("court_id") REFERENCES "public"."courts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -341,6 +390,10 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_last_used_at_index" ON "sessions" USING btree ("last_used_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_email_hash_created_at_index" ON "sign_in_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_ip_hash_created_at_index" ON "sign_in_codes" USING btree ("ip_hash","created_at");--> statement-breakpoint
+CREATE INDEX "buzz_recipients_user_id_created_at_buzz_id_index" ON "buzz_recipients" USING btree ("user_id","created_at","buzz_id");--> statement-breakpoint
+CREATE INDEX "buzz_recipients_unread_index" ON "buzz_recipients" USING btree ("user_id") WHERE read_at IS NULL;--> statement-breakpoint
+CREATE INDEX "buzzes_sender_id_created_at_id_index" ON "buzzes" USING btree ("sender_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "buzzes_group_id_index" ON "buzzes" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "check_ins_location_id_expires_at_index" ON "check_ins" USING btree ("location_id","expires_at");--> statement-breakpoint
 CREATE INDEX "access_requests_user_id_index" ON "access_requests" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "access_requests_status_created_at_index" ON "access_requests" USING btree ("status","created_at");--> statement-breakpoint
@@ -351,6 +404,7 @@ CREATE INDEX "opening_slots_club_id_index" ON "opening_slots" USING btree ("club
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "friendships_requester_id_index" ON "friendships" USING btree ("requester_id");--> statement-breakpoint
 CREATE INDEX "friendships_addressee_id_index" ON "friendships" USING btree ("addressee_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "friendships_pair_index" ON "friendships" USING btree (least(requester_id, addressee_id),greatest(requester_id, addressee_id));--> statement-breakpoint
 CREATE INDEX "ends_entered_by_index" ON "ends" USING btree ("entered_by");--> statement-breakpoint
 CREATE INDEX "game_commands_user_id_client_id_index" ON "game_commands" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "game_players_game_id_index" ON "game_players" USING btree ("game_id");--> statement-breakpoint
@@ -362,6 +416,8 @@ CREATE INDEX "games_location_id_index" ON "games" USING btree ("location_id") WH
 CREATE INDEX "games_created_by_index" ON "games" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_user_id_index" ON "leaderboard_entries" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "leaderboard_entries_ranking" ON "leaderboard_entries" USING btree ("location_id","points" DESC NULLS FIRST,"wins" DESC NULLS FIRST,"reached_at","user_id");--> statement-breakpoint
+CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "courts_location_id_number_index" ON "courts" USING btree ("location_id","number");--> statement-breakpoint
 CREATE INDEX "locations_created_by_created_at_index" ON "locations" USING btree ("created_by","created_at");--> statement-breakpoint
@@ -370,6 +426,7 @@ CREATE INDEX "locations_nearby_index" ON "locations" USING gist ("unit_vector") 
 CREATE INDEX "locations_nearby_club_index" ON "locations" USING gist ("unit_vector") WHERE status = 'active' AND is_club;--> statement-breakpoint
 CREATE INDEX "locations_nearby_reservations_index" ON "locations" USING gist ("unit_vector") WHERE status = 'active' AND uses_reservations;--> statement-breakpoint
 CREATE INDEX "notices_user_id_created_at_index" ON "notices" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "push_tokens_value_index" ON "push_tokens" USING btree ("value");--> statement-breakpoint
 CREATE INDEX "reports_user_id_index" ON "reports" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_resolved_at_created_at_index" ON "reports" USING btree ("resolved_at","created_at");--> statement-breakpoint
 CREATE INDEX "reservations_user_id_start_index" ON "reservations" USING btree ("user_id","start");--> statement-breakpoint
@@ -377,4 +434,6 @@ CREATE INDEX "reservations_court_id_start_index" ON "reservations" USING btree (
 CREATE INDEX "sticker_requests_user_id_created_at_index" ON "sticker_requests" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "sticker_requests_status_created_at_index" ON "sticker_requests" USING btree ("status","created_at");--> statement-breakpoint
 CREATE INDEX "stickers_request_id_index" ON "stickers" USING btree ("request_id");--> statement-breakpoint
-CREATE INDEX "stickers_court_id_index" ON "stickers" USING btree ("court_id");
+CREATE INDEX "stickers_court_id_index" ON "stickers" USING btree ("court_id");--> statement-breakpoint
+CREATE INDEX "users_search_name_prefix_index" ON "users" USING btree (search_name COLLATE "C");--> statement-breakpoint
+CREATE INDEX "users_search_name_trigram_index" ON "users" USING gin (search_name gin_trgm_ops);

@@ -5,7 +5,7 @@ const MAX_NAME_COUNT = 3;
 
 /** "Anouk and Maud", or "Anouk, Maud and 4 others". */
 function formatFirstNames(players: {displayName: string}[], {t, formatList}: Translator): string {
-  const names = players.map(player => player.displayName.split(' ')[0]);
+  const names = players.map(player => player.displayName.replace(/ .*/, ''));
   const shownCount = MAX_NAME_COUNT - 1;
   return formatList(
     names.length <= MAX_NAME_COUNT
