@@ -3,7 +3,7 @@ import type {Executor} from '../../db/database.ts';
 import {sessions, signInCodes} from '../auth/tables.ts';
 import {buzzes, buzzRecipients} from '../buzzes/tables.ts';
 import {checkIns} from '../checkIns/tables.ts';
-import {clubAdmins, clubs} from '../clubs/tables.ts';
+import {accessRequests, clubAdmins, clubs} from '../clubs/tables.ts';
 import {leaderboardEntries} from '../games/tables.ts';
 import {courts, locations} from '../locations/tables.ts';
 import {reports} from '../reports/tables.ts';
@@ -65,6 +65,10 @@ export async function listOwnRows(executor: Executor, userId: string) {
       .from(clubAdmins)
       .innerJoin(clubs, eq(clubs.id, clubAdmins.clubId))
       .where(eq(clubAdmins.userId, userId)),
+    accessRequests: await executor
+      .select()
+      .from(accessRequests)
+      .where(eq(accessRequests.userId, userId)),
     stickerRequests: await executor
       .select()
       .from(stickerRequests)
