@@ -3,6 +3,7 @@ import type {Feature} from '../types';
 import {accountFeature} from './account';
 import {courtsFeature} from './courts';
 import {gamesFeature} from './games';
+import {historyFeature} from './history';
 import {reservationsFeature} from './reservations';
 import {rulesFeature} from './rules';
 import {socialFeature} from './social';
@@ -12,6 +13,7 @@ export const features: Feature[] = [
   accountFeature,
   courtsFeature,
   gamesFeature,
+  historyFeature,
   reservationsFeature,
   rulesFeature,
   socialFeature,

@@ -1,0 +1,39 @@
+import {createStylesHook, radius, spacing} from 'theme';
+
+export const CHART_HEIGHT = 160;
+const CHART_AXIS_WIDTH = 44;
+
+export const useStyles = createStylesHook(colors => ({
+  growing: {flex: 1},
+  horizontal: {flexDirection: 'row'},
+  stacked: {flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs},
+  segments: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+
+  filterChips: {gap: spacing.sm, paddingHorizontal: spacing.lg},
+  list: {paddingHorizontal: spacing.lg},
+  listFooter: {paddingTop: spacing.sm},
+  placeholder: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
+  game: {
+    gap: spacing.xs,
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  gameHeader: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  gameFooter: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md},
+
+  ratingCard: {gap: 0},
+  ratingLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
+  chart: {height: CHART_HEIGHT},
+  chartDates: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: CHART_AXIS_WIDTH,
+  },
+  totals: {gap: spacing.sm},
+  total: {alignItems: 'center', gap: 0, paddingHorizontal: spacing.xs, paddingVertical: spacing.md},
+}));
