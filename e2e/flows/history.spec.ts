@@ -16,7 +16,6 @@ test('history, stats and a summary open offline after a restart', async ({server
   const {player, recordGame} = await setUpGameRecorder(server);
   const game = await recordGame();
   const phone = await openPhone({player});
-  await phone.press('History', 'tab');
   await waitUntilCached(phone, game.id);
   await waitUntilCached(phone, 'ratingHistory');
 

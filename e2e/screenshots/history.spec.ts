@@ -45,14 +45,16 @@ test('empty history', async ({server, openPhone}) => {
   await captureScreen(phone, 'history-stats-empty');
 });
 
-test('history while loading and after a failure', async ({server, openPhone}) => {
-  const phone = await openPhone({player: await createPlayer(server)});
+test('history without cached data', async ({server, openPhone}) => {
+  const phone = await openPhone({player: await createPlayer(server), settings: {isOnline: false}});
+  await phone.press('History', 'tab');
+  await captureScreen(phone, 'history-offline');
   let failRequests = () => {};
   const failure = new Promise<void>(resolve => (failRequests = resolve));
   await phone.page.route(/\/api\/(games|me\/stats)$/, route =>
     failure.then(() => route.fulfill({status: 500})),
   );
-  await phone.press('History', 'tab');
+  await phone.updateSettings({isOnline: true});
   await captureScreen(phone, 'history-loading');
   failRequests();
   await phone.expectText("That didn't load", {timeout: 30_000});

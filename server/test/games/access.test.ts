@@ -63,7 +63,7 @@ test.each([
     'message_too_large',
   ],
 ])(
-  'a %s message is refused to its sender alone, and the game continues',
+  'a message that is %s is refused to its sender alone, and the game continues',
   async (_name, text, reason) => {
     const {creator, opponent, game} = await setUpLiveGame(server);
     opponent.socket.send(text);

@@ -1,7 +1,14 @@
-import {type InfiniteData, useInfiniteQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useEffect} from 'react';
-import {type Schemas, useApi} from 'data/api';
+import {type ApiClient, type Schemas, useApi} from 'data/api';
 import {persistedQueryOptions} from './queryClient';
+import {createStatsOptions} from './stats';
 
 const RETAINED_PAGE_COUNT = 5;
 
@@ -11,7 +18,17 @@ function createHistoryKey(locationId: string | undefined) {
   return ['games', 'history', locationId ?? 'all'];
 }
 
-function listGames(history: HistoryPages): Schemas['Game'][] {
+function createHistoryOptions(api: ApiClient, locationId?: string) {
+  return infiniteQueryOptions({
+    ...persistedQueryOptions,
+    queryKey: createHistoryKey(locationId),
+    queryFn: ({pageParam}) => api.get('/games', {query: {locationId, cursor: pageParam}}),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+  });
+}
+
+function listGames(history: InfiniteData<Schemas['GamePage']>): Schemas['Game'][] {
   return history.pages.flatMap(page => page.items);
 }
 
@@ -33,11 +50,7 @@ export function useHistory(locationId?: string) {
   }, [queryClient, locationId]);
 
   return useInfiniteQuery({
-    ...persistedQueryOptions,
-    queryKey: createHistoryKey(locationId),
-    queryFn: ({pageParam}) => api.get('/games', {query: {locationId, cursor: pageParam}}),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
+    ...createHistoryOptions(api, locationId),
     // Lets a filter answer at once, and offline, from the unfiltered list.
     placeholderData() {
       const history = queryClient.getQueryData<HistoryPages>(createHistoryKey(undefined));
@@ -48,6 +61,14 @@ export function useHistory(locationId?: string) {
     },
     select: listGames,
   });
+}
+
+/** Loads history and stats when they are missing or invalidated, so that they open offline without an earlier visit. */
+export function useHistoryPreload(): void {
+  const api = useApi();
+  const preloadOptions = {staleTime: Infinity, notifyOnChangeProps: []};
+  useInfiniteQuery({...createHistoryOptions(api), ...preloadOptions});
+  useQuery({...createStatsOptions(api), ...preloadOptions});
 }
 
 /** Returns a function that hands a game from history to `useGame`, so that its summary opens offline. */

@@ -1,12 +1,15 @@
-import {useQuery} from '@tanstack/react-query';
-import {useApi} from 'data/api';
+import {queryOptions, useQuery} from '@tanstack/react-query';
+import {type ApiClient, useApi} from 'data/api';
 import {persistedQueryOptions} from './queryClient';
 
-export function useStats() {
-  const api = useApi();
-  return useQuery({
+export function createStatsOptions(api: ApiClient) {
+  return queryOptions({
     ...persistedQueryOptions,
     queryKey: ['stats'],
     queryFn: () => api.get('/me/stats'),
   });
+}
+
+export function useStats() {
+  return useQuery(createStatsOptions(useApi()));
 }

@@ -68,7 +68,7 @@ export function GameList({viewModel}: GameListProps) {
   const {t} = useTranslation();
   const paddingBottom = useBottomPadding();
   const refreshProps = usePullToRefresh(viewModel.refresh);
-  const {gamesQuery, userId, openGame} = viewModel;
+  const {gamesQuery, user, openGame} = viewModel;
   return (
     <>
       {viewModel.locations.length > 1 && <LocationFilter viewModel={viewModel} />}
@@ -79,7 +79,7 @@ export function GameList({viewModel}: GameListProps) {
           data={gamesQuery.data}
           keyExtractor={game => game.id}
           renderItem={({item}) => (
-            <GameRow game={item} userId={userId} onPress={() => openGame(item)} />
+            <GameRow game={item} user={user} onPress={() => openGame(item)} />
           )}
           // A game that just ended must scroll into view at the top.
           maintainVisibleContentPosition={{disabled: true}}

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {Avatar} from 'components/Avatar';
 import {Badge} from 'components/Badge';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -11,39 +12,62 @@ import {useStyles} from './styles';
 
 const RESULT_TONES = {won: 'success', lost: 'primary', abandoned: 'neutral'} as const;
 
+interface TeamLineProps {
+  names: string;
+  avatarName: string | null;
+  score: number;
+  isWinner: boolean;
+}
+
+function TeamLine({names, avatarName, score, isWinner}: TeamLineProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const color = isWinner ? 'text' : 'textMuted';
+  return (
+    <View style={styles.teamLine}>
+      {!isLargeText && <Avatar name={avatarName} size={28} />}
+      <Text variant={isWinner ? 'bodyStrong' : 'body'} color={color} style={styles.growing}>
+        {names}
+      </Text>
+      <Text variant="subtitle" color={color}>
+        {score}
+      </Text>
+    </View>
+  );
+}
+
 interface GameRowProps {
   game: Schemas['Game'];
-  userId: string;
+  user: Schemas['User'];
   onPress(): void;
 }
 
-export function GameRow({game, userId, onPress}: GameRowProps) {
+export function GameRow({game, user, onPress}: GameRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const {t, formatDay, formatTime, formatList} = useTranslation();
   const {result, ownScore, opponentScore, ratingChange, teammates, opponents} = describeGame(
     game,
-    userId,
+    user.id,
   );
-  const formatNames = (players: Schemas['GamePlayer'][]) =>
-    formatList(players.map(player => player.displayName ?? t('common.formerPlayer')));
+  const listNames = (players: Schemas['GamePlayer'][]) =>
+    players.map(player => player.displayName ?? t('common.formerPlayer'));
 
   const startedAt = game.startedAt ?? game.createdAt;
   const time = `${formatDay(startedAt)} ${formatTime(startedAt)}`;
-  const score = `${ownScore}–${opponentScore}`;
   const resultText = t(`history.games.results.${result}`);
   const change = ratingChange === undefined ? undefined : formatRatingChange(ratingChange);
-  const playerLines = [
-    t('history.games.against', {names: formatNames(opponents)}),
-    ...(teammates.length > 0 ? [t('history.games.with', {names: formatNames(teammates)})] : []),
-  ];
+  const opponentNames = formatList(listNames(opponents));
   const label = [
-    `${resultText} ${score}`,
+    `${resultText} ${ownScore}–${opponentScore}`,
     game.locationName,
     time,
-    ...playerLines,
-    ...(change ? [t('history.games.ratingChange', {change})] : []),
-  ].join(', ');
+    t('history.games.against', {names: opponentNames}),
+    teammates.length > 0 && t('history.games.with', {names: formatList(listNames(teammates))}),
+    change && t('history.games.ratingChange', {change}),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.game}>
@@ -54,19 +78,23 @@ export function GameRow({game, userId, onPress}: GameRowProps) {
             {time}
           </Text>
         </View>
-        <Text variant="title" color={result === 'abandoned' ? 'textMuted' : 'text'}>
-          {score}
-        </Text>
-      </View>
-      <View style={[styles.gameFooter, isLargeText && styles.stacked]}>
-        <Text variant="caption" color="textMuted" style={!isLargeText && styles.growing}>
-          {playerLines.join('\n')}
-        </Text>
         <Badge
           tone={RESULT_TONES[result]}
           label={change ? `${resultText} ${change}` : resultText}
         />
       </View>
+      <TeamLine
+        names={formatList([t('common.you'), ...listNames(teammates)])}
+        avatarName={user.displayName}
+        score={ownScore}
+        isWinner={result === 'won'}
+      />
+      <TeamLine
+        names={opponentNames}
+        avatarName={opponents[0]?.displayName ?? null}
+        score={opponentScore}
+        isWinner={result === 'lost'}
+      />
     </Touchable>
   );
 }

@@ -1,6 +1,6 @@
 import type {Schemas} from 'data/api';
 
-export type GameResult = 'won' | 'lost' | 'abandoned';
+type GameResult = 'won' | 'lost' | 'abandoned';
 
 /** A past game from the point of view of the player `userId`. */
 export function describeGame({players, status, scoreA, scoreB}: Schemas['Game'], userId: string) {

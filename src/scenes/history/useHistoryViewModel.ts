@@ -27,7 +27,7 @@ export function useHistoryViewModel() {
   );
 
   return {
-    userId: useCurrentUser().id,
+    user: useCurrentUser(),
     segment: useRouteParams<'History'>()?.segment ?? 'games',
     selectSegment: (segment: 'games' | 'stats') => tabNavigation.setParams({segment}),
     gamesQuery,
