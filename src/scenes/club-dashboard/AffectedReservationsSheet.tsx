@@ -1,0 +1,84 @@
+import Joi from 'joi';
+import {Avatar} from 'components/Avatar';
+import {ErrorBanner} from 'components/Banner';
+import {ListCard} from 'components/Card';
+import {ChoiceRow} from 'components/ChoiceRow';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {ListRow} from 'components/ListRow';
+import {Text} from 'components/Text';
+import {TextField} from 'components/TextField';
+import {type AffectedReservations, CANCELLATION_REASON_LIMITS} from 'data/queries/clubs';
+import {createTextField} from 'forms/fields';
+import {useForm} from 'forms/useForm';
+import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
+import {useTranslation} from 'i18n';
+import type {ScheduleChangeState} from './useScheduleChange';
+
+const ACTIONS = ['keep', 'cancel'] as const;
+const schema = Joi.object({
+  reason: Joi.when('action', {is: 'cancel', then: createTextField(CANCELLATION_REASON_LIMITS)}),
+});
+
+interface AffectedReservationsSheetProps {
+  affected: AffectedReservations;
+  change: ScheduleChangeState;
+}
+
+export function AffectedReservationsSheet({
+  affected: {fingerprint, reservationCount, reservations},
+  change,
+}: AffectedReservationsSheetProps) {
+  const {t, formatCourtLabel} = useTranslation();
+  const formatLocalDate = useLocalDateFormat();
+  const form = useForm<{action: (typeof ACTIONS)[number]; reason: string}>({
+    initialValues: {action: 'keep', reason: ''},
+    schema,
+    onSubmit: async ({action, reason}) =>
+      change.decide(action === 'keep' ? {action, fingerprint} : {action, fingerprint, reason}),
+  });
+  const hiddenCount = reservationCount - reservations.length;
+  return (
+    <ConfirmSheet
+      isVisible
+      title={t('club.affected.title', {count: reservationCount})}
+      message={t('club.affected.message')}
+      confirmLabel={t(`club.affected.confirm.${form.values.action}`)}
+      cancelLabel={t('common.back')}
+      isLoading={change.isSaving}
+      onConfirm={form.submit}
+      onClose={change.dismiss}>
+      <ErrorBanner message={change.errorMessage} />
+      <ListCard role="radiogroup" aria-label={t('club.affected.message')}>
+        {ACTIONS.map(action => (
+          <ChoiceRow
+            key={action}
+            title={t(`club.affected.${action}`)}
+            subtitle={t(`club.affected.${action}Hint`)}
+            isSelected={form.values.action === action}
+            onPress={() => form.setValues({action})}
+          />
+        ))}
+      </ListCard>
+      {form.values.action === 'cancel' && (
+        <TextField
+          label={t('club.reason')}
+          hint={t('club.reasonHint')}
+          {...form.getFieldProps('reason')}
+        />
+      )}
+      <ListCard>
+        {reservations.map(({id, displayName, date, startTime, courtLabel}) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={displayName} />}
+            title={displayName ?? t('common.formerPlayer')}
+            subtitle={`${formatLocalDate(date, 'short')} ${startTime} · ${formatCourtLabel(courtLabel)}`}
+          />
+        ))}
+      </ListCard>
+      {hiddenCount > 0 && (
+        <Text color="textMuted">{t('club.affected.more', {count: hiddenCount})}</Text>
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,94 @@
+import {View} from 'react-native';
+import {DayStrip} from 'components/DayStrip';
+import {EmptyState} from 'components/EmptyState';
+import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
+import {LocalDatePicker} from 'components/LocalDatePicker';
+import {QueryState} from 'components/QueryState';
+import {Screen} from 'components/Screen';
+import {Skeleton, SkeletonBlock} from 'components/Skeleton';
+import {Text} from 'components/Text';
+import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
+import {useTranslation} from 'i18n';
+import {type ClubPageProps, createClubScene} from '../createClubScene';
+import {DayGrid} from './DayGrid';
+import {ReservationSheet} from './ReservationSheet';
+import {useStyles} from './styles';
+import {useClubDayViewModel} from './useClubDayViewModel';
+
+function DayPage(props: ClubPageProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const formatLocalDate = useLocalDateFormat();
+  const {
+    date,
+    setDate,
+    days,
+    query,
+    isPickerVisible,
+    setIsPickerVisible,
+    selectedReservation,
+    selectReservation,
+  } = useClubDayViewModel(props);
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header
+          title={t('club.day.title')}
+          actions={
+            <IconButton
+              icon="calendar-outline"
+              label={t('reservations.chooseDate')}
+              onPress={() => setIsPickerVisible(true)}
+            />
+          }
+        />
+      }>
+      <Text variant="caption" color="textMuted" style={styles.subtitle}>
+        {formatLocalDate(date, 'long')}
+        {query.data && ` · ${t('club.reservationCount', {count: query.data.reservations.length})}`}
+      </Text>
+      <DayStrip days={days} value={date} onChange={setDate} />
+      <QueryState
+        query={query}
+        skeleton={
+          <View style={styles.padded}>
+            <Skeleton>
+              <SkeletonBlock height={380} />
+            </Skeleton>
+          </View>
+        }>
+        {day =>
+          day.slots.length + day.reservations.length > 0 ? (
+            <DayGrid day={day} onRefresh={query.refetch} onSelect={selectReservation} />
+          ) : (
+            <View style={styles.padded}>
+              <EmptyState
+                icon="moon"
+                title={t('reservations.reserve.status.closed')}
+                message={t('club.day.closedMessage')}
+              />
+            </View>
+          )
+        }
+      </QueryState>
+      {selectedReservation && (
+        <ReservationSheet
+          club={props.club}
+          reservation={selectedReservation}
+          onClose={() => selectReservation(undefined)}
+        />
+      )}
+      {isPickerVisible && (
+        <LocalDatePicker
+          value={date}
+          onChange={setDate}
+          onClose={() => setIsPickerVisible(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export const ClubDayScene = createClubScene(DayPage);

@@ -1,0 +1,55 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
+import {LocalTimePicker} from 'components/LocalDatePicker';
+import {useTranslation} from 'i18n';
+import {useStyles} from './styles';
+import {formatRange, type TimeRange} from './weeklyHours';
+
+const EDGES = ['start', 'end'] as const;
+
+interface RangeRowProps {
+  range: TimeRange;
+  onChange(range: TimeRange): void;
+  onRemove(): void;
+}
+
+export function RangeRow({range, onChange, onRemove}: RangeRowProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const [editedEdge, setEditedEdge] = useState<keyof TimeRange>();
+  return (
+    <View style={styles.row}>
+      {EDGES.map(edge => (
+        <Button
+          key={edge}
+          isCompact
+          variant="secondary"
+          label={range[edge]}
+          accessibilityLabel={t(`club.hours.${edge}`, {time: range[edge]})}
+          onPress={() => setEditedEdge(edge)}
+          style={styles.growing}
+        />
+      ))}
+      <IconButton
+        icon="trash-outline"
+        color="textMuted"
+        label={t('club.hours.remove', {range: formatRange(range)})}
+        onPress={onRemove}
+      />
+      {editedEdge && (
+        <LocalTimePicker
+          value={range[editedEdge]}
+          onChange={time =>
+            onChange({
+              ...range,
+              [editedEdge]: editedEdge === 'end' && time === '00:00' ? '24:00' : time,
+            })
+          }
+          onClose={() => setEditedEdge(undefined)}
+        />
+      )}
+    </View>
+  );
+}

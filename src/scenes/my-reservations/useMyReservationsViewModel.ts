@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useToast} from 'components/Toast';
+import type {Schemas} from 'data/api';
+import {useErrorMessage} from 'data/api/useErrorMessage';
+import {
+  type ReservationPeriod,
+  useCancelReservation,
+  useReservations,
+} from 'data/queries/reservations';
+import {useTranslation} from 'i18n';
+
+export function useMyReservationsViewModel() {
+  const {t} = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const [period, setPeriod] = useState<ReservationPeriod>('upcoming');
+  const [reservationToCancel, setReservationToCancel] = useState<Schemas['Reservation']>();
+  const query = useReservations(period);
+  const cancellation = useCancelReservation();
+  const closeCancellation = () => setReservationToCancel(undefined);
+  return {
+    period,
+    setPeriod,
+    query,
+    loadNextPage: () => void (query.hasNextPage && query.fetchNextPage({cancelRefetch: false})),
+    reservationToCancel,
+    isCancelling: cancellation.isPending,
+    cancellationErrorMessage: cancellation.error ? getErrorMessage(cancellation.error) : undefined,
+    openCancellation(reservation: Schemas['Reservation']) {
+      cancellation.reset();
+      setReservationToCancel(reservation);
+    },
+    closeCancellation,
+    cancel(reservationId: string) {
+      cancellation.mutate(reservationId, {
+        onSuccess() {
+          closeCancellation();
+          showToast(t('reservations.cancel.done'));
+        },
+      });
+    },
+  };
+}
