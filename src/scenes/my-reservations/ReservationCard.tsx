@@ -6,6 +6,7 @@ import {useOpenDirections} from 'components/CheckIn/useOpenDirections';
 import {ReservationSummary} from 'components/ReservationSummary';
 import {Text} from 'components/Text';
 import type {Schemas} from 'data/api';
+import {useLocation} from 'data/queries/locations';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
 import {useTranslation} from 'i18n';
@@ -18,12 +19,30 @@ interface ReservationCardProps {
   onCancel(): void;
 }
 
+function DirectionsButton({locationId}: {locationId: string}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const openDirections = useOpenDirections();
+  const {data: location, isFetching} = useLocation(locationId);
+  return (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="navigate"
+      label={t('reservations.list.directions')}
+      isLoading={!location && isFetching}
+      isDisabled={!location}
+      onPress={() => location && openDirections(location)}
+      style={styles.action}
+    />
+  );
+}
+
 export function ReservationCard({reservation, isUpcoming, onCancel}: ReservationCardProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const formatLocalDate = useLocalDateFormat();
-  const openDirections = useOpenDirections();
   const isOnline = useIsOnline();
   const {location, cancelledBy, cancellationReason, isCancellable} = reservation;
   const isActive = isUpcoming && reservation.status === 'booked';
@@ -46,14 +65,7 @@ export function ReservationCard({reservation, isUpcoming, onCancel}: Reservation
       )}
       {isActive && (
         <View style={styles.actions}>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="navigate"
-            label={t('reservations.list.directions')}
-            onPress={() => openDirections(location)}
-            style={styles.action}
-          />
+          <DirectionsButton locationId={location.id} />
           {isCancellable && (
             <Button
               isCompact
