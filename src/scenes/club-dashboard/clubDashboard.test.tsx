@@ -1,0 +1,65 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {club, clubReservation, openClubPage} from '../../../test/fixtures/reservations';
+import {fill, press} from '../../../test/renderApp';
+
+const CLUB_URL = `/clubs/${club.id}`;
+
+async function changeSlotLengthUnderBooking() {
+  const device = await openClubPage(/Opening hours/);
+  device.api.refuse('patch', '/clubs/{id}', 409, 'reservations_affected', {
+    fingerprint: 'abc',
+    reservationCount: 1,
+    reservations: [clubReservation],
+  });
+  await press('More: Slot length');
+  await press('Save');
+  await screen.findByText('This affects 1 reservation');
+  device.api.respond('patch', '/clubs/{id}', club);
+  return device;
+}
+
+test('keeping affected bookings repeats the change with the decision', async () => {
+  const device = await changeSlotLengthUnderBooking();
+  await press('Save and keep');
+  await screen.findByText('Saved');
+  expect(device.api.listRequests('patch', CLUB_URL)[1].body).toMatchObject({
+    slotMinutes: 75,
+    decision: {action: 'keep', fingerprint: 'abc'},
+  });
+});
+
+test('cancelling affected bookings needs a reason', async () => {
+  await changeSlotLengthUnderBooking();
+  await press(/Cancel them/, 'radio');
+  await press('Save and cancel');
+  expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+});
+
+test('a closing time of 00:00 is midnight at the end of the day', async () => {
+  await openClubPage(/Opening hours/);
+  await press('Closes at 21:00');
+  fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date(2027, 0, 13, 0, 0));
+  expect(await screen.findByText('13:00–24:00')).toBeOnTheScreen();
+});
+
+test('the board cancels a reservation with a reason', async () => {
+  const device = await openClubPage('Day view');
+  device.api.respond('post', '/clubs/{id}/reservations/{reservationId}/cancel', undefined);
+  await press(/Anouk Visser/);
+  await fill('Reason', 'Waterlogged');
+  await press('Cancel reservation');
+  await screen.findByText('Reservation cancelled');
+  expect(
+    device.api.listRequests('post', `${CLUB_URL}/reservations/${clubReservation.id}/cancel`)[0]
+      .body,
+  ).toEqual({reason: 'Waterlogged'});
+});
+
+test('a change after a revocation closes the dashboard', async () => {
+  const device = await openClubPage(/Settings/);
+  await press(/Take reservations/, 'switch');
+  device.api.refuse('patch', '/clubs/{id}', 403, 'forbidden');
+  device.api.refuse('get', '/clubs/{id}', 403, 'forbidden');
+  await press('Save');
+  expect(await screen.findByText('You no longer manage this club')).toBeOnTheScreen();
+});
