@@ -24,6 +24,7 @@ export default defineConfig({
   use: {actionTimeout: 30_000, launchOptions: {executablePath, args: ['--disable-gpu']}},
   projects: [
     {name: 'tests', testMatch: ['acceptance/*.spec.ts', 'flows/*.spec.ts']},
+    {name: 'faults', testDir: 'faults'},
     {name: 'screenshots', testDir: 'screenshots', timeout: 600_000},
     {name: 'benchmark', testDir: 'benchmark', timeout: 600_000},
   ],

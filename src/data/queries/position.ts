@@ -94,12 +94,11 @@ export function useExactPosition() {
 
   async function locate(): Promise<{fix?: PositionFix; problem?: PositionProblem}> {
     const status = await permission.request();
-    // This also runs without permission, because iOS reports switched-off services as a blocked permission.
-    const result = await measurePosition(geolocation);
-    const problem = findProblem(result);
-    if (status !== 'granted' && problem !== 'services_disabled') {
+    if (status !== 'granted') {
       return {problem: status === 'blocked' ? 'permission_blocked' : 'permission_denied'};
     }
+    const result = await measurePosition(geolocation);
+    const problem = findProblem(result);
     if (problem || 'failure' in result) {
       return {problem};
     }
