@@ -2,6 +2,8 @@ import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from '../logger.ts';
 
+const CASING = 'snake_case';
+
 export type Database = NodePgDatabase & {$client: pg.Pool};
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** Inside a transaction, pass that transaction to every query: waiting for a second connection can exhaust the pool. */
@@ -17,7 +19,24 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   // a checked-out client emits its own, and its pending query reports the failure.
   pool.on('error', error => logger.warn({error}, 'Idle database connection failed'));
   pool.on('connect', client => client.on('error', () => {}));
-  return drizzle({client: pool, casing: 'snake_case'});
+  const database = drizzle({client: pool, casing: CASING});
+  database.transaction = createTransactionRunner(pool);
+  return database;
+}
+
+/** Drizzle's own `transaction` never releases its connection when BEGIN fails, so each outage would shrink the pool. */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDatabase = databasesByClient.get(client) ?? drizzle({client, casing: CASING});
+      databasesByClient.set(client, clientDatabase);
+      return await clientDatabase.transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
 }
 
 /** Returns a getter that builds a prepared statement once per database. */

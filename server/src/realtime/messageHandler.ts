@@ -7,6 +7,7 @@ import type {SocketCommand} from './socketCommand.ts';
 import type {Connection} from './socketRegistry.ts';
 
 const MAX_MESSAGE_BYTES = 4 * 1024;
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
 const envelopeSchema = z.looseObject({type: z.string(), clientId: clientIdSchema.optional()});
 
@@ -54,5 +55,9 @@ export async function handleMessage(
   } catch (error) {
     const {code, message, extensions} = convertToProblem(error, context.logger);
     sendReply({...extensions, type: 'refused', clientId, reason: code, detail: message});
+    if (code === 'service_unavailable') {
+      // The app then shows that it is reconnecting, and backs off until the handshake succeeds.
+      socket.close(TRY_AGAIN_LATER_CLOSE_CODE);
+    }
   }
 }
