@@ -8,6 +8,7 @@ import {startServer, waitForShutdownSignal} from '../src/server.ts';
 import {createDatabaseIfMissing, getDatabaseName, replaceDatabaseName} from './databaseAdmin.ts';
 import {insertDemoData} from './demo/index.ts';
 import {DEMO_OPERATOR_EMAIL, TEST_LOGINS} from './demo/players.ts';
+import {DEMO_STICKERS} from './demo/stickers.ts';
 import {readDevelopmentEnvironment} from './environment.ts';
 import {startMailViewer} from './mailViewer.ts';
 import {startSmtpCatcher} from './smtpCatcher.ts';
@@ -60,6 +61,12 @@ await runCommand(async () => {
     'Test logins (any other address creates an account; codes appear here and beside the preview):',
   );
   logins.forEach(({email, role}) => console.log(`  ${email.padEnd(26)} ${role}`));
+  if (!options.empty) {
+    console.log('Sticker codes:');
+    for (const {code, description} of Object.values(DEMO_STICKERS)) {
+      console.log(`  ${code.padEnd(26)} ${description}`);
+    }
+  }
   process.send?.({serverUrl: server.url, mailViewerUrl: `http://127.0.0.1:${MAIL_VIEWER_PORT}`});
 
   await waitForShutdownSignal();
