@@ -14,7 +14,7 @@ import {
 import {Boundary, Label, TEAM_COLORS, TeamBoule, Verdict} from './shapes';
 
 export const END_DRAWING_HEIGHT = 240;
-const UNITS_PER_CM = 4;
+export const UNITS_PER_CM = 4;
 const CENTER = {x: DIAGRAM_WIDTH / 2, y: END_DRAWING_HEIGHT / 2};
 const GUIDE_DISTANCES_CM = [5, 10, 15, 20, 25, 30, 35, 40];
 

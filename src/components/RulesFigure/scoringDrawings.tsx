@@ -1,6 +1,6 @@
 import {G, Rect} from 'react-native-svg';
 import {Jack} from 'components/Boule';
-import {useTheme} from 'theme';
+import {darkColors, useTheme} from 'theme';
 import {EndDrawing} from './EndDrawing';
 import {createBoules, type EndLayout} from './endLayout';
 import {Label, Stroke, TeamBoule, Verdict} from './shapes';
@@ -18,7 +18,7 @@ const TIED_END: EndLayout = {
   boules: [...createBoules('A', [15, 200], [29, 28]), ...createBoules('B', [15, -35], [27, 150])],
 };
 
-/** A tape that starts at the edge of a jack at the origin. */
+/** A tape, yellow in both themes, that starts at the edge of a jack at the origin. */
 function Tape({lengthCm, angle}: {lengthCm: number; angle: number}) {
   const {colors} = useTheme();
   const ticks = Array.from(
@@ -27,8 +27,14 @@ function Tape({lengthCm, angle}: {lengthCm: number; angle: number}) {
   );
   return (
     <G transform={`rotate(${angle}) translate(${JACK_RADIUS} 0)`}>
-      <Rect y={-6} width={lengthCm * UNITS_PER_CM} height={12} fill={colors.highlightText} />
-      <Stroke path={ticks.join('')} color="highlightContainer" width={1} />
+      <Rect
+        y={-6}
+        width={lengthCm * UNITS_PER_CM}
+        height={12}
+        fill={darkColors.highlightText}
+        stroke={colors.highlightText}
+      />
+      <Stroke path={ticks.join('')} color="black" width={1} />
     </G>
   );
 }

@@ -61,10 +61,10 @@ export function StanceDrawing() {
 
 /** The boules in playing order, relative to the jack. */
 const TURN_BOULES = [
-  {team: 'A', x: -25, y: -20},
-  {team: 'B', x: 22, y: -50},
-  {team: 'B', x: -20, y: 44},
-  {team: 'B', x: 19, y: 7},
+  {team: 'A', x: -29, y: 16},
+  {team: 'B', x: -16, y: -50},
+  {team: 'B', x: 20, y: 46},
+  {team: 'B', x: 20, y: -5},
 ] as const;
 const TURNS = [
   {bouleCount: 2, team: 'B', message: 'plays'},

@@ -9,7 +9,7 @@ export default {
     emptyMessage: 'Try another word, or one of these.',
   },
   continueReading: 'Continue reading',
-  chapterNumber: '{{number}} of {{total}}',
+  numberOfTotal: '{{number}} of {{total}}',
   updated: {
     title: 'The rules were updated',
     message: 'This chapter has moved. Search for it, or pick one from the list.',
@@ -21,7 +21,7 @@ export default {
     one: 'Article {{numbers}}',
     other: 'Articles {{numbers}}',
   },
-  appNote: 'In Carreau',
+  appNote: 'Different in Carreau:\n{{text}}',
   drill: {
     setup: 'Set-up',
     goal: 'Goal',
@@ -41,7 +41,7 @@ export default {
   exercise: {
     title: 'Who scores?',
     summary: 'Test your eye on a few ends',
-    instruction: 'All boules are played. The rings are 5 cm apart.',
+    instruction: 'All boules are played. The rings are 5\u00a0cm apart.',
     teamQuestion: 'Which team scores?',
     pointsQuestion: 'How many points?',
     team: 'Team {{team}}',
@@ -52,14 +52,14 @@ export default {
     correct: "That's right",
     incorrect: 'Not quite',
     scores: {
-      one: "Team {{team}} scores {{count}}: one boule lies closer than the other team's best.",
+      one: "Team {{team}} scores {{count}} point: only one of its boules lies closer than the other team's best.",
       other:
-        "Team {{team}} scores {{count}}: that many boules lie closer than the other team's best.",
+        "Team {{team}} scores {{count}} points: {{count}} of its boules lie closer than the other team's best.",
     },
-    tie: 'Nobody scores: both best boules lie {{distance}} cm from the jack, so the end is void.',
+    tie: 'Nobody scores: both best boules lie {{distance}}\u00a0cm from the jack, so the end is void.',
     deadBoule: 'A boule wholly over the line is dead, however close it lies.',
-    distances: 'Team {{team}} lies at {{distances}} cm from the jack.',
-    overLine: "Team {{team}}'s boule at {{distance}} cm is over the line.",
+    distances: 'Team {{team}} lies at {{distances}}\u00a0cm from the jack.',
+    overLine: "Team {{team}}'s boule at {{distance}}\u00a0cm is over the line.",
     result: '{{correct}} of {{total}} right',
     perfect: "You have an umpire's eye.",
     advice: "Find the best boule of the team that isn't closest, then count what lies closer.",

@@ -12,7 +12,7 @@ export default {
     emptyMessage: 'Essayez un autre mot, ou l’un de ceux-ci.',
   },
   continueReading: 'Reprendre la lecture',
-  chapterNumber: '{{number}} sur {{total}}',
+  numberOfTotal: '{{number}} sur {{total}}',
   updated: {
     title: 'Les règles ont été mises à jour',
     message: 'Ce chapitre a été déplacé. Lancez une recherche ou parcourez la liste.',
@@ -24,7 +24,7 @@ export default {
     one: 'Article {{numbers}}',
     other: 'Articles {{numbers}}',
   },
-  appNote: 'Dans Carreau',
+  appNote: 'Propre à Carreau\u00a0:\n{{text}}',
   drill: {
     setup: 'Mise en place',
     goal: 'Objectif',
@@ -44,7 +44,7 @@ export default {
   exercise: {
     title: 'Qui marque ?',
     summary: 'Exercez votre œil sur quelques mènes',
-    instruction: 'Tout est joué. Les cercles sont espacés de 5 cm.',
+    instruction: 'Tout est joué. Les cercles sont espacés de 5\u00a0cm.',
     teamQuestion: 'Quelle équipe marque ?',
     pointsQuestion: 'Combien de points ?',
     team: 'Équipe {{team}}',
@@ -57,12 +57,12 @@ export default {
     scores: {
       one: 'L’équipe {{team}} marque {{count}} point : une seule boule est plus proche que la meilleure boule adverse.',
       other:
-        'L’équipe {{team}} marque {{count}} points : autant de boules sont plus proches que la meilleure boule adverse.',
+        'L’équipe {{team}} marque {{count}} points : {{count}} de ses boules sont plus proches que la meilleure boule adverse.',
     },
-    tie: 'Personne ne marque : les deux meilleures boules sont à {{distance}} cm du but, la mène est donc nulle.',
+    tie: 'Personne ne marque : les deux meilleures boules sont à {{distance}}\u00a0cm du but, la mène est donc nulle.',
     deadBoule: 'Une boule entièrement derrière la ligne est nulle, même toute proche.',
-    distances: 'L’équipe {{team}} est à {{distances}} cm du but.',
-    overLine: 'La boule de l’équipe {{team}} à {{distance}} cm est derrière la ligne.',
+    distances: 'L’équipe {{team}} est à {{distances}}\u00a0cm du but.',
+    overLine: 'La boule de l’équipe {{team}} à {{distance}}\u00a0cm est derrière la ligne.',
     result: '{{correct}} sur {{total}}',
     perfect: 'Vous avez l’œil d’un arbitre.',
     advice:

@@ -12,7 +12,7 @@ export default {
     emptyMessage: 'Probeer een ander woord, of een van deze.',
   },
   continueReading: 'Verder lezen',
-  chapterNumber: '{{number}} van {{total}}',
+  numberOfTotal: '{{number}} van {{total}}',
   updated: {
     title: 'De regels zijn bijgewerkt',
     message: 'Dit hoofdstuk is verplaatst. Zoek het op of kies er een uit de lijst.',
@@ -24,7 +24,7 @@ export default {
     one: 'Artikel {{numbers}}',
     other: 'Artikelen {{numbers}}',
   },
-  appNote: 'In Carreau',
+  appNote: 'Anders in Carreau:\n{{text}}',
   drill: {
     setup: 'Opstelling',
     goal: 'Doel',
@@ -44,7 +44,7 @@ export default {
   exercise: {
     title: 'Wie scoort?',
     summary: 'Test je oog op een paar mènes',
-    instruction: 'Alle boules zijn gespeeld. De ringen liggen 5 cm uit elkaar.',
+    instruction: 'Alle boules zijn gespeeld. De ringen liggen 5\u00a0cm uit elkaar.',
     teamQuestion: 'Welk team scoort?',
     pointsQuestion: 'Hoeveel punten?',
     team: 'Team {{team}}',
@@ -55,14 +55,14 @@ export default {
     correct: 'Goed gezien',
     incorrect: 'Net niet',
     scores: {
-      one: 'Team {{team}} scoort {{count}}: één boule ligt dichterbij dan de beste van de tegenstander.',
+      one: 'Team {{team}} scoort {{count}} punt: maar één boule ligt dichterbij dan de beste van de tegenstander.',
       other:
-        'Team {{team}} scoort {{count}}: zoveel boules liggen dichterbij dan de beste van de tegenstander.',
+        'Team {{team}} scoort {{count}} punten: {{count}} boules liggen dichterbij dan de beste van de tegenstander.',
     },
-    tie: 'Niemand scoort: beide beste boules liggen op {{distance}} cm van het but, dus de mène is onbeslist.',
+    tie: 'Niemand scoort: beide beste boules liggen op {{distance}}\u00a0cm van het but, dus de mène is onbeslist.',
     deadBoule: 'Een boule die helemaal over de lijn ligt, is dood, hoe dichtbij hij ook ligt.',
-    distances: 'Team {{team}} ligt op {{distances}} cm van het but.',
-    overLine: 'De boule van team {{team}} op {{distance}} cm ligt over de lijn.',
+    distances: 'Team {{team}} ligt op {{distances}}\u00a0cm van het but.',
+    overLine: 'De boule van team {{team}} op {{distance}}\u00a0cm ligt over de lijn.',
     result: '{{correct}} van de {{total}} goed',
     perfect: 'Je hebt het oog van een scheidsrechter.',
     advice: 'Zoek de beste boule van het team dat niet op punt ligt en tel wat er dichterbij ligt.',

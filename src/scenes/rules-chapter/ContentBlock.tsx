@@ -20,6 +20,7 @@ type BlockOf<Type> = Extract<Block, {type: Type}>;
 
 function Figure({name, description, caption, legend}: BlockOf<'figure'>) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.figure}>
       <RulesFigure name={name} description={description} />
@@ -27,6 +28,12 @@ function Figure({name, description, caption, legend}: BlockOf<'figure'>) {
         <Text variant="caption" color="textMuted">
           {caption}
         </Text>
+        {/* The labels inside a diagram do not grow with the text size. */}
+        {isLargeText && legend.length === 0 && (
+          <Text aria-hidden variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
         {legend.map((item, index) => (
           <View key={item} style={styles.legendRow}>
             <View style={styles.legendNumber}>
@@ -116,7 +123,7 @@ export function ContentBlock({block}: {block: Block}) {
         <Banner
           tone="secondary"
           icon="phone-portrait"
-          message={`${t('rules.appNote')}\n${block.text}`}
+          message={t('rules.appNote', {text: block.text})}
         />
       );
     case 'steps':

@@ -33,7 +33,7 @@ function ChapterView({chapter}: {chapter: Chapter}) {
             <>
               {numbering && (
                 <Text variant="label" color="textMuted">
-                  {t('rules.chapterNumber', numbering)}
+                  {t('rules.numberOfTotal', numbering)}
                 </Text>
               )}
               <IconButton

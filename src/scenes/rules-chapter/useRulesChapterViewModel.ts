@@ -5,8 +5,8 @@ import {useRulebook} from 'data/rules/useRules';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import {useSectionScrolling} from './useSectionScrolling';
 
-/** The sections that fill the first screen. The others render after it. */
-const IMMEDIATE_SECTION_COUNTS = {article: 2, cards: 4};
+/** The sections in the first frame, about a screenful. The others render after it. */
+const IMMEDIATE_SECTION_COUNTS = {article: 1, cards: 3};
 
 export function useRulesChapterViewModel(chapter: Chapter) {
   const navigation = useStackNavigation();

@@ -1,47 +1,21 @@
-import {View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {type ScrollView, View} from 'react-native';
 import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {Diagram} from 'components/RulesFigure/Diagram';
 import {END_DRAWING_HEIGHT, EndDrawing} from 'components/RulesFigure/EndDrawing';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
-import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useTranslation} from 'i18n';
-import {useStackNavigation} from 'navigation/hooks';
 import {AnswerOptions} from './AnswerOptions';
 import {describeEnd, explainScore} from './describeEnd';
 import {END_COUNT} from './exerciseEnds';
+import {ExerciseResult} from './ExerciseResult';
 import {Feedback} from './Feedback';
 import {useStyles} from './styles';
 import {type Answer, useRulesExerciseViewModel} from './useRulesExerciseViewModel';
 
 const POINT_OPTIONS = [1, 2, 3].map(value => ({value, label: String(value)}));
-
-function ExerciseResult({outcomes, onRestart}: {outcomes: boolean[]; onRestart(): void}) {
-  const navigation = useStackNavigation();
-  const {t} = useTranslation();
-  const correctCount = outcomes.filter(Boolean).length;
-  const title = t('rules.exercise.result', {correct: correctCount, total: END_COUNT});
-  useAnnouncement(title);
-  return (
-    <Screen
-      hasGlow
-      header={<Header title={t('rules.exercise.title')} />}
-      footer={
-        <>
-          <Button label={t('rules.exercise.restart')} icon="refresh" onPress={onRestart} />
-          <Button variant="secondary" label={t('common.done')} onPress={navigation.goBack} />
-        </>
-      }>
-      <EmptyState
-        icon={correctCount === END_COUNT ? 'trophy' : 'eye'}
-        title={title}
-        message={t(correctCount === END_COUNT ? 'rules.exercise.perfect' : 'rules.exercise.advice')}
-      />
-    </Screen>
-  );
-}
 
 function Questions({answer, onChange}: {answer: Answer; onChange(change: Answer): void}) {
   const {t} = useTranslation();
@@ -75,18 +49,25 @@ export function RulesExerciseScene() {
   const viewModel = useRulesExerciseViewModel();
   const {layout, endIndex, isCorrect} = viewModel;
   const isChecked = isCorrect !== undefined;
+  const scrollViewRef = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({y: 0, animated: false});
+  }, [isChecked]);
 
   if (viewModel.isFinished) {
     return <ExerciseResult outcomes={viewModel.outcomes} onRestart={viewModel.restartExercise} />;
   }
   return (
     <Screen
-      // A new key scrolls back to the diagram.
-      key={`${endIndex}-${isChecked}`}
+      scrollProps={{ref: scrollViewRef}}
       header={
         <Header
           title={t('rules.exercise.title')}
-          detail={t('rules.chapterNumber', {number: endIndex + 1, total: END_COUNT})}
+          actions={
+            <Text variant="label" color="textMuted" style={styles.endNumber}>
+              {t('rules.numberOfTotal', {number: endIndex + 1, total: END_COUNT})}
+            </Text>
+          }
         />
       }
       footer={

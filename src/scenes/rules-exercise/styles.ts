@@ -2,6 +2,9 @@ import {createStylesHook, radius, sizes, spacing} from 'theme';
 
 export const useStyles = createStylesHook(colors => ({
   figure: {overflow: 'hidden', borderRadius: radius.md, borderWidth: 1, borderColor: colors.border},
+  endNumber: {paddingRight: spacing.sm},
+  result: {alignItems: 'center', justifyContent: 'center'},
+  outcomes: {flexDirection: 'row', gap: spacing.xs},
   question: {gap: spacing.sm},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   option: {

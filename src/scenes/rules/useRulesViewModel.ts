@@ -48,6 +48,8 @@ export function useRulesViewModel() {
       getSearchIndex(rulebook);
     },
     openChapter({id}: Chapter) {
+      Keyboard.dismiss();
+      setHasStartedSearch(false);
       const sectionId = positions.find(position => position.chapterId === id)?.sectionId;
       navigation.navigate('RulesChapter', {chapterId: id, sectionId});
     },
