@@ -136,7 +136,7 @@ export default {
       one: 'Team {{team}} needs only {{count}} point.',
       other: 'Team {{team}} needs only {{count}} points.',
     },
-    message: "The game ends at {{A}} – {{B}}, and that can't be undone.",
+    message: "The game ends at {{A}} – {{B}}, and that can't be undone.",
     action: 'Score {{points}} and win',
   },
   undo: {
@@ -162,7 +162,7 @@ export default {
     live: {
       title: 'The scores differ',
       message:
-        'Another player already entered a different score. Tick the ends that are still missing.',
+        'Another player already entered a different score. Tick the ends that are still missing; the rest are discarded.',
     },
     finished: {
       title: 'The game has already finished',

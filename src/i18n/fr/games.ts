@@ -132,8 +132,8 @@ export default {
   },
   ends: {
     title: 'Mènes',
-    stored: 'Mène {{index}} : l’équipe {{team}} marque {{points}}',
-    pending: 'Mène {{index}} : l’équipe {{team}} marque {{points}}, en attente d’envoi',
+    stored: 'Mène {{index}} : l’équipe {{team}} marque {{points}}',
+    pending: 'Mène {{index}} : l’équipe {{team}} marque {{points}}, en attente d’envoi',
   },
   win: {
     title: 'L’équipe {{team}} gagne ?',
@@ -142,7 +142,7 @@ export default {
       one: 'Il ne manque que {{count}} point à l’équipe {{team}}.',
       other: 'Il ne manque que {{count}} points à l’équipe {{team}}.',
     },
-    message: 'La partie se termine à {{A}} – {{B}}, et c’est définitif.',
+    message: 'La partie se termine à {{A}} – {{B}}, et c’est définitif.',
     action: 'Marquer {{points}} et gagner',
   },
   undo: {
@@ -168,7 +168,8 @@ export default {
     review: 'Vérifier',
     live: {
       title: 'Les scores diffèrent',
-      message: 'Un autre joueur a déjà saisi un autre score. Cochez les mènes qui manquent.',
+      message:
+        'Un autre joueur a déjà saisi un autre score. Cochez les mènes qui manquent ; les autres seront supprimées.',
     },
     finished: {
       title: 'La partie est déjà terminée',
@@ -183,7 +184,7 @@ export default {
       other: 'Score après {{count}} mènes',
     },
     yourEnds: 'Sur votre téléphone',
-    otherVersion: 'Déjà saisie : l’équipe {{team}} marque {{points}}',
+    otherVersion: 'Déjà saisie : l’équipe {{team}} marque {{points}}',
     noOtherVersion: 'Personne d’autre n’a saisi cette mène',
     outcome: 'Le score passe à {{A}} – {{B}}',
     overLimit: '13 au maximum : décochez une mène.',

@@ -112,7 +112,7 @@ export default {
       one: 'Team {{team}}, {{members}}: {{count}} punt',
       other: 'Team {{team}}, {{members}}: {{count}} punten',
     },
-    teamScored: '{{team}} scoort',
+    teamScored: 'Team {{team}} scoort',
     offline: 'Je bent offline.',
     keepScoring: 'Je kunt doortellen.',
     savedEnds: {
@@ -139,7 +139,7 @@ export default {
       one: 'Team {{team}} heeft nog maar {{count}} punt nodig.',
       other: 'Team {{team}} heeft nog maar {{count}} punten nodig.',
     },
-    message: 'De partij eindigt op {{A}} – {{B}}, en dat is definitief.',
+    message: 'De partij eindigt op {{A}} – {{B}}, en dat is definitief.',
     action: 'Scoor {{points}} en win',
   },
   undo: {
@@ -166,7 +166,7 @@ export default {
     live: {
       title: 'De standen verschillen',
       message:
-        'Een andere speler voerde al een andere stand in. Vink de mènes aan die nog ontbreken.',
+        'Een andere speler voerde al een andere stand in. Vink de mènes aan die nog ontbreken; de rest vervalt.',
     },
     finished: {
       title: 'De partij is al uitgespeeld',

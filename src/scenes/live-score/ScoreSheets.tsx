@@ -23,6 +23,7 @@ export function ScoreSheets({viewModel}: {viewModel: LiveScoreViewModel}) {
             : consequence
         }
         confirmLabel={t('games.win.action', {points})}
+        isConfirmDisabled={viewModel.isWinLocked}
         onConfirm={() => viewModel.confirmWin(sheet.result)}
         onClose={closeSheet}
       />

@@ -17,8 +17,8 @@ import {useStyles} from './styles';
 import {TeamPanel} from './TeamPanel';
 import {useLiveScoreViewModel} from './useLiveScoreViewModel';
 
-/** Below this window height the numerals shrink and Undo moves to the header. */
-const FULL_LAYOUT_HEIGHT = 780;
+/** In a smaller window the numerals shrink and Undo moves to the header. */
+const FULL_LAYOUT_SIZE = {width: 360, height: 780};
 
 export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
   const styles = useStyles();
@@ -27,7 +27,9 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
   const viewModel = useLiveScoreViewModel(game, queue);
   const {score, lastEnd, winner, isScoreSpoken, canUndo, requestUndo} = viewModel;
   const isLargeText = useIsLargeText();
-  const isCompact = useWindowDimensions().height < FULL_LAYOUT_HEIGHT || isLargeText;
+  const {width, height} = useWindowDimensions();
+  const isCompact =
+    width < FULL_LAYOUT_SIZE.width || height < FULL_LAYOUT_SIZE.height || isLargeText;
   const undoProps = {
     icon: 'arrow-undo',
     label: t('games.undo.last'),

@@ -57,7 +57,10 @@ export const TeamPanel = memo(function TeamPanel({
         style={styles.members}>
         {members}
       </Text>
-      <Text variant="score" numberOfLines={1} style={isCompact && styles.compactScore}>
+      <Text
+        variant="score"
+        numberOfLines={1}
+        style={isCompact ? styles.compactScore : styles.score}>
         {points}
       </Text>
       <View style={styles.progress}>

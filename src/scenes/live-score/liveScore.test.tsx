@@ -1,4 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {TestDevice} from '../../../test/createTestDevice';
 import {
   appendEnd,
@@ -30,6 +30,10 @@ async function openGame(game = emptyGame) {
 
 const goOffline = (device: TestDevice) => act(async () => device.setOnline(false));
 
+async function confirmWin() {
+  fireEvent.press(await screen.findByRole('button', {name: 'Score 2 and win', disabled: false}));
+}
+
 async function refuseEnd(device: TestDevice, reason: string, game: typeof emptyGame) {
   await waitFor(() => expect(device.socketServer.commands).toHaveLength(1));
   const [{clientId}] = device.socketServer.commands;
@@ -57,7 +61,7 @@ test('too many points offer the winning score as one tap', async () => {
   const {socketServer} = await openGame(gameAt11);
   await press('Team A scored 3');
   await screen.findByText('Max 13');
-  await press('Score 2 and win');
+  await confirmWin();
   await waitFor(() => expect(socketServer.commands).toMatchObject([{team: 'A', points: 2}]));
 });
 
@@ -66,6 +70,12 @@ test('the winning end is not sent before its confirmation', async () => {
   await press('Team A scored 2');
   await screen.findByText('Does Team A win?');
   expect(socketServer.commands).toEqual([]);
+});
+
+test('a double tap on the winning key does not confirm the win', async () => {
+  await openGame(gameAt11);
+  fireEvent.press(screen.getByLabelText('Team A scored 2'));
+  expect(screen.getByLabelText('Score 2 and win')).toBeDisabled();
 });
 
 test("a confirmation closes when another player's end arrives", async () => {
@@ -78,7 +88,7 @@ test("a confirmation closes when another player's end arrives", async () => {
 test('a win entered offline waits to sync', async () => {
   await goOffline(await openGame(gameAt11));
   await press('Team A scored 2');
-  await press('Score 2 and win');
+  await confirmWin();
   expect(await screen.findByText(/Team A wins.*waiting to sync/)).toBeOnTheScreen();
 });
 

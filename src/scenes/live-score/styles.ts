@@ -2,7 +2,7 @@ import {createStylesHook, radius, sizes, spacing} from 'theme';
 
 export const useStyles = createStylesHook(colors => ({
   content: {paddingBottom: 0},
-  compactContent: {gap: spacing.sm, paddingTop: 0},
+  compactContent: {gap: 6, paddingTop: 0},
   teams: {flexDirection: 'row', gap: spacing.md},
   panel: {
     flex: 1,
@@ -11,10 +11,12 @@ export const useStyles = createStylesHook(colors => ({
     borderRadius: radius.lg,
     borderWidth: 1,
   },
-  compactPanel: {paddingTop: 6, paddingBottom: spacing.sm},
+  compactPanel: {paddingTop: spacing.xs, paddingBottom: spacing.sm},
   panelTitle: {flexDirection: 'row', alignItems: 'center', gap: 6},
   members: {flexGrow: 1},
-  compactScore: {fontSize: 64, lineHeight: 68},
+  // Two digits are wider than the panel's padded content at 360 points.
+  score: {marginHorizontal: -spacing.md},
+  compactScore: {fontSize: 56, lineHeight: 62},
   progress: {flexDirection: 'row', alignSelf: 'stretch', gap: 2},
   segment: {flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.border},
   keypad: {flex: 1, justifyContent: 'flex-end', gap: spacing.xs},

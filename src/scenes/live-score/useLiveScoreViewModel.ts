@@ -21,8 +21,8 @@ import {useStackNavigation} from 'navigation/hooks';
 import {useServices} from 'services';
 import {useScoreFeedback} from './useScoreFeedback';
 
-/** The keys ignore a double tap, and a tap that crosses the same end from another phone. */
-const KEY_LOCK_MS = 600;
+/** Absorbs a double tap, and a tap that crosses the same end from another phone. */
+const TAP_LOCK_MS = 600;
 
 /** A confirmation names the last end at the time of asking, and closes when that changes. */
 type OpenSheet =
@@ -32,13 +32,14 @@ type OpenSheet =
 
 export type LiveScoreViewModel = ReturnType<typeof useLiveScoreViewModel>;
 
-function useIsKeyLocked(lastEndClientId: string | null): boolean {
-  const [settledClientId, setSettledClientId] = useState(lastEndClientId);
+/** True for `TAP_LOCK_MS` after each change of `value`. */
+function useHasJustChanged(value: unknown): boolean {
+  const [settledValue, setSettledValue] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledClientId(lastEndClientId), KEY_LOCK_MS);
+    const timer = setTimeout(() => setSettledValue(value), TAP_LOCK_MS);
     return () => clearTimeout(timer);
-  }, [lastEndClientId]);
-  return settledClientId !== lastEndClientId;
+  }, [value]);
+  return settledValue !== value;
 }
 
 export function useLiveScoreViewModel(game: Game, queue: CommandQueue) {
@@ -102,7 +103,9 @@ export function useLiveScoreViewModel(game: Game, queue: CommandQueue) {
     endNumber: (lastEnd?.index ?? 0) + (winner ? 0 : 1),
     canScore: isOpen && !winner,
     canUndo: isOpen && lastEnd !== undefined,
-    isKeyLocked: useIsKeyLocked(lastEndClientId),
+    isKeyLocked: useHasJustChanged(lastEndClientId),
+    // The confirmation of a win appears where the lowest keys are.
+    isWinLocked: useHasJustChanged(sheet),
     pressKey,
     requestUndo,
     openSheet: (name: 'menu' | 'abandon') => setSheet({name}),

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {Badge} from 'components/Badge';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -11,6 +12,7 @@ import {type Translate, useTranslation} from 'i18n';
 import {FormatPicker} from './FormatPicker';
 import {InvitationCard} from './InvitationCard';
 import {PlayerList} from './PlayerList';
+import {useStyles} from './styles';
 import {balanceTeams, fitTeams, listTeamMismatches, type Teams} from './teams';
 import type {LobbyViewModel} from './useLobbyViewModel';
 
@@ -38,14 +40,17 @@ function describeReadiness(t: Translate, game: Game, isCreator: boolean): string
 }
 
 function Countdown({seconds}: {seconds: number}) {
+  const styles = useStyles();
   const {t} = useTranslation();
   const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
   return (
-    <Badge
-      icon="time-outline"
-      tone={seconds <= EXPIRY_WARNING_SECONDS ? 'highlight' : 'neutral'}
-      label={t('games.lobby.timeLeft', {time})}
-    />
+    <View role="timer" style={styles.countdown}>
+      <Badge
+        icon="time-outline"
+        tone={seconds <= EXPIRY_WARNING_SECONDS ? 'highlight' : 'neutral'}
+        label={t('games.lobby.timeLeft', {time})}
+      />
+    </View>
   );
 }
 

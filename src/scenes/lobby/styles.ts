@@ -1,6 +1,7 @@
 import {createStylesHook, radius, spacing} from 'theme';
 
 export const useStyles = createStylesHook(colors => ({
+  countdown: {marginRight: spacing.sm},
   invitation: {flexDirection: 'row', alignItems: 'center', padding: spacing.md},
   stackedInvitation: {alignItems: 'flex-start'},
   invitationHint: {marginTop: spacing.xs},

@@ -35,7 +35,10 @@ export function useLobbyViewModel() {
   const userId = useCurrentUser().id;
   const liveState = useLiveGameState();
   const activeGameId = getActiveGameId(liveState);
-  const {game, isMember, joinError, joinAgain} = useLobbyMembership(courtId, !activeGameId);
+  const {game, isMember, joinError, joinAgain} = useLobbyMembership(
+    courtId,
+    isFocused && !activeGameId,
+  );
   const command = useMutation({
     mutationFn: (lobbyCommand: LobbyCommand) => sendLobbyCommand(socket, lobbyCommand),
     onError: error => showToast(getErrorMessage(error), 'error'),
