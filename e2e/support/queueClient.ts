@@ -135,8 +135,9 @@ export class QueueClient {
     await setImmediate();
   }
 
-  getDisplayedEnds() {
-    return projectEnds(this.store.state.game, this.store.state.queue);
+  private getDisplayedEnds() {
+    const {game, queue} = this.store.state;
+    return game ? projectEnds(game, queue) : [];
   }
 
   enterEnd(result: EndResult) {

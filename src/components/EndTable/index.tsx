@@ -1,62 +1,64 @@
-import {useRef} from 'react';
+import {memo, useRef} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
-import {type EndResult, type Team, TEAMS} from 'data/realtime/liveGame/score';
+import {type EndResult, TEAMS} from 'data/realtime/liveGame/score';
 import {useTranslation} from 'i18n';
 import {useTheme} from 'theme';
 import {teamColors} from 'theme/teams';
 import {useStyles} from './styles';
 
 const MIN_COLUMN_COUNT = 8;
+const EMPTY_COLUMN_INDEXES = Array.from({length: MIN_COLUMN_COUNT}, (_, offset) => offset + 1);
 
 type TableEnd = EndResult & {index: number; isPending?: boolean};
 
-function Cell({team, end}: {team: Team; end: TableEnd | undefined}) {
+function PointsCell({team, points, isPending}: Omit<TableEnd, 'index'>) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {fill, text} = teamColors[team];
-  if (end?.team !== team) {
-    return <View style={styles.cell}>{end && <View style={styles.dot} />}</View>;
-  }
-  const appearance = end.isPending
+  const appearance = isPending
     ? [styles.pending, {borderColor: colors[text]}]
     : {backgroundColor: colors[fill]};
   return (
     <View style={[styles.cell, appearance]}>
-      <Text
-        variant="bodyStrong"
-        color={end.isPending ? text : 'onFill'}
-        maxFontSizeMultiplier={1.25}>
-        {end.points}
+      <Text variant="bodyStrong" color={isPending ? text : 'onFill'} maxFontSizeMultiplier={1.25}>
+        {points}
       </Text>
     </View>
   );
 }
 
-function Column({index, end}: {index: number; end: TableEnd | undefined}) {
+// Memoized, so that a score tap renders one column.
+const EndColumn = memo(function EndColumnView({index, team, points, isPending}: TableEnd) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const label =
-    end &&
-    t(end.isPending ? 'games.ends.pending' : 'games.ends.stored', {
-      index,
-      team: end.team,
-      points: end.points,
-    });
+  const label = t(isPending ? 'games.ends.pending' : 'games.ends.stored', {index, team, points});
   return (
-    <View
-      accessible={end !== undefined}
-      aria-hidden={!end}
-      role="listitem"
-      aria-label={label}
-      style={styles.column}>
+    <View accessible role="listitem" aria-label={label} style={styles.column}>
       <Text variant="micro" color="textMuted">
         {index}
       </Text>
-      {TEAMS.map(team => (
-        <Cell key={team} team={team} end={end} />
-      ))}
+      {TEAMS.map(rowTeam =>
+        rowTeam === team ? (
+          <PointsCell key={rowTeam} team={team} points={points} isPending={isPending} />
+        ) : (
+          <View key={rowTeam} style={styles.cell}>
+            <View style={styles.dot} />
+          </View>
+        ),
+      )}
+    </View>
+  );
+});
+
+function EmptyColumn({index}: {index: number}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.column}>
+      <Text variant="micro" color="textMuted">
+        {index}
+      </Text>
     </View>
   );
 }
@@ -66,7 +68,6 @@ export function EndTable({ends}: {ends: TableEnd[]}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, ends.length);
   return (
     <Card style={styles.table}>
       <View aria-hidden style={styles.teams}>
@@ -86,8 +87,17 @@ export function EndTable({ends}: {ends: TableEnd[]}) {
           ends.length > MIN_COLUMN_COUNT && scrollRef.current?.scrollToEnd({animated: false})
         }>
         <View role="list" aria-label={t('games.ends.title')} style={[styles.fill, styles.columns]}>
-          {Array.from({length: columnCount}, (_, offset) => (
-            <Column key={offset} index={ends[offset]?.index ?? offset + 1} end={ends[offset]} />
+          {ends.map(({index, team, points, isPending}) => (
+            <EndColumn
+              key={index}
+              index={index}
+              team={team}
+              points={points}
+              isPending={isPending}
+            />
+          ))}
+          {EMPTY_COLUMN_INDEXES.slice(ends.length).map(index => (
+            <EmptyColumn key={index} index={index} />
           ))}
         </View>
       </ScrollView>

@@ -1,11 +1,12 @@
-import {createStylesHook, radius, spacing} from 'theme';
+import {createStylesHook, radius, spacing, typography} from 'theme';
 
 const CELL_SIZE = 30;
 const CELL_GAP = 2;
+const INDEX_HEIGHT = typography.micro.lineHeight;
 
 export const useStyles = createStylesHook(colors => ({
   table: {flexDirection: 'row', gap: 0, padding: spacing.sm},
-  teams: {justifyContent: 'flex-end', gap: CELL_GAP},
+  teams: {justifyContent: 'flex-end', gap: CELL_GAP, paddingTop: INDEX_HEIGHT + CELL_GAP},
   team: {width: 22, height: CELL_SIZE, alignItems: 'center', justifyContent: 'center'},
   fill: {flexGrow: 1},
   columns: {flexDirection: 'row', justifyContent: 'space-around'},

@@ -17,7 +17,7 @@ interface TeamPanelProps {
   isCompact: boolean;
 }
 
-export const TeamPanel = memo(function TeamPanel({
+export const TeamPanel = memo(function TeamPanelView({
   team,
   members,
   points,

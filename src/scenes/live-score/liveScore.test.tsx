@@ -10,6 +10,10 @@ import {
 } from '../../../test/fixtures/liveGame';
 import {createSignedInDevice, press, renderApp} from '../../../test/renderApp';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+afterEach(() => jest.useRealTimers());
+
 const emptyGame = createGame();
 const gameAt11 = appendEnd(appendEnd(appendEnd(emptyGame, 'A', 6), 'B', 4), 'A', 5);
 const finishedGame = {
@@ -74,7 +78,9 @@ test('the winning end is not sent before its confirmation', async () => {
 
 test('a double tap on the winning key does not confirm the win', async () => {
   await openGame(gameAt11);
+  jest.useFakeTimers();
   fireEvent.press(screen.getByLabelText('Team A scored 2'));
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
   expect(screen.getByLabelText('Score 2 and win')).toBeDisabled();
 });
 
