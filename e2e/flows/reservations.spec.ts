@@ -97,8 +97,8 @@ test('a board blocks a date and cancels its booking, and the player reads why', 
   await pickValue(boardPhone, 'date', WEDNESDAY);
   await boardPhone.press('Save');
   await boardPhone.press(/^Cancel them/, 'radio');
-  await boardPhone.fill('Reason', 'New gravel');
-  await boardPhone.press('Save and cancel');
+  await boardPhone.fill('Reason for cancelling', 'New gravel');
+  await boardPhone.press('Cancel them and save');
   await expect(boardPhone.getControl('Unblock Wed 12 May')).toBeVisible();
 
   const playerPhone = await openPhone({player});

@@ -21,7 +21,7 @@ export function DayStrip({days, value, onChange}: DayStripProps) {
   const {haptics} = useServices();
   const formatLocalDate = useLocalDateFormat();
   const scrollViewRef = useRef<ScrollView>(null);
-  const dayWidth = useIsLargeText() ? 84 : 56;
+  const dayWidth = useIsLargeText() ? 78 : 52;
   const selectedIndex = days.findIndex(({date}) => date === value);
   const selectedCenter = spacing.lg + selectedIndex * (dayWidth + DAY_GAP) + dayWidth / 2;
   const scrollOffset = Math.max(0, selectedCenter - useWindowDimensions().width / 2);

@@ -5,7 +5,7 @@ export default {
   reservationsOn: 'Reservations on',
   reservationsOff: 'Reservations off',
   name: 'Club name',
-  reason: 'Reason',
+  reason: 'Reason for cancelling',
   reasonHint: 'Players get this in their inbox and by e-mail.',
   reservationCount: {
     one: '{{count}} reservation',
@@ -147,8 +147,8 @@ export default {
     cancelHint: "We'll tell the players why.",
     more: 'And {{count}} more',
     confirm: {
-      keep: 'Save and keep',
-      cancel: 'Save and cancel',
+      keep: 'Keep them and save',
+      cancel: 'Cancel them and save',
     },
   },
   errors: {

@@ -26,7 +26,7 @@ export default {
       full: 'Fully booked',
       ended: 'No more slots today',
     },
-    nextFree: 'The next free slot is on {{day}} at {{time}}.',
+    nextFree: 'Next free: {{day}} at {{time}}.',
     nothingFree: 'Nothing is free in the next two weeks. Check again tomorrow.',
     goToSlot: 'Go to {{time}}',
     confirmTitle: 'Reserve this court?',

@@ -8,7 +8,7 @@ export default {
   reservationsOn: 'Réservations activées',
   reservationsOff: 'Réservations désactivées',
   name: 'Nom du club',
-  reason: 'Motif',
+  reason: 'Motif de l’annulation',
   reasonHint: 'Les joueurs le reçoivent dans leur boîte de réception et par e-mail.',
   reservationCount: {
     one: '{{count}} réservation',
@@ -150,8 +150,8 @@ export default {
     cancelHint: 'Nous préviendrons les joueurs.',
     more: 'Et {{count}} de plus',
     confirm: {
-      keep: 'Enregistrer et garder',
-      cancel: 'Enregistrer et annuler',
+      keep: 'Les garder et enregistrer',
+      cancel: 'Les annuler et enregistrer',
     },
   },
   errors: {

@@ -29,7 +29,7 @@ export default {
       full: 'Tout est réservé',
       ended: 'Plus de créneau aujourd’hui',
     },
-    nextFree: 'Le prochain créneau libre est le {{day}} à {{time}}.',
+    nextFree: 'Prochain créneau : {{day}} à {{time}}.',
     nothingFree: 'Rien n’est libre dans les deux semaines à venir. Revenez demain.',
     goToSlot: 'Aller à {{time}}',
     confirmTitle: 'Réserver ce terrain ?',

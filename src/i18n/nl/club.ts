@@ -8,7 +8,7 @@ export default {
   reservationsOn: 'Reserveren aan',
   reservationsOff: 'Reserveren uit',
   name: 'Naam van de club',
-  reason: 'Reden',
+  reason: 'Reden van annulering',
   reasonHint: 'Spelers krijgen dit in hun inbox en per e-mail.',
   reservationCount: {
     one: '{{count}} reservering',
@@ -150,8 +150,8 @@ export default {
     cancelHint: 'We laten de spelers weten waarom.',
     more: 'En nog {{count}}',
     confirm: {
-      keep: 'Opslaan en laten staan',
-      cancel: 'Opslaan en annuleren',
+      keep: 'Laat ze staan en sla op',
+      cancel: 'Annuleer ze en sla op',
     },
   },
   errors: {

@@ -29,7 +29,7 @@ export default {
       full: 'Helemaal volgeboekt',
       ended: 'Vandaag geen tijden meer',
     },
-    nextFree: 'De eerste vrije tijd is op {{day}} om {{time}}.',
+    nextFree: 'Eerst vrij: {{day}} om {{time}}.',
     nothingFree: 'De komende twee weken is er niets vrij. Kijk morgen nog eens.',
     goToSlot: 'Naar {{time}}',
     confirmTitle: 'Deze baan reserveren?',

@@ -20,7 +20,7 @@ async function changeSlotLengthUnderBooking() {
 
 test('keeping affected bookings repeats the change with the decision', async () => {
   const device = await changeSlotLengthUnderBooking();
-  await press('Save and keep');
+  await press('Keep them and save');
   await screen.findByText('Saved');
   expect(device.api.listRequests('patch', CLUB_URL)[1].body).toMatchObject({
     slotMinutes: 75,
@@ -31,7 +31,7 @@ test('keeping affected bookings repeats the change with the decision', async () 
 test('cancelling affected bookings needs a reason', async () => {
   await changeSlotLengthUnderBooking();
   await press(/Cancel them/, 'radio');
-  await press('Save and cancel');
+  await press('Cancel them and save');
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
@@ -46,7 +46,7 @@ test('the board cancels a reservation with a reason', async () => {
   const device = await openClubPage('Day view');
   device.api.respond('post', '/clubs/{id}/reservations/{reservationId}/cancel', undefined);
   await press(/Anouk Visser/);
-  await fill('Reason', 'Waterlogged');
+  await fill('Reason for cancelling', 'Waterlogged');
   await press('Cancel reservation');
   await screen.findByText('Reservation cancelled');
   expect(

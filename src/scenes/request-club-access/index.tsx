@@ -43,6 +43,13 @@ export function RequestClubAccessScene() {
         />
       </ListCard>
       <FieldError message={form.getFieldError('locationId') && t('club.access.locationRequired')} />
+      {!location && (
+        <Button
+          variant="text"
+          label={t('club.access.registerLocation')}
+          onPress={registerLocation}
+        />
+      )}
       <TextField
         label={t('club.name')}
         autoCapitalize="words"
@@ -55,13 +62,6 @@ export function RequestClubAccessScene() {
         onSubmitEditing={form.submit}
         {...form.getFieldProps('role')}
       />
-      {!location && (
-        <Button
-          variant="text"
-          label={t('club.access.registerLocation')}
-          onPress={registerLocation}
-        />
-      )}
       <LocationPickerSheet
         isVisible={isPickerVisible}
         title={t('club.access.location')}

@@ -43,7 +43,7 @@ export function CourtList({availability, viewModel}: CourtListProps) {
           icon={STATUS_ICONS[status]}
           title={t(`reservations.reserve.status.${status}`)}
           message={
-            status === 'blocked' && blockReason ? `${blockReason}\n${nextSlotText}` : nextSlotText
+            status === 'blocked' && blockReason ? `${blockReason}\n\n${nextSlotText}` : nextSlotText
           }
         />
       </ScrollView>

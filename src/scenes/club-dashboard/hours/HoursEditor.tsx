@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {Card, ListCard} from 'components/Card';
+import {ListCard} from 'components/Card';
 import {Chip} from 'components/Chip';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
@@ -73,7 +73,7 @@ export function HoursEditor({hours, onChange}: HoursEditorProps) {
   const [expandedWeekday, setExpandedWeekday] = useState(WEEKDAYS[0]);
   return (
     <>
-      <Card>
+      <ListCard>
         <Stepper
           label={t('club.hours.slotLength')}
           value={hours.slotMinutes}
@@ -83,7 +83,7 @@ export function HoursEditor({hours, onChange}: HoursEditorProps) {
           formatValue={minutes => t('common.minutes', {minutes})}
           onChange={slotMinutes => onChange({...hours, slotMinutes})}
         />
-      </Card>
+      </ListCard>
       <ListCard>
         {WEEKDAYS.map(weekday => {
           const isExpanded = weekday === expandedWeekday;

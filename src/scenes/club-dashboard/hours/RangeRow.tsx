@@ -3,11 +3,10 @@ import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import {LocalTimePicker} from 'components/LocalDatePicker';
+import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
 import {formatRange, type TimeRange} from './weeklyHours';
-
-const EDGES = ['start', 'end'] as const;
 
 interface RangeRowProps {
   range: TimeRange;
@@ -19,19 +18,23 @@ export function RangeRow({range, onChange, onRemove}: RangeRowProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const [editedEdge, setEditedEdge] = useState<keyof TimeRange>();
+  const renderTimeButton = (edge: keyof TimeRange) => (
+    <Button
+      isCompact
+      variant="secondary"
+      label={range[edge]}
+      accessibilityLabel={t(`club.hours.${edge}`, {time: range[edge]})}
+      onPress={() => setEditedEdge(edge)}
+      style={styles.growing}
+    />
+  );
   return (
     <View style={styles.row}>
-      {EDGES.map(edge => (
-        <Button
-          key={edge}
-          isCompact
-          variant="secondary"
-          label={range[edge]}
-          accessibilityLabel={t(`club.hours.${edge}`, {time: range[edge]})}
-          onPress={() => setEditedEdge(edge)}
-          style={styles.growing}
-        />
-      ))}
+      {renderTimeButton('start')}
+      <Text aria-hidden color="textMuted">
+        –
+      </Text>
+      {renderTimeButton('end')}
       <IconButton
         icon="trash-outline"
         color="textMuted"
