@@ -145,6 +145,9 @@ a.tile:hover {
 .unbroken {
   white-space: nowrap;
 }
+ul {
+  padding-left: 20px;
+}
 address {
   font-size: 1.125rem;
   font-style: normal;

@@ -8,6 +8,7 @@ import {deleteExpiredUploads} from '../modules/operators/uploadService.ts';
 import type {ServerModule} from '../serverModule.ts';
 import {createAuditLogRouter} from './pages/auditLog.ts';
 import {createClubAccessRouter} from './pages/clubAccess.ts';
+import {createImportRouter, parseImportForm} from './pages/locationImport.ts';
 import {createLocationsRouter} from './pages/locations.ts';
 import {createOverviewRouter} from './pages/overview.ts';
 import {createReportsRouter} from './pages/reports.ts';
@@ -29,6 +30,7 @@ function createBackofficeRouter(context: Context): Router {
     .use(cookieParser(), createSessionLoader(context), express.urlencoded({limit: 64 * 1024}))
     .use(createSignInRouter(context))
     .use(requireOperator)
+    .post('/import', parseImportForm)
     .use(verifyCsrfToken)
     .use(
       createOverviewRouter(context),
@@ -37,6 +39,7 @@ function createBackofficeRouter(context: Context): Router {
       createLocationsRouter(context),
       createReportsRouter(context),
       createClubAccessRouter(context),
+      createImportRouter(context),
       createAuditLogRouter(context),
     )
     .use(() => {

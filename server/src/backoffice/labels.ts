@@ -1,3 +1,4 @@
+import type {RowOutcome} from '../modules/locationImport/service.ts';
 import type {AuditAction} from '../modules/operators/auditService.ts';
 
 /** `label` is both the audit log's text and the confirmation after the change. `subjectPath` precedes the subject's id. */
@@ -25,6 +26,14 @@ export const REPORT_REASONS = {
   duplicate: 'Duplicate',
   inappropriate: 'Inappropriate',
   other: 'Other',
+};
+
+export const IMPORT_OUTCOMES: Record<RowOutcome, {label: string; tone: string}> = {
+  created: {label: 'New', tone: 'success'},
+  merged: {label: 'Merged', tone: 'secondary'},
+  duplicate: {label: 'Existing', tone: ''},
+  skipped: {label: 'Skipped', tone: 'waiting'},
+  invalid: {label: 'Invalid', tone: 'danger'},
 };
 
 export const COUNTRIES = {NL: 'Netherlands', BE: 'Belgium'};

@@ -36,7 +36,7 @@ export async function selectListing<Query extends PgSelect>(
 export function filterListing<Row>(
   rows: Row[],
   {search, page}: ListingQuery,
-  getTexts: (row: Row) => (string | null)[],
+  getTexts: (row: Row) => (string | null | undefined)[],
 ): Listing<Row> {
   const words = search.toLowerCase().split(' ');
   const matches = rows.filter(row => {

@@ -14,6 +14,7 @@ const PAGE_PATHS = [
   '/locations',
   '/reports',
   '/club-access',
+  '/import',
   '/audit-log',
 ];
 

@@ -1,1 +1,70 @@
-export default {errors: {}} as const;
+export default {
+  title: 'Court stickers',
+  introductionTitle: 'Give your court a code',
+  introduction: 'With a sticker at the court, everyone starts a game with one scan.',
+  steps: {
+    request: {
+      title: 'Request them for free',
+      detail: 'In your letterbox within 5 working days',
+    },
+    attach: {
+      title: 'Put one at each court',
+      detail: "On a post, bench or scoreboard, with the owner's consent",
+    },
+    link: {
+      title: 'Scan it and choose the court',
+      detail: 'You only do this once',
+    },
+  },
+  scanSticker: 'Scan a sticker',
+  scanHint: 'Link it to its court',
+  ownRequests: 'Your requests',
+  stickerCount: {
+    one: '{{count}} sticker',
+    other: '{{count}} stickers',
+  },
+  status: {
+    requested: 'Requested',
+    shipped: 'Shipped',
+    delivered: 'Delivered',
+  },
+  expected: 'Expected within 5 working days, by {{date}}.',
+  delayed: "This is taking longer than planned. We'll e-mail you when they ship.",
+  shippedOn: 'Posted on {{date}}.',
+  linkedCount: '{{linkedCount}} of {{quantity}} linked',
+  limitReached: "You've made 3 requests in 30 days. You can request again from {{date}}, {{time}}.",
+  request: {
+    title: 'Request stickers',
+    quantity: 'Number of stickers',
+    terms: 'Free, and expected within 5 working days.',
+    address: 'Delivery address',
+    recipientName: 'Recipient name',
+    street: 'Street',
+    houseNumber: 'House number',
+    houseNumberInvalid: 'Start with the number, like 12-A or 7 bus 3.',
+    submit: 'Send request',
+    offline: "You're offline. Requesting stickers needs a connection.",
+    sent: 'Your stickers are requested',
+  },
+  link: {
+    title: 'Link sticker',
+    chooseLocation: 'Where is this sticker?',
+    register: 'Not listed? Register the location',
+    chooseCourt: 'Which court?',
+    permanent: "Check the court: only Carreau's staff can undo a link.",
+    confirm: 'Link to {{court}}',
+    selectCourt: 'Choose a court',
+    locating: 'Finding your position',
+    tooFar:
+      "You're {{distance}} away. Link this sticker once you're within {{range}} of the location.",
+    offline: "You're offline. Linking a sticker needs a connection.",
+    linkedTitle: 'Sticker linked',
+    linked: 'Everyone who scans it now starts a game on this court.',
+    takenTitle: 'Already linked',
+    startGame: 'Start a game here',
+    openCourt: 'Go to its court',
+  },
+  errors: {
+    sticker_already_linked: 'Someone has just linked this sticker to a court.',
+  },
+} as const;

@@ -25,6 +25,6 @@ export const importUploads = pgTable('import_uploads', {
   id: createIdColumn(),
   fileName: text().notNull(),
   sourceCredit: text().notNull(),
-  content: bytea().notNull(),
+  bytes: bytea().notNull(),
   expiresAt: createTimestampColumn().notNull(),
 });

@@ -9,7 +9,7 @@ const UPLOAD_LIFETIME_HOURS = 2;
 export interface Upload {
   fileName: string;
   sourceCredit: string;
-  content: Buffer;
+  bytes: Buffer;
 }
 
 function requireUpload(upload: Upload | undefined): Upload {
