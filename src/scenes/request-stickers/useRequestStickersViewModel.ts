@@ -27,7 +27,7 @@ const schema = Joi.object({
 /** The address of the previous request, else the player's name and the phone's country. */
 function useInitialValues(): Schemas['NewStickerRequest'] {
   const {displayName} = useCurrentUser();
-  const isPhoneBelgian = useServices().getLanguageTags()[0]?.endsWith('-BE');
+  const isPhoneBelgian = useServices().locale.getLanguageTags()[0]?.endsWith('-BE');
   const {
     recipientName = displayName ?? '',
     street = '',
