@@ -265,7 +265,7 @@ CREATE TABLE "import_uploads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"file_name" text NOT NULL,
 	"source_credit" text NOT NULL,
-	"content" "bytea" NOT NULL,
+	"bytes" "bytea" NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -138,10 +138,6 @@ a.tile:hover {
   line-height: 1.2;
 }
 
-.caption {
-  color: var(--text-muted);
-  font-size: 0.875rem;
-}
 .unbroken {
   white-space: nowrap;
 }
@@ -260,6 +256,7 @@ td.caption > a {
 }
 .row-actions > form {
   display: inline-block;
+  margin-right: 4px;
 }
 
 /* Forms */

@@ -102,6 +102,11 @@ a {
   color: var(--text-muted);
 }
 
+.caption {
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
+
 .wordmark {
   font-size: 1.75rem;
   font-weight: 900;

@@ -14,6 +14,8 @@ export interface MessagePage {
   /** Shown large below the paragraphs, such as a sticker's code. */
   highlight?: string;
   action?: {label: string; url: string; method?: 'get' | 'post'};
+  /** Shown small below the action. */
+  footnote?: string;
 }
 
 const eta = new Eta({

@@ -1,5 +1,5 @@
 import {type RefObject, useRef} from 'react';
-import {type TextInput, View} from 'react-native';
+import {Platform, type TextInput, View} from 'react-native';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {TextField} from 'components/TextField';
 import type {Schemas} from 'data/api';
@@ -78,7 +78,7 @@ export function AddressFields({form}: {form: Form<Schemas['NewStickerRequest']>}
       <TextField
         ref={cityInput}
         label={t('location.form.city')}
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({android: 'postal-address-locality'} as const)}
         textContentType="addressCity"
         autoCapitalize="words"
         autoCorrect={false}

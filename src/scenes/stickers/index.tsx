@@ -58,7 +58,6 @@ export function StickersScene() {
       footer={
         query.data && (
           <Button
-            icon="add"
             label={t('stickers.request.title')}
             isDisabled={nextRequestAt !== undefined}
             onPress={requestStickers}

@@ -20,13 +20,14 @@ function createStickerPage({code, court}: Sticker, language: Language): MessageP
   const page = {
     language,
     highlight: formatCode(code),
+    footnote: messages.install,
     action: {label: messages.open, url: `carreau://c/${code}`},
   };
   if (!court) {
     return {
       ...page,
       heading: messages.unlinkedHeading,
-      paragraphs: [messages.unlinked, messages.install],
+      paragraphs: [messages.unlinked],
     };
   }
   const courtName = /^\d+$/.test(court.label)
@@ -35,7 +36,7 @@ function createStickerPage({code, court}: Sticker, language: Language): MessageP
   return {
     ...page,
     heading: `${court.locationName} · ${courtName}`,
-    paragraphs: [messages.linked, messages.install],
+    paragraphs: [messages.linked],
   };
 }
 
@@ -66,7 +67,8 @@ export function createLandingRouter(context: Context): Router {
       ? {
           language,
           heading: messages.linkHeading,
-          paragraphs: [messages.install],
+          paragraphs: [],
+          footnote: messages.install,
           action: {label: messages.open, url: `carreau://${path}`},
         }
       : {language, heading: messages.invalidLinkHeading, paragraphs: [messages.invalidLink]};
