@@ -76,6 +76,7 @@ export function insertStartedGame(
       [...teamA, ...teamB].map((player, index) => ({
         gameId,
         userId: player.id,
+        locationId: court.locationId,
         team: index < teamA.length ? ('A' as const) : ('B' as const),
         ratingBefore: sql`(SELECT rating FROM users WHERE id = ${player.id})`,
         joinedAt: startedAt,

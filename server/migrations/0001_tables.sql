@@ -130,6 +130,7 @@ CREATE TABLE "game_players" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"game_id" uuid NOT NULL,
 	"user_id" uuid,
+	"location_id" uuid,
 	"team" text,
 	"rating_before" integer NOT NULL,
 	"rating_after" integer,
@@ -409,6 +410,7 @@ CREATE INDEX "ends_entered_by_index" ON "ends" USING btree ("entered_by");--> st
 CREATE INDEX "game_commands_user_id_client_id_index" ON "game_commands" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "game_players_game_id_index" ON "game_players" USING btree ("game_id");--> statement-breakpoint
 CREATE INDEX "game_players_user_id_joined_at_game_id_index" ON "game_players" USING btree ("user_id","joined_at","game_id");--> statement-breakpoint
+CREATE INDEX "game_players_history_by_location" ON "game_players" USING btree ("user_id","location_id","joined_at","game_id");--> statement-breakpoint
 CREATE INDEX "game_players_user_id_rated_at_rating_after_index" ON "game_players" USING btree ("user_id","rated_at","rating_after");--> statement-breakpoint
 CREATE UNIQUE INDEX "game_players_one_active_game" ON "game_players" USING btree ("user_id") WHERE "game_players"."is_active";--> statement-breakpoint
 CREATE UNIQUE INDEX "games_one_lobby_per_court" ON "games" USING btree ("court_id") WHERE "games"."is_open_lobby";--> statement-breakpoint

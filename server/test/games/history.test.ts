@@ -40,6 +40,16 @@ test('history is filtered by location', async () => {
     .expect(200, {items: [game]});
 });
 
+test('a game that began in a lobby is found by its location', async () => {
+  const {creator, location, gameId} = await setUpLobby(server, 2);
+  await creator.sendCommand({type: 'start', gameId});
+  const {game} = await creator.sendCommand({type: 'abandon_game', gameId});
+  await creator.api
+    .get('/games')
+    .query({locationId: location.id})
+    .expect(200, {items: [game]});
+});
+
 test('a hidden location stays in history', async () => {
   const {player, recordGame} = await setUpGameRecorder(server);
   const game = await recordGame();

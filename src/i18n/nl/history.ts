@@ -24,7 +24,7 @@ export default {
     results: {
       won: 'Gewonnen',
       lost: 'Verloren',
-      abandoned: 'Gestaakt',
+      abandoned: 'Afgebroken',
     },
     against: 'Tegen {{names}}',
     with: 'Met {{names}}',

@@ -82,6 +82,11 @@ function LocationRanks({stats, onPress}: StatsProps & {onPress(locationId: strin
       {stats.locations.map(({locationId, locationName, games, rank}) => (
         <ListRow
           key={locationId}
+          aria-label={[
+            locationName,
+            rank === 1 ? t('history.boss') : t('history.leaderboard.rank', {rank}),
+            t('history.gameCount', {count: games}),
+          ].join(', ')}
           title={locationName}
           subtitle={t('history.gameCount', {count: games})}
           trailing={

@@ -138,12 +138,14 @@ describe('stats', () => {
 
   test('the first rank reads as boss', async () => {
     await openStats(createDeviceWithGames());
-    expect(await screen.findByRole('button', {name: /Museumplein.*Boss/})).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', {name: 'Museumplein, Boss, 4 games'}),
+    ).toBeOnTheScreen();
   });
 
   test('a rank opens its location', async () => {
     await openStats(createDeviceWithGames());
-    await press(/Sarphatipark.*#24/);
+    await press('Sarphatipark, Rank 24, 5 games');
     expect(await screen.findByText('Leaderboard')).toBeOnTheScreen();
   });
 

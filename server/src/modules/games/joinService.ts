@@ -93,6 +93,7 @@ export function joinLobby(
       await queries.insertPlayer(transaction, {
         gameId,
         userId,
+        locationId: court.locationId,
         team: selectTeamForNewPlayer(game),
         ratingBefore: rating,
         joinedAt: now,

@@ -1,74 +1,63 @@
 import {and, desc, eq, gt, inArray, type SQL, sql} from 'drizzle-orm';
-import type {Executor} from '../../db/database.ts';
+import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
 import type {Cursor} from '../../http/pagination.ts';
-import {courts, locations} from '../locations/tables.ts';
-import {calculateLobbyExpiry} from './lobbyRules.ts';
-import type {End, Game, GamePlayer} from './schemas.ts';
-import {gamePlayers, type GameRow, games} from './tables.ts';
+import {courts} from '../locations/tables.ts';
+import {LOBBY_DURATION_MINUTES} from './lobbyRules.ts';
+import type {Game} from './schemas.ts';
+import {gamePlayers, games} from './tables.ts';
 
-// Subqueries keep the game, its players and its ends in one snapshot.
-const gameColumns = {
-  row: games,
-  courtLabel: courts.label,
-  locationName: locations.name,
-  players: sql<GamePlayer[]>`(
-    SELECT coalesce(json_agg(json_build_object(
-      'id', player.id,
-      'userId', player.user_id,
-      'displayName', (SELECT display_name FROM users WHERE id = player.user_id),
-      'team', player.team,
-      'ratingBefore', player.rating_before,
-      'ratingAfter', player.rating_after
-    ) ORDER BY player.join_revision, player.id), '[]')
-    FROM game_players player WHERE player.game_id = ${games.id}
-  )`,
-  ends: sql<End[]>`(
-    SELECT coalesce(json_agg(json_build_object(
-      'clientId', client_id,
-      'index', index,
-      'team', team,
-      'points', points,
-      'enteredBy', entered_by,
-      'at', to_char(at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
-    ) ORDER BY index), '[]')
-    FROM ends WHERE game_id = ${games.id}
-  )`,
+const FIRST_PAGE_CURSOR: Cursor = {
+  time: new Date('9999-12-31'),
+  id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
 };
 
-type GameSelection = {row: GameRow} & Pick<
-  Game,
-  'courtLabel' | 'locationName' | 'players' | 'ends'
->;
-
-function serializeGame({row, courtLabel, locationName, players, ends}: GameSelection): Game {
-  const {isOpenLobby, isFormatChosen, createdAt, startedAt, endedAt, ...columns} = row;
-  return {
-    ...columns,
-    courtLabel,
-    locationName,
-    createdAt: createdAt.toISOString(),
-    lobbyExpiresAt: calculateLobbyExpiry(createdAt).toISOString(),
-    startedAt: startedAt?.toISOString() ?? null,
-    endedAt: endedAt?.toISOString() ?? null,
-    players,
-    ends,
-  };
+function formatTimestamp(expression: string): string {
+  return `to_char((${expression}) AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
+/** One expression reads the game, its players and its ends from the same snapshot. */
+const gameJson = sql.raw(`(
+  SELECT row_to_json(game) FROM (
+    SELECT games.id, games.revision, games.status, games.format,
+      games.court_id AS "courtId",
+      (SELECT label FROM courts WHERE id = games.court_id) AS "courtLabel",
+      games.location_id AS "locationId",
+      (SELECT name FROM locations WHERE id = games.location_id) AS "locationName",
+      games.created_by AS "createdBy",
+      ${formatTimestamp('games.created_at')} AS "createdAt",
+      ${formatTimestamp(`games.created_at + interval '${LOBBY_DURATION_MINUTES} minutes'`)} AS "lobbyExpiresAt",
+      ${formatTimestamp('games.started_at')} AS "startedAt",
+      ${formatTimestamp('games.ended_at')} AS "endedAt",
+      games.score_a AS "scoreA",
+      games.score_b AS "scoreB",
+      ARRAY(
+        SELECT game_player FROM (
+          SELECT id, user_id AS "userId",
+            (SELECT display_name FROM users WHERE id = user_id) AS "displayName",
+            team, rating_before AS "ratingBefore", rating_after AS "ratingAfter"
+          FROM game_players WHERE game_id = games.id ORDER BY join_revision, id
+        ) game_player
+      ) AS players,
+      ARRAY(
+        SELECT game_end FROM (
+          SELECT client_id AS "clientId", index, team, points, entered_by AS "enteredBy",
+            ${formatTimestamp('at')} AS at
+          FROM ends WHERE game_id = games.id ORDER BY index
+        ) game_end
+      ) AS ends
+  ) game
+)`);
+
 function selectGames(executor: Executor) {
-  return executor
-    .select(gameColumns)
-    .from(games)
-    .innerJoin(courts, eq(courts.id, games.courtId))
-    .innerJoin(locations, eq(locations.id, games.locationId));
+  return executor.select({game: sql<Game>`${gameJson}`}).from(games);
 }
 
 export async function findGame(executor: Executor, gameId: string): Promise<Game | undefined> {
-  const [selection] = await selectGames(executor)
+  const [row] = await selectGames(executor)
     .where(eq(games.id, gameId))
     .prepare('find_game')
     .execute();
-  return selection && serializeGame(selection);
+  return row?.game;
 }
 
 export function selectActiveGameId(executor: Executor, userId: string) {
@@ -83,10 +72,11 @@ export async function findActiveGame(
   executor: Executor,
   userId: string,
 ): Promise<Game | undefined> {
-  const [selection] = await selectGames(executor).where(
-    eq(games.id, selectActiveGameId(executor, userId)),
-  );
-  return selection && serializeGame(selection);
+  const [row] = await selectGames(executor)
+    .where(eq(games.id, selectActiveGameId(executor, userId)))
+    .prepare('find_active_game')
+    .execute();
+  return row?.game;
 }
 
 export async function listOpenLobbies(
@@ -94,7 +84,8 @@ export async function listOpenLobbies(
   locationId: string,
   createdAfter: Date,
 ): Promise<Game[]> {
-  const selections = await selectGames(executor)
+  const rows = await selectGames(executor)
+    .innerJoin(courts, eq(courts.id, games.courtId))
     .where(
       and(
         eq(games.locationId, locationId),
@@ -104,49 +95,46 @@ export async function listOpenLobbies(
       ),
     )
     .orderBy(courts.number);
-  return selections.map(serializeGame);
+  return rows.map(row => row.game);
 }
 
 /** A player is in one game at a time, so the order of joining is also the order of ending. */
-function selectPastGameKeys(executor: Executor, condition: SQL | undefined) {
+function selectPastGames(executor: Executor, condition: SQL | undefined) {
   return executor
-    .select({id: gamePlayers.gameId, time: gamePlayers.joinedAt})
+    .select({game: sql<Game>`${gameJson}`, joinedAt: gamePlayers.joinedAt})
     .from(gamePlayers)
     .innerJoin(games, eq(games.id, gamePlayers.gameId))
     .where(and(inArray(games.status, ['finished', 'abandoned']), condition))
     .orderBy(desc(gamePlayers.joinedAt), desc(gamePlayers.gameId));
 }
 
-export function listPastGameKeys(
-  executor: Executor,
-  {
-    userId,
-    locationId,
-    cursor,
-    limit,
-  }: {userId: string; locationId?: string; cursor?: Cursor; limit: number},
-): Promise<Cursor[]> {
-  return selectPastGameKeys(
-    executor,
-    and(
-      eq(gamePlayers.userId, userId),
-      locationId === undefined ? undefined : eq(games.locationId, locationId),
-      cursor &&
-        sql`(${gamePlayers.joinedAt}, ${gamePlayers.gameId}) < (${cursor.time}, ${cursor.id})`,
-    ),
-  ).limit(limit);
+export function listAllPastGames(executor: Executor, userId: string) {
+  return selectPastGames(executor, eq(gamePlayers.userId, userId));
 }
 
-export function listAllPastGameKeys(executor: Executor, userId: string): Promise<Cursor[]> {
-  return selectPastGameKeys(executor, eq(gamePlayers.userId, userId));
+function definePageQuery(name: string, condition?: SQL) {
+  const isAfterCursor = sql`(${gamePlayers.joinedAt}, ${gamePlayers.gameId}) < (${sql.placeholder('time')}, ${sql.placeholder('id')})`;
+  return definePreparedQuery(database =>
+    selectPastGames(
+      database,
+      and(eq(gamePlayers.userId, sql.placeholder('userId')), isAfterCursor, condition),
+    )
+      .limit(sql.placeholder('limit'))
+      .prepare(name),
+  );
 }
 
-/** In the order of `gameIds`. */
-export async function listGames(executor: Executor, gameIds: string[]): Promise<Game[]> {
-  const selections = await selectGames(executor)
-    .where(sql`${games.id} = ANY(${sql.placeholder('gameIds')})`)
-    .orderBy(sql`array_position(${sql.placeholder('gameIds')}, ${games.id})`)
-    .prepare('list_games')
-    .execute({gameIds});
-  return selections.map(serializeGame);
+const getPageQuery = definePageQuery('list_past_games');
+const getLocationPageQuery = definePageQuery(
+  'list_past_games_at_location',
+  eq(gamePlayers.locationId, sql.placeholder('locationId')),
+);
+
+export function listPastGames(
+  database: Database,
+  filter: {userId: string; locationId?: string; limit: number},
+  cursor = FIRST_PAGE_CURSOR,
+) {
+  const getQuery = filter.locationId === undefined ? getPageQuery : getLocationPageQuery;
+  return getQuery(database).execute({...filter, ...cursor});
 }

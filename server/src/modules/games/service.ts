@@ -58,29 +58,21 @@ export async function listPastGames(
   userId: string,
   {locationId, cursor, limit}: HistoryQuery,
 ) {
-  const keys = await queries.listPastGameKeys(database, {
-    userId,
-    locationId,
-    cursor: parseCursor(cursor),
-    limit: limit + 1,
-  });
-  const {items, nextCursor} = createPage(keys, limit, key => key);
-  return {
-    items: await queries.listGames(
-      database,
-      items.map(key => key.id),
-    ),
-    nextCursor,
-  };
+  const rows = await queries.listPastGames(
+    database,
+    {userId, locationId, limit: limit + 1},
+    parseCursor(cursor),
+  );
+  const {items, nextCursor} = createPage(rows, limit, row => ({
+    time: row.joinedAt,
+    id: row.game.id,
+  }));
+  return {items: items.map(row => row.game), nextCursor};
 }
 
 /** The player's finished and abandoned games, newest first. */
 export async function listGamesForExport(executor: Executor, userId: string): Promise<Game[]> {
-  const keys = await queries.listAllPastGameKeys(executor, userId);
-  return queries.listGames(
-    executor,
-    keys.map(key => key.id),
-  );
+  return (await queries.listAllPastGames(executor, userId)).map(row => row.game);
 }
 
 /** Leaves the player's lobby or abandons their live game. Call it before deleting the user's row. */

@@ -62,6 +62,8 @@ export const gamePlayers = pgTable(
       .references(() => games.id, {onDelete: 'cascade'}),
     /** Null after the account is deleted. */
     userId: uuid().references(() => users.id, {onDelete: 'set null'}),
+    /** A copy of the game's, so that one index serves history by location. */
+    locationId: uuid(),
     team: text({enum: ['A', 'B']}),
     ratingBefore: integer().notNull(),
     ratingAfter: integer(),
@@ -76,6 +78,12 @@ export const gamePlayers = pgTable(
   table => [
     index().on(table.gameId),
     index().on(table.userId, table.joinedAt, table.gameId),
+    index('game_players_history_by_location').on(
+      table.userId,
+      table.locationId,
+      table.joinedAt,
+      table.gameId,
+    ),
     index().on(table.userId, table.ratedAt, table.ratingAfter),
     uniqueIndex('game_players_one_active_game')
       .on(table.userId)
