@@ -72,6 +72,10 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
       languageTag === currentLanguageTag ? {fontScale} : {languageTag, fontScale},
     );
     currentLanguageTag = languageTag;
+    // The browser reports a new colour scheme or size with its next frame.
+    await page.evaluate(
+      () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`});
     if (isAudited) {

@@ -69,6 +69,19 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
         {...form.getFieldProps('name')}
       />
 
+      {!existing?.clubId && (
+        <ListCard>
+          {' '}
+          <Stepper
+            label={t('location.form.courtCount')}
+            value={courtCount}
+            min={LOCATION_LIMITS.courtCount.minimum}
+            max={LOCATION_LIMITS.courtCount.maximum}
+            onChange={value => form.setValues({courtCount: value})}
+          />
+        </ListCard>
+      )}
+
       <SectionHeader title={t('location.form.addressHeading')} />
       {pin.isAtPosition ? (
         <Banner tone="success" icon="locate" message={t('location.form.positionUsed')} />
@@ -138,13 +151,6 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
         />
       ) : (
         <ListCard>
-          <Stepper
-            label={t('location.form.courtCount')}
-            value={courtCount}
-            min={LOCATION_LIMITS.courtCount.minimum}
-            max={LOCATION_LIMITS.courtCount.maximum}
-            onChange={value => form.setValues({courtCount: value})}
-          />
           <SwitchRow
             title={t('location.form.isClub')}
             subtitle={t('location.form.isClubHint')}

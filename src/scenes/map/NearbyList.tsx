@@ -38,7 +38,7 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
 
   return (
     <>
-      <View style={styles.inset}>
+      <View style={styles.listHeader}>
         <SectionHeader
           title={getTitle()}
           action={

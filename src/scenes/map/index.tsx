@@ -32,6 +32,8 @@ export function MapScene() {
   const isMotionReduced = useReducedMotion();
   const viewModel = useMapViewModel();
   const [height, setHeight] = useState(useWindowDimensions().height);
+  // The sheet loses its position in a container without height, such as a hidden screen.
+  const [hasHeight, setHasHeight] = useState(true);
 
   const controlsBottom = insets.top + CONTROLS_HEIGHT;
   const restingHeight = Math.max(
@@ -55,7 +57,10 @@ export function MapScene() {
   return (
     <View
       style={styles.screen}
-      onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setHeight(layout.height)}>
+      onLayout={({nativeEvent: {layout}}) => {
+        setHasHeight(layout.height > 0);
+        setHeight(layout.height || height);
+      }}>
       <MapView
         key={viewModel.tiles.key}
         style={styles.fill}
@@ -78,12 +83,14 @@ export function MapScene() {
           onPress={viewModel.recenter}
         />
       </Animated.View>
-      <MapSheet
-        viewModel={viewModel}
-        restingHeight={restingHeight}
-        expandedHeight={Math.max(restingHeight + 1, height - controlsBottom)}
-        topPosition={sheetTop}
-      />
+      {hasHeight && (
+        <MapSheet
+          viewModel={viewModel}
+          restingHeight={restingHeight}
+          expandedHeight={Math.max(restingHeight + 1, height - controlsBottom)}
+          topPosition={sheetTop}
+        />
+      )}
       {viewModel.isSearching && <MapSearch viewModel={viewModel} />}
       <CheckInSheet flow={viewModel.checkInFlow} />
     </View>

@@ -3,6 +3,11 @@ import {createStylesHook, fonts, radius, sizes, spacing} from 'theme';
 export const useStyles = createStylesHook(colors => ({
   screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
   fill: {flex: 1},
+  listHeader: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   inset: {paddingHorizontal: spacing.lg},
 
   controls: {

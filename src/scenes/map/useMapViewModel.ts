@@ -72,7 +72,7 @@ export function useMapViewModel() {
   const locations = results && sortByDistance(results, origin);
   const closeLocations =
     locations?.filter(({distanceMeters}) => distanceMeters <= NEARBY_RANGE_METERS) ?? [];
-  if (mapCamera.isFitPending && freshResults) {
+  if (mapCamera.isFitPending && (freshResults || isShowingLastResults)) {
     mapCamera.fitRadius(closeLocations.slice(0, FITTED_LOCATION_COUNT).at(-1)?.distanceMeters ?? 0);
   }
 
