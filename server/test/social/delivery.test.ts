@@ -20,12 +20,14 @@ beforeEach(async () => {
 /** Runs the fallback job to its end, also when the server's own polling takes it first. */
 async function listFallbackMails() {
   await expect
-    .poll(async () => {
-      await server.runJobs();
-      return (
-        await server.database.execute(sql`SELECT FROM pgboss.job WHERE name = 'send-buzz-mail'`)
-      ).rowCount;
-    })
+    .poll(
+      async () => {
+        await server.runJobs();
+        return (await server.database.execute(sql`SELECT FROM pgboss.job WHERE data ? 'buzzId'`))
+          .rowCount;
+      },
+      {timeout: 10_000},
+    )
     .toBe(0);
   return server.smtp.mails;
 }
@@ -51,7 +53,7 @@ test('a push token moves to the session that registered it last', async () => {
 test('the fallback mail waits a minute', async () => {
   await sendBuzz(sanne, [joris]);
   const {rows} = await server.database.execute<{seconds: number}>(
-    sql`SELECT extract(epoch FROM start_after - created_on)::float AS seconds FROM pgboss.job WHERE name = 'send-buzz-mail'`,
+    sql`SELECT extract(epoch FROM start_after - created_on)::float AS seconds FROM pgboss.job WHERE name = 'queue-buzz-mails'`,
   );
   expect(rows[0].seconds).toBeCloseTo(60, -1);
 });

@@ -1,6 +1,6 @@
 import {changeMessageSchema, subscribeToChanges} from '../../realtime/changeEvents.ts';
 import type {ServerModule} from '../../serverModule.ts';
-import {buzzMailJob} from './mailService.ts';
+import {buzzFallbackJob, buzzMailJob} from './mailService.ts';
 import {acknowledgePushCommand, buzzRoutes} from './routes.ts';
 import {createUnsubscribeRouter} from './unsubscribeRoutes.ts';
 
@@ -9,6 +9,6 @@ export const buzzesModule: ServerModule = {
   createPageRouter: createUnsubscribeRouter,
   socketCommands: [acknowledgePushCommand],
   socketMessageSchemas: [changeMessageSchema],
-  jobs: [buzzMailJob],
+  jobs: [buzzFallbackJob, buzzMailJob],
   start: subscribeToChanges,
 };

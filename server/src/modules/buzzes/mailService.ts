@@ -29,37 +29,39 @@ export async function findUserByUnsubscribeLink(
   return isValid ? findUser(database, userId) : undefined;
 }
 
-async function sendBuzzMail(
-  context: Context,
-  buzzId: string,
-  {id: userId, email, language}: Pick<User, 'id' | 'email' | 'language'>,
-): Promise<void> {
-  const {config, clock, database, mailer} = context;
-  const [buzz] = await listBuzzes(database, userId, [buzzId]);
-  const blockedIds = await listBlockRelationIds(database, userId);
-  if (!buzz || isExpired(buzz, clock.now()) || blockedIds.includes(buzz.sender.id)) {
-    return;
-  }
-  await mailer.send({
-    to: email,
-    ...createBuzzMail(buzz, language, {
-      buzzUrl: `${config.publicUrl}/open/buzzes/${buzzId}`,
-      unsubscribeUrl: createUnsubscribeUrl(config, userId),
-    }),
-  });
-  await markBuzzDelivered(context, userId, buzzId);
-}
-
-/** A failed address does not hold up the others, and a retry skips those that succeeded. */
-export const buzzMailJob: Job<{buzzId: string}> = {
+export const buzzMailJob: Job<{buzzId: string; userId: string}> = {
   name: 'send-buzz-mail',
-  async run(context, {buzzId}) {
-    const errors: unknown[] = [];
-    for (const recipient of await listMailRecipients(context.database, buzzId)) {
-      await sendBuzzMail(context, buzzId, recipient).catch(error => errors.push(error));
+  async run(context, {buzzId, userId}) {
+    const {config, clock, database, mailer} = context;
+    const recipient = (await listMailRecipients(database, buzzId)).find(({id}) => id === userId);
+    const [buzz] = await listBuzzes(database, userId, [buzzId]);
+    const blockedIds = await listBlockRelationIds(database, userId);
+    if (
+      !recipient ||
+      !buzz ||
+      isExpired(buzz, clock.now()) ||
+      blockedIds.includes(buzz.sender.id)
+    ) {
+      return;
     }
-    if (errors.length > 0) {
-      throw new Error(`${errors.length} mails failed for Buzz ${buzzId}`, {cause: errors[0]});
-    }
+    await mailer.send({
+      to: recipient.email,
+      ...createBuzzMail(buzz, recipient.language, {
+        buzzUrl: `${config.publicUrl}/open/buzzes/${buzzId}`,
+        unsubscribeUrl: createUnsubscribeUrl(config, userId),
+      }),
+    });
+    await markBuzzDelivered(context, userId, buzzId);
   },
+};
+
+/** Queues one mail per recipient, so that a failing address is retried alone. */
+export const buzzFallbackJob: Job<{buzzId: string}> = {
+  name: 'queue-buzz-mails',
+  run: ({database, jobQueue}, {buzzId}) =>
+    database.transaction(async transaction => {
+      for (const {id: userId} of await listMailRecipients(transaction, buzzId)) {
+        await jobQueue.enqueue(transaction, buzzMailJob, {buzzId, userId});
+      }
+    }),
 };

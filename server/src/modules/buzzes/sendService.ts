@@ -13,7 +13,7 @@ import {getActiveLocation} from '../locations/service.ts';
 import {retainExistingUserIds} from '../users/service.ts';
 import {BUZZ_TIME_ZONE} from './buzzMail.ts';
 import {getBuzz} from './buzzService.ts';
-import {buzzMailJob} from './mailService.ts';
+import {buzzFallbackJob} from './mailService.ts';
 import * as queries from './queries.ts';
 import {
   type Buzz,
@@ -136,7 +136,7 @@ async function storeBuzz(
     },
     recipientIds,
   );
-  await jobQueue.enqueue(transaction, buzzMailJob, {buzzId}, MAIL_DELAY_SECONDS);
+  await jobQueue.enqueue(transaction, buzzFallbackJob, {buzzId}, MAIL_DELAY_SECONDS);
   await publishChange(transaction, 'inbox_changed', [senderId, ...recipientIds]);
   return buzzId;
 }
