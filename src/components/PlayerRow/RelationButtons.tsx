@@ -3,9 +3,11 @@ import {Button} from 'components/Button';
 import {IconButton} from 'components/IconButton';
 import type {Player} from 'data/queries/friends';
 import {useTranslation} from 'i18n';
+import {useStyles} from './styles';
 import {useRelationActions} from './useRelationActions';
 
 export function RelationButtons({player}: {player: Player}) {
+  const styles = useStyles();
   const {t} = useTranslation();
   const {changeRelation, pendingChange} = useRelationActions(player);
   const name = player.displayName;
@@ -29,6 +31,7 @@ export function RelationButtons({player}: {player: Player}) {
             variant="filled"
             icon="checkmark"
             color="successText"
+            style={styles.acceptButton}
             label={t('friends.acceptPlayer', {name})}
             isDisabled={isPending}
             onPress={() => changeRelation('add')}

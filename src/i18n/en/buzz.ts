@@ -4,7 +4,7 @@ export default {
     friends: 'Friends',
     groups: 'Groups',
   },
-  offline: "You're offline. New Buzzes arrive once you're connected.",
+  offline: "You're offline. This may be out of date.",
   empty: {
     title: 'Time for a game?',
     withFriends: 'Send your friends a Buzz. Their replies and their own Buzzes show up here.',

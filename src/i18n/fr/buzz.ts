@@ -7,7 +7,7 @@ export default {
     friends: 'Amis',
     groups: 'Groupes',
   },
-  offline: 'Vous êtes hors ligne. Les nouveaux Buzz arriveront dès la reconnexion.',
+  offline: 'Hors ligne. Liste non actualisée.',
   empty: {
     title: 'Envie de jouer ?',
     withFriends: 'Envoyez un Buzz à vos amis. Leurs réponses et leurs Buzz apparaîtront ici.',

@@ -7,7 +7,7 @@ export default {
     friends: 'Vrienden',
     groups: 'Groepen',
   },
-  offline: 'Je bent offline. Nieuwe Buzzes komen binnen zodra je verbinding hebt.',
+  offline: 'Offline. Dit kan verouderd zijn.',
   empty: {
     title: 'Tijd voor een partij?',
     withFriends: 'Stuur je vrienden een Buzz. Hun antwoorden en hun eigen Buzzes zie je hier.',

@@ -2,7 +2,7 @@ import {createStylesHook, spacing} from 'theme';
 
 export const useStyles = createStylesHook(() => ({
   message: {gap: spacing.xs},
-  messageInput: {minHeight: 76},
+  messageInput: {minHeight: 96},
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -60,7 +60,7 @@ function Suggestions() {
           <SectionHeader title={t('friends.suggestions')} />
         ) : (
           <EmptyState
-            isCompact
+            icon="person-add"
             title={t('friends.search.startTitle')}
             message={t('friends.search.startMessage')}
           />
