@@ -3,7 +3,7 @@ import {parse} from 'csv-parse/sync';
 import type {CountryCode, Language} from '../../http/schemas.ts';
 import type {Position} from '../locations/distance.ts';
 import {LocalityIndex} from './localityIndex.ts';
-import {findNearest, PositionIndex} from './positionIndex.ts';
+import {PositionIndex} from './positionIndex.ts';
 
 /** A position that is further from every point of the gazetteer is outside the region. */
 const REGION_MARGIN_METERS = 15_000;
@@ -83,11 +83,9 @@ function parseLocality(record: LocalityRecord): Locality {
 /** For a locality that only postcodes.csv names. Its province and language are those of the nearest known one. */
 function inferLocality(record: PostcodeRecord, knownLocalities: PositionIndex<Locality>): Locality {
   const position = parsePosition(record);
-  const neighbor = findNearest(
-    knownLocalities
-      .findWithinRadius(position)
-      .filter(locality => locality.countryCode === record.country),
+  const neighbor = knownLocalities.findNearest(
     position,
+    locality => locality.countryCode === record.country,
   );
   return {
     ...position,
@@ -116,7 +114,7 @@ function loadGazetteer(): Gazetteer {
     if (!locality.alternateNames.includes(record.locality_name)) {
       locality.alternateNames.push(record.locality_name);
     }
-    return {...parsePosition(record), locality, postcode: record.postcode};
+    return {lat: Number(record.lat), lon: Number(record.lon), locality, postcode: record.postcode};
   });
   const localities = [...localitiesById.values()];
   const localityPoints = localities.filter(({isDistrict}) => !isDistrict).map(getLocalityPoint);

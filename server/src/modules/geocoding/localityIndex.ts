@@ -1,8 +1,10 @@
+import {distance as calculateEditDistance} from 'fastest-levenshtein';
 import type {CountryCode} from '../../http/schemas.ts';
 import type {Locality} from './gazetteer.ts';
 import {createTypoVariants, splitSearchWords} from './searchTerms.ts';
 
-const MIN_TYPO_TERM_LENGTH = 4;
+const MIN_ONE_TYPO_LENGTH = 4;
+const MIN_TWO_TYPOS_LENGTH = 8;
 const SAINT_ABBREVIATIONS = new Map([
   ['sint', 'st'],
   ['saint', 'st'],
@@ -49,22 +51,33 @@ export class LocalityIndex {
       .sort((left, right) => Number(left.term > right.term) - Number(left.term < right.term));
   }
 
-  /** Ordered by match and then by population. Tries one typo when nothing matches `text` itself. */
+  /** Ordered by match and then by population. Allows typos only when nothing matches `text` itself. */
   search(text: string, countryCode?: CountryCode): Locality[] {
     const term = splitSearchWords(text).join('');
     if (term === '') {
       return [];
     }
-    const localities = this.rankMatches([term], countryCode);
-    return localities.length > 0 || term.length < MIN_TYPO_TERM_LENGTH
-      ? localities
-      : this.rankMatches(createTypoVariants(term), countryCode);
+    let localities = this.rankMatches([term], countryCode);
+    if (localities.length === 0 && term.length >= MIN_ONE_TYPO_LENGTH) {
+      localities = this.rankMatches(createTypoVariants(term), countryCode);
+    }
+    if (localities.length === 0 && term.length >= MIN_TWO_TYPOS_LENGTH) {
+      localities = this.rankMatches(this.findTermsWithTwoTypos(term), countryCode);
+    }
+    return localities;
   }
 
   /** The localities that have `name` as a whole name. */
   findByName(name: string): Locality[] {
     const term = splitSearchWords(name).join('');
     return this.findEntries(term, entryTerm => entryTerm === term).map(entry => entry.locality);
+  }
+
+  /** Whole terms with the same first letter. */
+  private findTermsWithTwoTypos(term: string): string[] {
+    return this.findEntries(term.charAt(0))
+      .map(entry => entry.term)
+      .filter(candidate => calculateEditDistance(candidate, term) <= 2);
   }
 
   private rankMatches(prefixes: string[], countryCode?: CountryCode): Locality[] {

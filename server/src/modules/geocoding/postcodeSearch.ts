@@ -12,7 +12,9 @@ import {splitSearchWords} from './searchTerms.ts';
 /** An optional country prefix, four digits, and the two letters of a Dutch code when they form a word. */
 const POSTCODE_PATTERN = /\b(?:(nl|be?) ?)?([1-9]\d{3})(?!\d)(?: ?([a-z]{2})\b)?/;
 const MAX_CITY_COUNT = 3;
-const MAX_CITY_DISTANCE_METERS = 15_000;
+
+/** An address lies at most this far from the centre of its city. */
+export const MAX_CITY_DISTANCE_METERS = 15_000;
 
 export function isInCountry(point: GazetteerPoint, countryCode: CountryCode | undefined): boolean {
   return !countryCode || point.locality.countryCode === countryCode;

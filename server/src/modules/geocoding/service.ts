@@ -1,8 +1,12 @@
 import type {CountryCode, Language} from '../../http/schemas.ts';
-import type {Position} from '../locations/distance.ts';
+import {calculateDistanceMeters, type Position} from '../locations/distance.ts';
 import {type GazetteerPoint, getGazetteer, getLocalityPoint} from './gazetteer.ts';
-import {findNearest} from './positionIndex.ts';
-import {isInCountry, resolvePostcode, searchByPostcode} from './postcodeSearch.ts';
+import {
+  isInCountry,
+  MAX_CITY_DISTANCE_METERS,
+  resolvePostcode,
+  searchByPostcode,
+} from './postcodeSearch.ts';
 import {PROVINCE_NAMES} from './provinces.ts';
 import type {AddressQuery, Place, PlaceSearch, ReverseQuery} from './schemas.ts';
 
@@ -54,29 +58,26 @@ export function reverseGeocode(
   knownAddress: {countryCode?: CountryCode; city?: string} = {},
 ): Place | null {
   const {pointIndex, localityIndex} = getGazetteer();
-  const points = pointIndex.findWithinRadius(position);
   const cities = knownAddress.city ? localityIndex.findByName(knownAddress.city) : [];
   const countryCode =
     knownAddress.countryCode ??
-    points.find(point => cities.includes(point.locality))?.locality.countryCode;
-  const nearestPoint = findNearest(
-    points.filter(point => isInCountry(point, countryCode)),
-    position,
-  );
+    cities.find(city => calculateDistanceMeters(city, position) <= MAX_CITY_DISTANCE_METERS)
+      ?.countryCode;
+  const nearestPoint = pointIndex.findNearest(position, point => isInCountry(point, countryCode));
   if (!nearestPoint) {
     return null;
   }
   const {locality} = nearestPoint;
-  const postcodePoints = points.filter(
-    point => point.postcode && isInCountry(point, locality.countryCode),
-  );
-  const ownPostcodePoints = postcodePoints.filter(point => point.locality === locality);
-  const postcodePoint =
-    findNearest(ownPostcodePoints, position) ?? findNearest(postcodePoints, position);
+  const findPostcodePoint = (isEligible: (point: GazetteerPoint) => boolean) =>
+    pointIndex.findNearest(position, point => point.postcode !== undefined && isEligible(point));
+  const postcodePoint = nearestPoint.postcode
+    ? nearestPoint
+    : (findPostcodePoint(point => point.locality === locality) ??
+      findPostcodePoint(point => isInCountry(point, locality.countryCode)));
   return formatPlace({...nearestPoint, postcode: postcodePoint?.postcode}, language);
 }
 
 /** True in or near the Netherlands and Belgium. */
 export function isInRegion(position: Position): boolean {
-  return getGazetteer().pointIndex.hasWithinRadius(position);
+  return getGazetteer().pointIndex.findNearest(position) !== undefined;
 }

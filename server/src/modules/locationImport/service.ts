@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Executor, Transaction} from '../../db/database.ts';
 import {parseInput, ProblemError} from '../../http/problem.ts';
 import {createTextSchema} from '../../http/schemas.ts';
-import {findNearest, PositionIndex} from '../geocoding/positionIndex.ts';
+import {PositionIndex} from '../geocoding/positionIndex.ts';
 import type {Position} from '../locations/distance.ts';
 import type {LocationInput} from '../locations/schemas.ts';
 import {
@@ -83,12 +83,9 @@ function planGroup(
   const createRows = (outcome: RowOutcome, reason: string) =>
     pitches.map(({rowNumber}) => ({rowNumber, outcome, reason}));
   // An earlier import put the location at the centroid, which can be more than 50 m from every pitch.
-  const centroid = calculateCentroid(pitches);
-  const matchingPosition = [centroid, ...pitches].find(position =>
-    existingLocations.hasWithinRadius(position),
-  );
-  const existingLocation =
-    matchingPosition && findNearest(existingLocations.findWithinRadius(matchingPosition), centroid);
+  const existingLocation = [calculateCentroid(pitches), ...pitches]
+    .map(position => existingLocations.findNearest(position))
+    .find(Boolean);
   if (existingLocation) {
     return createRows(
       'duplicate',
