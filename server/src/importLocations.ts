@@ -1,9 +1,9 @@
 import {readFile} from 'node:fs/promises';
-import {resolve} from 'node:path';
+import {basename, resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {systemClock} from './clock.ts';
 import {parseDatabaseUrl} from './config.ts';
-import {createDatabase} from './db/database.ts';
+import {createDatabase, type Database} from './db/database.ts';
 import {ProblemError} from './http/problem.ts';
 import {createLogger} from './logger.ts';
 import {
@@ -11,8 +11,11 @@ import {
   importLocations,
   type ImportResult,
   type ImportRow,
+  type ImportSource,
   previewImport,
 } from './modules/locationImport/service.ts';
+import type {AuditAction} from './modules/operators/auditService.ts';
+import {auditEntries} from './modules/operators/tables.ts';
 import {runCommand} from './runCommand.ts';
 
 const USAGE = 'Usage: npm run import:locations --prefix server -- FILE [--credit TEXT] [--preview]';
@@ -63,6 +66,25 @@ function printResult(result: ImportResult, isPreview: boolean): void {
   );
 }
 
+function importWithAuditEntry(
+  database: Database,
+  source: ImportSource,
+  fileName: string,
+): Promise<ImportResult> {
+  return database.transaction(async transaction => {
+    const now = systemClock.now();
+    const result = await importLocations(transaction, source, now);
+    await transaction.insert(auditEntries).values({
+      operatorEmail: 'command line',
+      action: 'locations_imported' satisfies AuditAction,
+      subjectId: fileName,
+      detail: formatImportCounts(result),
+      createdAt: now,
+    });
+    return result;
+  });
+}
+
 await runCommand(async () => {
   const {path, sourceCredit, isPreview} = parseArguments();
   const bytes = await readFile(path).catch((error: Error) =>
@@ -73,9 +95,7 @@ await runCommand(async () => {
   try {
     const result = isPreview
       ? await previewImport(database, source)
-      : await database.transaction(transaction =>
-          importLocations(transaction, source, systemClock.now()),
-        );
+      : await importWithAuditEntry(database, source, basename(path));
     printResult(result, isPreview);
     process.exitCode = result.counts.invalid > 0 ? 1 : 0;
   } catch (error) {

@@ -7,6 +7,8 @@ import {PositionIndex} from './positionIndex.ts';
 
 /** A position that is further from every point of the gazetteer is outside the region. */
 const REGION_MARGIN_METERS = 15_000;
+/** Most positions have a point within this distance, where there are far fewer candidates to compare. */
+const SHORT_RANGE_METERS = 3000;
 
 export interface Locality extends Position {
   countryCode: CountryCode;
@@ -30,7 +32,8 @@ export type PostcodePoint = Required<GazetteerPoint>;
 
 interface Gazetteer {
   localityIndex: LocalityIndex;
-  pointIndex: PositionIndex<GazetteerPoint>;
+  shortRangeIndex: PositionIndex<GazetteerPoint>;
+  longRangeIndex: PositionIndex<GazetteerPoint>;
   postcodePoints: PostcodePoint[];
 }
 
@@ -118,9 +121,11 @@ function loadGazetteer(): Gazetteer {
   });
   const localities = [...localitiesById.values()];
   const localityPoints = localities.filter(({isDistrict}) => !isDistrict).map(getLocalityPoint);
+  const points = [...postcodePoints, ...localityPoints];
   return {
     localityIndex: new LocalityIndex(localities),
-    pointIndex: new PositionIndex(REGION_MARGIN_METERS, [...postcodePoints, ...localityPoints]),
+    shortRangeIndex: new PositionIndex(SHORT_RANGE_METERS, points),
+    longRangeIndex: new PositionIndex(REGION_MARGIN_METERS, points),
     postcodePoints,
   };
 }
@@ -135,4 +140,16 @@ let gazetteer: Gazetteer | undefined;
 export function getGazetteer(): Gazetteer {
   gazetteer ??= loadGazetteer();
   return gazetteer;
+}
+
+/** Returns undefined when no eligible point is within `REGION_MARGIN_METERS`. */
+export function findNearestPoint(
+  position: Position,
+  isEligible?: (point: GazetteerPoint) => boolean,
+): GazetteerPoint | undefined {
+  const {shortRangeIndex, longRangeIndex} = getGazetteer();
+  return (
+    shortRangeIndex.findNearest(position, isEligible) ??
+    longRangeIndex.findNearest(position, isEligible)
+  );
 }

@@ -1,6 +1,11 @@
 import type {CountryCode, Language} from '../../http/schemas.ts';
 import {calculateDistanceMeters, type Position} from '../locations/distance.ts';
-import {type GazetteerPoint, getGazetteer, getLocalityPoint} from './gazetteer.ts';
+import {
+  findNearestPoint,
+  type GazetteerPoint,
+  getGazetteer,
+  getLocalityPoint,
+} from './gazetteer.ts';
 import {
   isInCountry,
   MAX_CITY_DISTANCE_METERS,
@@ -57,19 +62,19 @@ export function reverseGeocode(
   {language, ...position}: ReverseQuery,
   knownAddress: {countryCode?: CountryCode; city?: string} = {},
 ): Place | null {
-  const {pointIndex, localityIndex} = getGazetteer();
+  const {localityIndex} = getGazetteer();
   const cities = knownAddress.city ? localityIndex.findByName(knownAddress.city) : [];
   const countryCode =
     knownAddress.countryCode ??
     cities.find(city => calculateDistanceMeters(city, position) <= MAX_CITY_DISTANCE_METERS)
       ?.countryCode;
-  const nearestPoint = pointIndex.findNearest(position, point => isInCountry(point, countryCode));
+  const nearestPoint = findNearestPoint(position, point => isInCountry(point, countryCode));
   if (!nearestPoint) {
     return null;
   }
   const {locality} = nearestPoint;
   const findPostcodePoint = (isEligible: (point: GazetteerPoint) => boolean) =>
-    pointIndex.findNearest(position, point => point.postcode !== undefined && isEligible(point));
+    findNearestPoint(position, point => point.postcode !== undefined && isEligible(point));
   const postcodePoint = nearestPoint.postcode
     ? nearestPoint
     : (findPostcodePoint(point => point.locality === locality) ??
@@ -79,5 +84,5 @@ export function reverseGeocode(
 
 /** True in or near the Netherlands and Belgium. */
 export function isInRegion(position: Position): boolean {
-  return getGazetteer().pointIndex.findNearest(position) !== undefined;
+  return findNearestPoint(position) !== undefined;
 }

@@ -56,7 +56,8 @@ export function mergeCells(cells: Cell[], zoom: number): Marker[] {
       nearestMarker.sumY += cell.sumY;
       nearestMarker.sumSquares += cell.sumSquares;
     } else {
-      markers.set(getCellKey(cell.x, cell.y), {...cell, anchor});
+      const {x, y, locationCount, sumX, sumY, sumSquares} = cell;
+      markers.set(getCellKey(x, y), {x, y, locationCount, sumX, sumY, sumSquares, anchor});
     }
   }
   return [...markers.values()];

@@ -5,7 +5,7 @@ import type {Cell} from './clustering.ts';
 import {convertToUnitVector} from './distance.ts';
 import {getCellSize, type GridPoint, type GridRange} from './grid.ts';
 import type {LocationFilters, LocationSummary, NearbyQuery} from './schemas.ts';
-import {isActive, summaryColumns} from './summaryQueries.ts';
+import {createOpaqueParameter, isActive, summaryColumns} from './summaryQueries.ts';
 import {locationCells, locations} from './tables.ts';
 
 const MAX_PIN_COUNT = 200;
@@ -111,7 +111,9 @@ export function findLocationsInRange(
 const getPointsQuery = defineFilteredQuery('locations_at_points', (database, condition) =>
   database
     .select(summaryColumns)
-    .from(sql`unnest(${placeholder('xs')}::int[], ${placeholder('ys')}::int[]) AS point (x, y)`)
+    .from(
+      sql`unnest(${createOpaqueParameter('xs', 'int[]')}, ${createOpaqueParameter('ys', 'int[]')}) AS point (x, y)`,
+    )
     .innerJoin(locations, sql`${locations.gridX} = point.x AND ${locations.gridY} = point.y`)
     .where(condition),
 );
@@ -132,18 +134,31 @@ export async function findLocationsAtPoints(
   });
 }
 
+type CellTuple = [
+  x: number,
+  y: number,
+  locationCount: number,
+  sumX: number,
+  sumY: number,
+  sumSquares: number,
+];
+
 const getStoredCellsQuery = definePreparedQuery(database => {
-  const {x, y, locationCount, sumX, sumY, sumSquares} = locationCells;
+  const {layer, zoom, x, y, locationCount, sumX, sumY, sumSquares} = locationCells;
+  // One JSON value is much cheaper to read than several hundred rows.
+  const tuples = sql<
+    CellTuple[] | null
+  >`json_agg(ARRAY[${x}, ${y}, ${locationCount}, ${sumX}, ${sumY}, ${sumSquares}])`;
   return database
-    .select({x, y, locationCount, sumX, sumY, sumSquares})
+    .select({tuples})
     .from(locationCells)
     .where(
       and(
-        eq(locationCells.layer, placeholder('layer')),
-        eq(locationCells.zoom, placeholder('zoom')),
+        eq(layer, createOpaqueParameter('layer', 'text')),
+        eq(zoom, createOpaqueParameter('zoom', 'int')),
         // With a range for x, the scan would read those columns over the whole height of the map.
         sql`${x} = ANY(ARRAY(SELECT generate_series(${placeholder('minX')}::int, ${placeholder('maxX')}::int)))`,
-        between(y, placeholder('minY'), placeholder('maxY')),
+        between(y, createOpaqueParameter('minY', 'int'), createOpaqueParameter('maxY', 'int')),
         sql`${locationCount} > 0`,
       ),
     )
@@ -174,17 +189,30 @@ const getComputedCellsQuery = defineFilteredQuery('computed_cells', (database, c
 });
 
 /** Check-ins expire without a write, so their cells cannot be stored. */
-export function findCells(
+export async function findCells(
   database: Database,
   {zoom, cellRange}: {zoom: number; cellRange: GridRange},
   filters: LocationFilters,
   now: Date,
 ): Promise<Cell[]> {
-  return filters.isPlayingNow
-    ? getComputedCellsQuery(database, filters).execute({
-        ...cellRange,
-        cellSize: getCellSize(zoom),
-        now,
-      })
-    : getStoredCellsQuery(database).execute({...cellRange, zoom, layer: getLayer(filters)});
+  if (filters.isPlayingNow) {
+    return getComputedCellsQuery(database, filters).execute({
+      ...cellRange,
+      cellSize: getCellSize(zoom),
+      now,
+    });
+  }
+  const [row] = await getStoredCellsQuery(database).execute({
+    ...cellRange,
+    zoom,
+    layer: getLayer(filters),
+  });
+  return (row?.tuples ?? []).map(([x, y, locationCount, sumX, sumY, sumSquares]) => ({
+    x,
+    y,
+    locationCount,
+    sumX,
+    sumY,
+    sumSquares,
+  }));
 }

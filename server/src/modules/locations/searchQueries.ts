@@ -1,7 +1,7 @@
 import {type SQL, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery} from '../../db/database.ts';
 import type {LocationSummary} from './schemas.ts';
-import {summaryColumns} from './summaryQueries.ts';
+import {createOpaqueParameter, summaryColumns} from './summaryQueries.ts';
 import {locations} from './tables.ts';
 
 const CANDIDATES_PER_WORD = 200;
@@ -15,11 +15,11 @@ const {placeholder} = sql;
 function buildSearchQuery(database: Database, condition?: SQL) {
   const matches = sql`(
     SELECT location_id, min((term <> prefix)::int * 2 + (word_index > 1)::int) AS rank
-    FROM unnest(${placeholder('prefixes')}::text[]) AS prefix, LATERAL (
+    FROM unnest(${createOpaqueParameter('prefixes', 'text[]')}) AS prefix, LATERAL (
       SELECT * FROM location_search_terms
       WHERE term >= prefix AND term < prefix || '~'
       ORDER BY term, word_index
-      LIMIT (SELECT ${placeholder('candidateCount')}::int)
+      LIMIT ${createOpaqueParameter('candidateCount', 'int')}
     ) AS candidate
     GROUP BY location_id
   ) AS matches`;
@@ -50,7 +50,7 @@ const getWordsQuery = definePreparedQuery(database =>
   buildSearchQuery(
     database,
     sql`array_to_string(split_search_words(concat_ws(' ', ${locations.name}, ${locations.clubName}, ${locations.city})), '')
-      LIKE ALL (${placeholder('patterns')}::text[])`,
+      LIKE ALL (${createOpaqueParameter('patterns', 'text[]')}::text[])`,
   ).prepare('locations_by_words'),
 );
 

@@ -30,3 +30,11 @@ export function buildCanEditCondition(userId: unknown): SQL<boolean> {
     false
   )`;
 }
+
+/** A subquery hides the value from the planner, which then reuses one plan instead of planning every request. */
+export function createOpaqueParameter(
+  name: string,
+  type: 'text' | 'text[]' | 'int' | 'int[]',
+): SQL {
+  return sql`(SELECT ${sql.placeholder(name)}::${sql.raw(type)})`;
+}
