@@ -16,24 +16,28 @@ export function useSectionScrolling({initialSectionId, onSectionChange}: Section
   const scrollViewRef = useRef<ScrollView>(null);
   const sectionOffsets = useRef(new Map<string, number>());
   const currentSectionId = useRef(initialSectionId);
+  const pendingSectionId = useRef(initialSectionId);
   const [isPositioned, setIsPositioned] = useState(initialSectionId === undefined);
   const [isTitleInView, setIsTitleInView] = useState(true);
 
+  /** A section that has no layout yet is scrolled to as soon as it has one. */
   const scrollToSection = useCallback((sectionId: string) => {
-    const offset = sectionOffsets.current.get(sectionId) ?? 0;
-    scrollViewRef.current?.scrollTo({y: offset - spacing.sm, animated: false});
+    const offset = sectionOffsets.current.get(sectionId);
+    pendingSectionId.current = offset === undefined ? sectionId : undefined;
+    if (offset !== undefined) {
+      scrollViewRef.current?.scrollTo({y: offset - spacing.sm, animated: false});
+      setIsPositioned(true);
+    }
   }, []);
 
   const recordSectionOffset = useCallback(
     (sectionId: string, offset: number) => {
-      const isFirstLayout = !sectionOffsets.current.has(sectionId);
       sectionOffsets.current.set(sectionId, offset);
-      if (isFirstLayout && sectionId === initialSectionId) {
+      if (sectionId === pendingSectionId.current) {
         scrollToSection(sectionId);
-        setIsPositioned(true);
       }
     },
-    [initialSectionId, scrollToSection],
+    [scrollToSection],
   );
 
   function handleScroll({nativeEvent: {contentOffset}}: NativeSyntheticEvent<NativeScrollEvent>) {
