@@ -51,7 +51,7 @@ export default {
     chooseLocation: 'Where is this sticker?',
     register: 'Not listed? Register the location',
     chooseCourt: 'Which court?',
-    permanent: "Check the court: only Carreau's staff can undo a link.",
+    permanent: "Only Carreau's staff can undo a link.",
     confirm: 'Link to {{court}}',
     selectCourt: 'Choose a court',
     locating: 'Finding your position',

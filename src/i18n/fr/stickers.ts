@@ -55,7 +55,7 @@ export default {
     chooseLocation: 'Où se trouve cet autocollant ?',
     register: 'Absent de la liste ? Ajoutez le lieu',
     chooseCourt: 'Quel terrain ?',
-    permanent: 'Vérifiez le terrain : seule l’équipe Carreau peut annuler l’association.',
+    permanent: 'Seule l’équipe Carreau peut annuler l’association.',
     confirm: 'Associer : {{court}}',
     selectCourt: 'Choisissez un terrain',
     locating: 'Recherche de votre position',

@@ -45,7 +45,6 @@ export function CourtStep({
           <OfflineBanner message={t('stickers.link.offline')} />
           <ErrorBanner message={errorMessage} />
           <Button
-            icon="link"
             label={position.isLocating ? t('stickers.link.locating') : linkLabel}
             isDisabled={!court || !isOnline}
             isLoading={isLinking}
