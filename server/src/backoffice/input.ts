@@ -21,6 +21,15 @@ export function parseTabbedListingQuery<const Status extends string>(
   return {...parseListingQuery(request), status: status ?? statuses[0]};
 }
 
+/** The posted fields that hold one text. A repeated or bracketed name gives an array or object, which a template cannot show. */
+export function readFormValues(request: Request): Record<string, string> {
+  return Object.fromEntries(
+    Object.entries(request.body ?? {}).filter(
+      (entry): entry is [string, string] => typeof entry[1] === 'string',
+    ),
+  );
+}
+
 export function parseId(text: unknown): string {
   const result = idSchema.safeParse(text);
   if (!result.success) {

@@ -1,8 +1,9 @@
 import {format} from 'date-fns/format';
 import type {Response} from 'express';
-import {renderTemplate} from '../http/renderPage.ts';
+import {inLocalTime} from '../clock.ts';
+import {formatCourtName} from '../modules/locations/courtName.ts';
 import {formatCode} from '../modules/stickers/code.ts';
-import {inLocalTime} from '../modules/stickers/deliveryDate.ts';
+import {renderTemplate} from '../templates.ts';
 import * as labels from './labels.ts';
 
 export const BASE_PATH = '/backoffice';
@@ -12,7 +13,7 @@ const helpers = {
   formatCode,
   formatDate: (date: Date | string) => format(date, 'EEE d MMM yyyy', {in: inLocalTime}),
   formatTime: (time: Date | string) => format(time, 'd MMM yyyy, HH:mm', {in: inLocalTime}),
-  formatCourt: (label: string) => (/^\d+$/.test(label) ? `Court ${label}` : label),
+  formatCourt: (label: string) => formatCourtName(label, 'Court'),
   formatCount: (count: number, noun: string) =>
     `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`,
 };

@@ -1,9 +1,9 @@
-import {timingSafeEqual} from 'node:crypto';
 import type {CookieOptions, Request, RequestHandler, Response} from 'express';
 import type {Context} from '../context.ts';
 import {ProblemError} from '../http/problem.ts';
-import {calculateKeyedHash} from '../modules/auth/hashing.ts';
+import {calculateKeyedHash, isEqualSecret} from '../modules/auth/hashing.ts';
 import {findOperatorEmail} from '../modules/operators/sessionService.ts';
+import {readFormValues} from './input.ts';
 import {BASE_PATH} from './rendering.ts';
 
 /** Holds a random token: before sign-in only the basis of the CSRF token, afterwards also the session's. */
@@ -55,15 +55,8 @@ export const requireOperator: RequestHandler = (_request, response, next) => {
 
 export const verifyCsrfToken: RequestHandler = (request, response, next) => {
   if (request.method === 'POST') {
-    const expected = Buffer.from(response.locals.csrfToken ?? '');
-    const received = Buffer.from(
-      typeof request.body?.csrfToken === 'string' ? request.body.csrfToken : '',
-    );
-    if (
-      expected.length === 0 ||
-      received.length !== expected.length ||
-      !timingSafeEqual(received, expected)
-    ) {
+    const expected = response.locals.csrfToken;
+    if (!expected || !isEqualSecret(readFormValues(request).csrfToken ?? '', expected)) {
       throw new ProblemError(
         403,
         'forbidden',

@@ -1,8 +1,11 @@
+import {sql} from 'drizzle-orm';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from '../logger.ts';
+import {isDeadlockError} from './errors.ts';
 
 const CASING = 'snake_case';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export type Database = NodePgDatabase & {$client: pg.Pool};
 export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
@@ -20,7 +23,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on('error', error => logger.warn({error}, 'Idle database connection failed'));
   pool.on('connect', client => client.on('error', () => {}));
   const database = drizzle({client: pool, casing: CASING});
-  database.transaction = createTransactionRunner(pool);
+  database.transaction = retryOnDeadlock(createTransactionRunner(pool), logger);
   return database;
 }
 
@@ -35,6 +38,28 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
       return await clientDatabase.transaction(callback, config);
     } finally {
       client.release();
+    }
+  };
+}
+
+/**
+ * Services lock in a fixed order, but the cascade of an account deletion cannot follow it.
+ * A transaction's callback may therefore run again, and must have no effect outside the database.
+ */
+function retryOnDeadlock(
+  runTransaction: Database['transaction'],
+  logger: Logger,
+): Database['transaction'] {
+  return async (callback, config) => {
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await runTransaction(callback, config);
+      } catch (error) {
+        if (attempt === MAX_TRANSACTION_ATTEMPTS || !isDeadlockError(error)) {
+          throw error;
+        }
+        logger.warn({error}, 'Retrying a transaction after a deadlock');
+      }
     }
   };
 }
@@ -58,6 +83,11 @@ export function getFirstRow<Row>(rows: Row[]): Row {
     throw new Error('Expected the statement to return a row, received none');
   }
   return row;
+}
+
+/** Serializes the transactions that pass the same `key`, for invariants that have no row to lock. */
+export async function acquireAdvisoryLock(transaction: Transaction, key: string): Promise<void> {
+  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
 }
 
 export function escapeLikePattern(text: string): string {

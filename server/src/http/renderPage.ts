@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
-import {Eta} from 'eta';
 import type {Request} from 'express';
+import {renderTemplate} from '../templates.ts';
 import {type Language, languageSchema} from './schemas.ts';
 
 /** Served at /assets: style sheets, fonts and images. */
@@ -16,16 +16,6 @@ export interface MessagePage {
   action?: {label: string; url: string; method?: 'get' | 'post'};
   /** Shown small below the action. */
   footnote?: string;
-}
-
-const eta = new Eta({
-  views: fileURLToPath(new URL('../../templates', import.meta.url)),
-  cache: true,
-});
-
-/** `name` is a path below templates/, without the extension. */
-export function renderTemplate(name: string, data: object): string {
-  return eta.render(name, data);
 }
 
 export function renderMessagePage(page: MessagePage): string {

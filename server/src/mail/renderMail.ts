@@ -1,6 +1,5 @@
-import {fileURLToPath} from 'node:url';
-import {Eta} from 'eta';
 import type {Language} from '../http/schemas.ts';
+import {renderTemplate} from '../templates.ts';
 
 interface Link {
   label: string;
@@ -19,11 +18,6 @@ export interface MailContent {
   unsubscribe?: Link;
 }
 
-const eta = new Eta({
-  views: fileURLToPath(new URL('../../templates', import.meta.url)),
-  cache: true,
-});
-
 export function renderMail(content: MailContent): {text: string; html: string} {
   const links = [content.action, content.unsubscribe].map(
     link => link && `${link.label}: ${link.url}`,
@@ -32,6 +26,6 @@ export function renderMail(content: MailContent): {text: string; html: string} {
     text: [content.heading, content.highlight, ...content.paragraphs, ...links]
       .filter(Boolean)
       .join('\n\n'),
-    html: eta.render('mail', content),
+    html: renderTemplate('mail', content),
   };
 }

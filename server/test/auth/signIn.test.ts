@@ -131,3 +131,17 @@ describe('requesting a code', () => {
     expect((await requestCode(email)).body.errors[0].field).toBe('email');
   });
 });
+
+test.each(['.a@example.com', 'a..b@example.com', 'a@-example.com', 'a@10.0.0.11'])(
+  'the address %s is refused as invalid, not as a mail failure',
+  async email => {
+    await server.api.post('/auth/request-code').send({email}).expect(400);
+  },
+);
+
+test.each(["o'brien+boules@mail.example.com", 'a=b@example.xn--p1ai'])(
+  'the address %s gets a code',
+  async email => {
+    await server.api.post('/auth/request-code').send({email}).expect(204);
+  },
+);

@@ -12,7 +12,7 @@ import {
 } from '../../modules/locationImport/service.ts';
 import {consumeUpload, getUpload, storeUpload} from '../../modules/operators/uploadService.ts';
 import {commitChange} from '../commitChange.ts';
-import {parseId, parseTabbedListingQuery} from '../input.ts';
+import {parseId, parseTabbedListingQuery, readFormValues} from '../input.ts';
 import {BASE_PATH, renderPage} from '../rendering.ts';
 
 const TABS = ['all', 'created', 'merged', 'duplicate', 'skipped', 'invalid'] as const;
@@ -26,7 +26,7 @@ const parseMultipartBody = multer({
 }).single('file');
 
 function renderFormErrors(response: Response, status: number, errors: object): void {
-  renderPage(response.status(status), 'import', {values: response.req.body ?? {}, errors});
+  renderPage(response.status(status), 'import', {values: readFormValues(response.req), errors});
 }
 
 /** Must run before the CSRF check, because the token is a field of the multipart body. */

@@ -12,7 +12,7 @@ import {
   searchReports,
 } from '../../modules/operators/moderationService.ts';
 import {commitChange} from '../commitChange.ts';
-import {parseId, parseTabbedListingQuery} from '../input.ts';
+import {parseId, parseTabbedListingQuery, readFormValues} from '../input.ts';
 import {renderPage} from '../rendering.ts';
 
 function createNumberFieldSchema(schema: z.ZodNumber, message: string) {
@@ -92,7 +92,7 @@ export function createLocationsRouter(context: Context): Router {
       if (!errors) {
         throw error;
       }
-      await renderLocationPage(response.status(422), id, {values: request.body, errors});
+      await renderLocationPage(response.status(422), id, {values: readFormValues(request), errors});
     }
   });
 

@@ -8,6 +8,7 @@ import {
   signInOperator,
   signOutOperator,
 } from '../../modules/operators/sessionService.ts';
+import {readFormValues} from '../input.ts';
 import {BASE_PATH, renderPage} from '../rendering.ts';
 import {readToken, verifyCsrfToken, writeToken} from '../session.ts';
 
@@ -39,7 +40,7 @@ export function createSignInRouter(context: Context): Router {
     const email = emailSchema.safeParse(request.body.email).data;
     if (!email) {
       renderPage(response.status(400), 'signIn', {
-        values: request.body,
+        values: readFormValues(request),
         errors: {email: 'Enter an e-mail address.'},
       });
       return;
@@ -64,7 +65,7 @@ export function createSignInRouter(context: Context): Router {
     const code = codeSchema.safeParse(request.body.code).data;
     const renderCodeError = (status: number, message: string | undefined) =>
       renderPage(response.status(status), 'verifyCode', {
-        values: request.body,
+        values: readFormValues(request),
         errors: {code: message},
       });
     if (!email || !code) {

@@ -1,24 +1,16 @@
-import {and, desc, eq, gt, lt, sql} from 'drizzle-orm';
+import {and, desc, eq, lt} from 'drizzle-orm';
 import {type Executor, getFirstRow, type Transaction} from '../../db/database.ts';
+import {findRetryTime, type RateLimit} from '../../db/rateLimit.ts';
 import {signInCodes} from './tables.ts';
 
-export async function lockRateLimitKey(transaction: Transaction, key: string): Promise<void> {
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${key}, 0))`);
-}
-
-/** Returns the times of the requests after `since`, newest first. */
-export async function listRequestTimes(
+export function findNextRequestTime(
   executor: Executor,
-  column: 'emailHash' | 'ipHash',
-  value: string,
-  since: Date,
-): Promise<Date[]> {
-  const rows = await executor
-    .select({createdAt: signInCodes.createdAt})
-    .from(signInCodes)
-    .where(and(eq(signInCodes[column], value), gt(signInCodes.createdAt, since)))
-    .orderBy(desc(signInCodes.createdAt));
-  return rows.map(row => row.createdAt);
+  hashes: {emailHash: string; ipHash: string},
+  limit: RateLimit & {column: keyof typeof hashes},
+  now: Date,
+) {
+  const rows = {table: signInCodes, column: signInCodes[limit.column], value: hashes[limit.column]};
+  return findRetryTime(executor, rows, limit, now);
 }
 
 export async function insertCode(

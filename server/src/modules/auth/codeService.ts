@@ -1,10 +1,9 @@
 import {randomInt} from 'node:crypto';
 import {addMinutes} from 'date-fns/addMinutes';
-import {addSeconds} from 'date-fns/addSeconds';
 import {max} from 'date-fns/max';
 import {subSeconds} from 'date-fns/subSeconds';
 import type {Context} from '../../context.ts';
-import type {Transaction} from '../../db/database.ts';
+import {acquireAdvisoryLock, type Transaction} from '../../db/database.ts';
 import {createRateLimitError, ProblemError} from '../../http/problem.ts';
 import type {Language} from '../../http/schemas.ts';
 import {createCodeMail} from './codeMail.ts';
@@ -15,10 +14,10 @@ const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILED_ATTEMPTS = 5;
 const SECONDS_PER_HOUR = 3600;
 const RATE_LIMITS = [
-  {column: 'emailHash', maxRequests: 1, windowSeconds: 30},
-  {column: 'emailHash', maxRequests: 5, windowSeconds: SECONDS_PER_HOUR},
+  {column: 'emailHash', maxCount: 1, windowSeconds: 30},
+  {column: 'emailHash', maxCount: 5, windowSeconds: SECONDS_PER_HOUR},
   // High, because the members of a club share one Wi-Fi address.
-  {column: 'ipHash', maxRequests: 200, windowSeconds: SECONDS_PER_HOUR},
+  {column: 'ipHash', maxCount: 200, windowSeconds: SECONDS_PER_HOUR},
 ] as const;
 
 /** A code issued for one audience does not sign in to the other. */
@@ -32,20 +31,14 @@ async function enforceRateLimits(
   hashes: {emailHash: string; ipHash: string},
   now: Date,
 ) {
-  await queries.lockRateLimitKey(transaction, hashes.ipHash);
-  await queries.lockRateLimitKey(transaction, hashes.emailHash);
+  await acquireAdvisoryLock(transaction, hashes.ipHash);
+  await acquireAdvisoryLock(transaction, hashes.emailHash);
   let retryAt = now;
-  for (const {column, maxRequests, windowSeconds} of RATE_LIMITS) {
-    const requestTimes = await queries.listRequestTimes(
-      transaction,
-      column,
-      hashes[column],
-      subSeconds(now, windowSeconds),
-    );
-    const limitingTime = requestTimes[maxRequests - 1];
-    if (limitingTime) {
-      retryAt = max([retryAt, addSeconds(limitingTime, windowSeconds)]);
-    }
+  for (const limit of RATE_LIMITS) {
+    retryAt = max([
+      retryAt,
+      (await queries.findNextRequestTime(transaction, hashes, limit, now)) ?? now,
+    ]);
   }
   if (retryAt > now) {
     throw createRateLimitError(

@@ -2,12 +2,16 @@ import {z} from 'zod';
 import {languageSchema} from '../../http/schemas.ts';
 import {userSchema} from '../users/schemas.ts';
 
+/** The mailbox syntax of RFC 5321 without quoting or IP addresses. Zod's default refuses valid local parts. */
+const EMAIL_PATTERN =
+  /^(?=[^@]{1,64}@)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d]([a-z\d-]{0,61}[a-z\d])?\.)+[a-z][a-z\d-]{0,61}[a-z\d]$/;
+
 export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .check(z.email({pattern: /^[\w.!#$%&'*+/=?^`{|}~-]+@([a-z\d-]+\.)+[a-z\d-]{2,}$/}));
+  .check(z.email({pattern: EMAIL_PATTERN}));
 
 export const codeSchema = z
   .string()

@@ -5,9 +5,13 @@ export interface Session {
   userId: string;
 }
 
-/** Sessions by token hash. It saves a query per request; revocation events clear it on every instance. */
-export type SessionCache = LRUCache<string, Session & {lastUsedAt: Date}>;
+/** Saves a query per request; revocation events clear it on every instance. */
+export interface SessionCache {
+  sessionsByTokenHash: LRUCache<string, Session & {lastUsedAt: Date}>;
+  /** A change shows that a revocation happened while a session was being read. */
+  revocationCount: number;
+}
 
 export function createSessionCache(): SessionCache {
-  return new LRUCache({max: 10_000, ttl: 10_000});
+  return {sessionsByTokenHash: new LRUCache({max: 10_000, ttl: 10_000}), revocationCount: 0};
 }

@@ -44,18 +44,25 @@ export async function signIn(
 ): Promise<SignInResult> {
   await consumeCode(context, {audience: 'player', email}, code);
   const now = context.clock.now();
-  const user = await findOrCreateUser(context.database, {email, language, createdAt: now});
-  return {token: await createSession(context.database, user.id, now), user};
+  return context.database.transaction(async transaction => {
+    const user = await findOrCreateUser(transaction, {email, language, createdAt: now});
+    return {token: await createSession(transaction, user.id, now), user};
+  });
 }
 
-async function findSession({database, eventBus, sessionCache}: Context, tokenHash: string) {
+async function findSession(context: Context, tokenHash: string) {
+  const {database, eventBus, sessionCache} = context;
+  const {sessionsByTokenHash, revocationCount} = sessionCache;
   // Without the LISTEN connection, a revocation on another instance would go unnoticed.
-  const cachedSession = eventBus.isListening ? sessionCache.get(tokenHash) : undefined;
+  const cachedSession = eventBus.isListening ? sessionsByTokenHash.get(tokenHash) : undefined;
   if (cachedSession) {
     return cachedSession;
   }
   const session = await queries.findSession(database, tokenHash);
-  sessionCache.set(tokenHash, session);
+  if (sessionCache.revocationCount !== revocationCount) {
+    return findSession(context, tokenHash);
+  }
+  sessionsByTokenHash.set(tokenHash, session);
   return session;
 }
 
@@ -73,6 +80,8 @@ export async function authenticate(
   if (idleMs >= LAST_USE_RESOLUTION_MS) {
     session.lastUsedAt = now;
     await queries.updateLastUse(context.database, session.id, now);
+    // A socket must not open on a session that was revoked during that write.
+    return authenticate(context, authorizationHeader);
   }
   return session;
 }
@@ -93,9 +102,10 @@ export function applyRevocation(
 ): void {
   const isRevoked = (session: Session) =>
     sessionId ? session.id === sessionId : session.userId === userId;
-  for (const [tokenHash, session] of [...sessionCache.entries()]) {
+  sessionCache.revocationCount++;
+  for (const [tokenHash, session] of [...sessionCache.sessionsByTokenHash.entries()]) {
     if (isRevoked(session)) {
-      sessionCache.delete(tokenHash);
+      sessionCache.sessionsByTokenHash.delete(tokenHash);
     }
   }
   for (const {session, socket} of sockets.listUserConnections(userId)) {
@@ -112,7 +122,8 @@ export async function signOut(context: Context, session: Session): Promise<void>
 }
 
 async function applyMissedRevocations({database, sessionCache, sockets}: Context): Promise<void> {
-  sessionCache.clear();
+  sessionCache.revocationCount++;
+  sessionCache.sessionsByTokenHash.clear();
   const connections = sockets.listConnections();
   const existingIds = new Set(
     await queries.listExistingSessionIds(

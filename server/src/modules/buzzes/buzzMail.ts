@@ -1,14 +1,11 @@
-import {tz} from '@date-fns/tz';
 import {format} from 'date-fns/format';
 import {enGB} from 'date-fns/locale/en-GB';
 import {fr} from 'date-fns/locale/fr';
 import {nl} from 'date-fns/locale/nl';
+import {inLocalTime} from '../../clock.ts';
 import type {Language} from '../../http/schemas.ts';
 import type {MailContent} from '../../mail/renderMail.ts';
 import type {Buzz} from './schemas.ts';
-
-/** The zone of the daily limit, and of the times in mail. Belgium has the same offsets. */
-export const BUZZ_TIME_ZONE = 'Europe/Amsterdam';
 
 const messages = {
   en: {
@@ -48,8 +45,7 @@ export function createBuzzMail(
   const text = messages[language];
   const subject = text.createSubject(sender.displayName);
   const time =
-    proposedAt &&
-    format(proposedAt, 'EEEE d MMMM, HH:mm', {locale: text.locale, in: tz(BUZZ_TIME_ZONE)});
+    proposedAt && format(proposedAt, 'EEEE d MMMM, HH:mm', {locale: text.locale, in: inLocalTime});
   return {
     language,
     subject,

@@ -1,8 +1,7 @@
-import {timingSafeEqual} from 'node:crypto';
 import type {Config} from '../../config.ts';
 import type {Context} from '../../context.ts';
 import type {Job} from '../../jobs/jobQueue.ts';
-import {calculateKeyedHash} from '../auth/hashing.ts';
+import {calculateKeyedHash, isEqualSecret} from '../auth/hashing.ts';
 import {listBlockRelationIds} from '../friends/service.ts';
 import type {User} from '../users/schemas.ts';
 import {findUser} from '../users/service.ts';
@@ -23,9 +22,7 @@ export async function findUserByUnsubscribeLink(
   {config, database}: Context,
   {userId, signature}: {userId: string; signature: string},
 ): Promise<User | undefined> {
-  const expected = Buffer.from(calculateSignature(config, userId));
-  const received = Buffer.from(signature);
-  const isValid = received.length === expected.length && timingSafeEqual(received, expected);
+  const isValid = isEqualSecret(signature, calculateSignature(config, userId));
   return isValid ? findUser(database, userId) : undefined;
 }
 

@@ -1,7 +1,7 @@
-import {tz} from '@date-fns/tz';
 import {addDays} from 'date-fns/addDays';
 import {startOfDay} from 'date-fns/startOfDay';
 import {subMinutes} from 'date-fns/subMinutes';
+import {inLocalTime} from '../../clock.ts';
 import type {Context} from '../../context.ts';
 import type {Executor, Transaction} from '../../db/database.ts';
 import {createRateLimitError, ProblemError} from '../../http/problem.ts';
@@ -11,7 +11,6 @@ import {getMemberIds, listGroups, lockGroup} from '../groups/service.ts';
 import {createIdempotently} from '../idempotency/service.ts';
 import {getActiveLocation} from '../locations/service.ts';
 import {retainExistingUserIds} from '../users/service.ts';
-import {BUZZ_TIME_ZONE} from './buzzMail.ts';
 import {getBuzz} from './buzzService.ts';
 import {buzzFallbackJob} from './mailService.ts';
 import * as queries from './queries.ts';
@@ -27,7 +26,7 @@ const MAIL_DELAY_SECONDS = 60;
 /** Allows for the time spent in the form, and for a phone's clock error. */
 const PROPOSED_TIME_TOLERANCE_MINUTES = 10;
 
-const getDayStart = (time: Date) => startOfDay(time, {in: tz(BUZZ_TIME_ZONE)});
+const getDayStart = (time: Date) => startOfDay(time, {in: inLocalTime});
 
 export async function countRemainingBuzzes(
   executor: Executor,

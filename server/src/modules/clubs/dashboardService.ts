@@ -2,19 +2,19 @@ import type {Context} from '../../context.ts';
 import type {Transaction} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {createIdempotently} from '../idempotency/service.ts';
+import {MAX_COURT_COUNT} from '../locations/schemas.ts';
 import {createCourt, updateCourt} from '../locations/service.ts';
 import {resolveAffectedReservations} from '../reservations/boardService.ts';
 import * as queries from './scheduleQueries.ts';
 import {getClubAtLocation, getLockedClub, lockSchedule} from './scheduleService.ts';
-import {
-  type Club,
-  type ClubCourtUpdate,
-  type ClubUpdate,
-  MAX_COURT_COUNT,
-  type NewBlockedDates,
-  type NewClubCourt,
-  type OpeningSlot,
-  type ReservationDecision,
+import type {
+  Club,
+  ClubCourtUpdate,
+  ClubUpdate,
+  NewBlockedDates,
+  NewClubCourt,
+  OpeningSlot,
+  ReservationDecision,
 } from './schemas.ts';
 import {authorizeBoardMember, type BoardRequest} from './service.ts';
 

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {createTextSchema, idSchema, timestampSchema} from '../../http/schemas.ts';
+import {MAX_COURT_COUNT} from '../locations/schemas.ts';
 
-export const MAX_COURT_COUNT = 50;
 const MAX_OPENING_SLOT_COUNT = 7 * 6;
 
 export const localDateSchema = z.iso

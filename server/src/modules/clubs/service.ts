@@ -2,7 +2,7 @@ import type {Context} from '../../context.ts';
 import type {Executor, Transaction} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {createIdempotently} from '../idempotency/service.ts';
-import {getActiveLocation, updateLocationDetails} from '../locations/service.ts';
+import {assertLocationActive, getActiveLocation, lockLocation} from '../locations/service.ts';
 import {accessMailJob} from './accessMail.ts';
 import * as queries from './accessQueries.ts';
 import type {AccessRequest, NewAccessRequest} from './schemas.ts';
@@ -109,8 +109,7 @@ export async function grantAccessRequest(
 ) {
   const request = await closeAccessRequest(context, transaction, requestId, 'granted');
   const {userId, locationId} = request;
-  await getActiveLocation(transaction, locationId);
-  await updateLocationDetails(transaction, locationId, {isClub: true});
+  assertLocationActive(await lockLocation(transaction, locationId));
   const club = await queries.upsertClub(transaction, {
     locationId,
     name: request.clubName,

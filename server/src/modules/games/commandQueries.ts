@@ -1,5 +1,10 @@
 import {and, eq, inArray, isNull, lt, type SQL, sql} from 'drizzle-orm';
-import {type Executor, getFirstRow, type Transaction} from '../../db/database.ts';
+import {
+  acquireAdvisoryLock,
+  type Executor,
+  getFirstRow,
+  type Transaction,
+} from '../../db/database.ts';
 import {users} from '../users/tables.ts';
 import {selectActiveGameId} from './queries.ts';
 import type {Team} from './schemas.ts';
@@ -26,10 +31,8 @@ export async function lockUsers(
 }
 
 /** Serializes the joins of one court, which has no lobby row to lock before the first. */
-export async function lockCourt(transaction: Transaction, courtId: string): Promise<void> {
-  await transaction.execute(
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${`lobby:${courtId}`}, 0))`,
-  );
+export function lockCourt(transaction: Transaction, courtId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `lobby:${courtId}`);
 }
 
 function lockGames(transaction: Transaction, condition: SQL) {

@@ -1,11 +1,11 @@
 import {sql} from 'drizzle-orm';
-import type {Executor, Transaction} from '../../db/database.ts';
+import {acquireAdvisoryLock, type Executor, type Transaction} from '../../db/database.ts';
 import type {LocationInput} from '../locations/schemas.ts';
 import {locations} from '../locations/tables.ts';
 
 /** Serializes imports until the transaction ends, so that each sees the locations of the one before. */
-export async function lockImports(transaction: Transaction): Promise<void> {
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('location_import'))`);
+export function lockImports(transaction: Transaction): Promise<void> {
+  return acquireAdvisoryLock(transaction, 'location_import');
 }
 
 /** Hidden locations included, so that an import does not bring them back. */

@@ -1,5 +1,6 @@
-import {and, desc, eq, gt, inArray, isNull, sql} from 'drizzle-orm';
+import {and, eq, inArray, isNull, sql} from 'drizzle-orm';
 import {type Executor, getFirstRow} from '../../db/database.ts';
+import {findRetryTime, type RateLimit} from '../../db/rateLimit.ts';
 import {buildCanEditCondition} from './summaryQueries.ts';
 import {type CourtRow, courts, type LocationRow, locations} from './tables.ts';
 
@@ -35,18 +36,18 @@ export async function isLocationEditor(
   return (await executor.$count(locations, condition)) > 0;
 }
 
-/** Newest first. */
-export async function listRegistrationTimes(
+export function findNextRegistrationTime(
   executor: Executor,
   userId: string,
-  since: Date,
-): Promise<Date[]> {
-  const rows = await executor
-    .select({createdAt: locations.createdAt})
-    .from(locations)
-    .where(and(eq(locations.createdBy, userId), gt(locations.createdAt, since)))
-    .orderBy(desc(locations.createdAt));
-  return rows.map(row => row.createdAt);
+  limit: RateLimit,
+  now: Date,
+) {
+  return findRetryTime(
+    executor,
+    {table: locations, column: locations.createdBy, value: userId},
+    limit,
+    now,
+  );
 }
 
 export async function insertLocation(executor: Executor, values: LocationValues): Promise<string> {

@@ -1,10 +1,9 @@
-import {addHours} from 'date-fns/addHours';
-import {subHours} from 'date-fns/subHours';
+import {secondsInDay} from 'date-fns/constants';
 import type {Context} from '../../context.ts';
 import {createRateLimitError, ProblemError} from '../../http/problem.ts';
 import {createIdempotently} from '../idempotency/service.ts';
 import {getLocationDetail} from './detailService.ts';
-import {listRegistrationTimes} from './queries.ts';
+import {findNextRegistrationTime} from './queries.ts';
 import type {Location, LocationInput, LocationUpdate} from './schemas.ts';
 import {
   assertLocationActive,
@@ -14,8 +13,7 @@ import {
   updateLocationDetails,
 } from './service.ts';
 
-const MAX_LOCATION_COUNT = 20;
-const LIMIT_WINDOW_HOURS = 24;
+const REGISTRATION_LIMIT = {maxCount: 20, windowSeconds: secondsInDay};
 
 export async function registerLocation(
   context: Context,
@@ -26,18 +24,13 @@ export async function registerLocation(
   const request = {userId, idempotencyKey, resourceType: 'location'};
   const id = await createIdempotently(context, request, async transaction => {
     const now = context.clock.now();
-    const times = await listRegistrationTimes(
-      transaction,
-      userId,
-      subHours(now, LIMIT_WINDOW_HOURS),
-    );
-    const limitingTime = times[MAX_LOCATION_COUNT - 1];
-    if (limitingTime) {
+    const retryAt = await findNextRegistrationTime(transaction, userId, REGISTRATION_LIMIT, now);
+    if (retryAt) {
       throw createRateLimitError(
         'location_limit_exceeded',
-        `A player may register ${MAX_LOCATION_COUNT} locations in ${LIMIT_WINDOW_HOURS} hours`,
+        `A player may register ${REGISTRATION_LIMIT.maxCount} locations in 24 hours`,
         now,
-        addHours(limitingTime, LIMIT_WINDOW_HOURS),
+        retryAt,
       );
     }
     return createLocationWithCourts(transaction, {...input, createdBy: userId, createdAt: now});

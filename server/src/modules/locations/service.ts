@@ -133,7 +133,7 @@ export async function updateLocationDetails(
   transaction: Transaction,
   id: string,
   values: LocationUpdate,
-  now = new Date(),
+  now: Date,
 ): Promise<LocationRow> {
   const location = await lockLocation(transaction, id);
   const {

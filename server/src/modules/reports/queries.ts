@@ -1,14 +1,19 @@
-import {and, desc, eq, gt} from 'drizzle-orm';
 import {type Executor, getFirstRow} from '../../db/database.ts';
+import {findRetryTime, type RateLimit} from '../../db/rateLimit.ts';
 import {reports} from './tables.ts';
 
-/** Newest first. */
-export function listReportsSince(executor: Executor, userId: string, since: Date) {
-  return executor
-    .select({createdAt: reports.createdAt})
-    .from(reports)
-    .where(and(eq(reports.userId, userId), gt(reports.createdAt, since)))
-    .orderBy(desc(reports.createdAt));
+export function findNextReportTime(
+  executor: Executor,
+  userId: string,
+  limit: RateLimit,
+  now: Date,
+) {
+  return findRetryTime(
+    executor,
+    {table: reports, column: reports.userId, value: userId},
+    limit,
+    now,
+  );
 }
 
 export async function insertReport(

@@ -1,14 +1,12 @@
-import {addHours} from 'date-fns/addHours';
-import {subHours} from 'date-fns/subHours';
+import {secondsInDay} from 'date-fns/constants';
 import type {Context} from '../../context.ts';
 import {createRateLimitError} from '../../http/problem.ts';
 import {createIdempotently} from '../idempotency/service.ts';
 import {getActiveLocation} from '../locations/service.ts';
-import {insertReport, listReportsSince} from './queries.ts';
+import {findNextReportTime, insertReport} from './queries.ts';
 import type {ReportInput} from './schemas.ts';
 
-const MAX_REPORT_COUNT = 20;
-const LIMIT_WINDOW_HOURS = 24;
+const REPORT_LIMIT = {maxCount: 20, windowSeconds: secondsInDay};
 
 export function createReport(
   context: Context,
@@ -20,18 +18,13 @@ export function createReport(
   return createIdempotently(context, request, async transaction => {
     await getActiveLocation(transaction, locationId);
     const now = context.clock.now();
-    const recentReports = await listReportsSince(
-      transaction,
-      userId,
-      subHours(now, LIMIT_WINDOW_HOURS),
-    );
-    const limitingReport = recentReports[MAX_REPORT_COUNT - 1];
-    if (limitingReport) {
+    const retryAt = await findNextReportTime(transaction, userId, REPORT_LIMIT, now);
+    if (retryAt) {
       throw createRateLimitError(
         'report_limit_exceeded',
-        `A player may send ${MAX_REPORT_COUNT} reports in ${LIMIT_WINDOW_HOURS} hours`,
+        `A player may send ${REPORT_LIMIT.maxCount} reports in 24 hours`,
         now,
-        addHours(limitingReport.createdAt, LIMIT_WINDOW_HOURS),
+        retryAt,
       );
     }
     return insertReport(transaction, {...report, createdAt: now});

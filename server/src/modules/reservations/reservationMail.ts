@@ -9,6 +9,7 @@ import type {Language} from '../../http/schemas.ts';
 import type {Job} from '../../jobs/jobQueue.ts';
 import type {Mail} from '../../mail/mailer.ts';
 import {convertIntervalToLocal} from '../clubs/localTime.ts';
+import {formatCourtName} from '../locations/courtName.ts';
 import {findUser} from '../users/service.ts';
 import {findReservation, type ReservationDetails} from './queries.ts';
 
@@ -88,7 +89,7 @@ function createMail(
   const texts = messages[language];
   const {date, startTime, endTime} = convertIntervalToLocal(reservation, reservation.timeZone);
   const day = format(parseISO(date), 'EEEE d MMMM', {locale: texts.locale});
-  const court = /^\d+$/.test(courtLabel) ? `${texts.court} ${courtLabel}` : courtLabel;
+  const court = formatCourtName(courtLabel, texts.court);
   const title = `${clubName}, ${court}`;
   return {
     language,

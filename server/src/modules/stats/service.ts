@@ -1,5 +1,5 @@
-import {tz} from '@date-fns/tz';
 import {startOfMonth} from 'date-fns/startOfMonth';
+import {inLocalTime} from '../../clock.ts';
 import type {Context} from '../../context.ts';
 import type {Database} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
@@ -12,8 +12,6 @@ import {
 } from './leaderboardQueries.ts';
 import {findInitialRating, listRatingSamples, sumRatingChanges} from './ratingQueries.ts';
 import {type Leaderboard, MAX_RATING_POINTS, type Stats} from './schemas.ts';
-
-const CALENDAR_TIME_ZONE = tz('Europe/Amsterdam');
 
 export async function getLeaderboard(
   {database}: Context,
@@ -54,7 +52,7 @@ async function listRatingHistory(
 }
 
 export async function getStats({database, clock}: Context, userId: string): Promise<Stats> {
-  const monthStart = new Date(startOfMonth(clock.now(), {in: CALENDAR_TIME_ZONE}));
+  const monthStart = new Date(startOfMonth(clock.now(), {in: inLocalTime}));
   const [{rating}, ratingChangeThisMonth, entries] = await Promise.all([
     getUser(database, userId),
     sumRatingChanges(database, userId, monthStart),

@@ -1,11 +1,8 @@
-import {tz} from '@date-fns/tz';
 import {addBusinessDays} from 'date-fns/addBusinessDays';
 import {format} from 'date-fns/format';
+import {inLocalTime} from '../../clock.ts';
 
 const DELIVERY_WORKING_DAYS = 5;
-
-/** The Netherlands and Belgium share one calendar. */
-export const inLocalTime = tz('Europe/Amsterdam');
 
 export function formatLocalDate(time: Date): string {
   return format(time, 'yyyy-MM-dd', {in: inLocalTime});

@@ -7,6 +7,7 @@ import {
   selectPageLanguage,
 } from '../../http/renderPage.ts';
 import type {Language} from '../../http/schemas.ts';
+import {formatCourtName} from '../locations/courtName.ts';
 import {formatCode} from './code.ts';
 import {landingMessages} from './landingMessages.ts';
 import type {Sticker} from './schemas.ts';
@@ -30,9 +31,7 @@ function createStickerPage({code, court}: Sticker, language: Language): MessageP
       paragraphs: [messages.unlinked],
     };
   }
-  const courtName = /^\d+$/.test(court.label)
-    ? `${messages.court}\u00A0${court.label}`
-    : court.label;
+  const courtName = formatCourtName(court.label, messages.court, '\u00A0');
   return {
     ...page,
     heading: `${court.locationName} · ${courtName}`,

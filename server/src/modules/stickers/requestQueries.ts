@@ -1,6 +1,7 @@
-import {and, asc, desc, eq, getTableColumns, gt} from 'drizzle-orm';
+import {and, asc, desc, eq, getTableColumns} from 'drizzle-orm';
 import {type Executor, getFirstRow} from '../../db/database.ts';
 import {type ListingQuery, matchWords, selectListing} from '../../db/listing.ts';
+import {findRetryTime, type RateLimit} from '../../db/rateLimit.ts';
 import {users} from '../users/tables.ts';
 import {type StickerRequestRow, stickerRequests, stickers} from './tables.ts';
 
@@ -38,18 +39,18 @@ export function listUserRequests(executor: Executor, userId: string, limit: numb
     .limit(limit);
 }
 
-/** Returns the times of the player's requests after `since`, newest first. */
-export async function listRequestTimes(
+export function findNextRequestTime(
   executor: Executor,
   userId: string,
-  since: Date,
-): Promise<Date[]> {
-  const rows = await executor
-    .select({createdAt: stickerRequests.createdAt})
-    .from(stickerRequests)
-    .where(and(eq(stickerRequests.userId, userId), gt(stickerRequests.createdAt, since)))
-    .orderBy(desc(stickerRequests.createdAt));
-  return rows.map(row => row.createdAt);
+  limit: RateLimit,
+  now: Date,
+) {
+  return findRetryTime(
+    executor,
+    {table: stickerRequests, column: stickerRequests.userId, value: userId},
+    limit,
+    now,
+  );
 }
 
 /** Requests in progress are ordered by due date, and delivered ones newest first. */

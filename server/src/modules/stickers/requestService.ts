@@ -1,5 +1,4 @@
-import {addHours} from 'date-fns/addHours';
-import {subHours} from 'date-fns/subHours';
+import {secondsInDay} from 'date-fns/constants';
 import type {Context} from '../../context.ts';
 import type {Executor, Transaction} from '../../db/database.ts';
 import type {ListingQuery} from '../../db/listing.ts';
@@ -13,8 +12,7 @@ import type {NewStickerRequest, StickerRequest, StickerRequestList} from './sche
 import {shippedMailJob} from './shippedMail.ts';
 import {insertStickers, markUnassignedStickersShipped} from './stickerQueries.ts';
 
-const MAX_REQUESTS_PER_WINDOW = 3;
-const WINDOW_HOURS = 30 * 24;
+const REQUEST_LIMIT = {maxCount: 3, windowSeconds: 30 * secondsInDay};
 
 export type RequestDetails = StickerRequest & Pick<queries.RequestWithPlayer, 'player'>;
 
@@ -45,21 +43,6 @@ async function getRequestRow(executor: Executor, id: string): Promise<queries.Re
   return row;
 }
 
-/** Undefined while the player is below the limit. */
-async function findNextRequestTime(
-  executor: Executor,
-  userId: string,
-  now: Date,
-): Promise<Date | undefined> {
-  const requestTimes = await queries.listRequestTimes(
-    executor,
-    userId,
-    subHours(now, WINDOW_HOURS),
-  );
-  const limitingTime = requestTimes[MAX_REQUESTS_PER_WINDOW - 1];
-  return limitingTime && addHours(limitingTime, WINDOW_HOURS);
-}
-
 export async function createRequest(
   context: Context,
   caller: {userId: string; idempotencyKey: string | undefined},
@@ -71,11 +54,16 @@ export async function createRequest(
     {...caller, resourceType: 'sticker request'},
     async transaction => {
       const now = context.clock.now();
-      const nextRequestTime = await findNextRequestTime(transaction, userId, now);
+      const nextRequestTime = await queries.findNextRequestTime(
+        transaction,
+        userId,
+        REQUEST_LIMIT,
+        now,
+      );
       if (nextRequestTime) {
         throw createRateLimitError(
           'too_many_sticker_requests',
-          `The limit is ${MAX_REQUESTS_PER_WINDOW} sticker requests per 30 days`,
+          `The limit is ${REQUEST_LIMIT.maxCount} sticker requests per 30 days`,
           now,
           nextRequestTime,
         );
@@ -101,7 +89,12 @@ export async function listOwnRequests(
   userId: string,
 ): Promise<StickerRequestList> {
   const rows = await queries.listUserRequests(database, userId, MAX_PAGE_SIZE);
-  const nextRequestTime = await findNextRequestTime(database, userId, clock.now());
+  const nextRequestTime = await queries.findNextRequestTime(
+    database,
+    userId,
+    REQUEST_LIMIT,
+    clock.now(),
+  );
   return {items: rows.map(serializeRequest), nextRequestAt: nextRequestTime?.toISOString() ?? null};
 }
 

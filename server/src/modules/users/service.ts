@@ -12,27 +12,8 @@ function serializeUser(row: UserRow | undefined): User {
   if (!row) {
     throw new ProblemError(401, 'unauthorized', 'The account no longer exists');
   }
-  const {
-    id,
-    email,
-    displayName,
-    language,
-    rating,
-    pushEnabled,
-    buzzEmailEnabled,
-    checkInsFriendsOnly,
-  } = row;
-  return {
-    id,
-    email,
-    displayName,
-    language,
-    rating,
-    pushEnabled,
-    buzzEmailEnabled,
-    checkInsFriendsOnly,
-    createdAt: row.createdAt.toISOString(),
-  };
+  const {searchName, createdAt, ...fields} = row;
+  return {...fields, createdAt: createdAt.toISOString()};
 }
 
 /** For jobs, which may run after the account was deleted. */
