@@ -3,7 +3,7 @@ import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import {DEFAULT_VIEWPORT, type Phone} from './phone.ts';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const RENDER_DELAY_MS = 350;
 
 const DEFAULT_VARIANT = {
@@ -68,14 +68,14 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
   } of VARIANTS) {
     await page.emulateMedia({colorScheme});
     await page.setViewportSize(viewport);
+    // The browser reports both with its next frame, and react-native-web misses the report during a render.
+    await page.evaluate(
+      () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
+    );
     await phone.updateSettings(
       languageTag === currentLanguageTag ? {fontScale} : {languageTag, fontScale},
     );
     currentLanguageTag = languageTag;
-    // The browser reports a new colour scheme or size with its next frame.
-    await page.evaluate(
-      () => new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve))),
-    );
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`});
     if (isAudited) {
