@@ -2,7 +2,13 @@ import {and, eq, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery} from '../../db/database.ts';
 import {MAX_PAGE_SIZE} from '../../http/schemas.ts';
 import type {Court, Location, LocationSummary} from './schemas.ts';
-import {buildCanEditCondition, isActive, summaryColumns} from './summaryQueries.ts';
+import {
+  buildCanEditCondition,
+  isActive,
+  readSummaries,
+  summaryColumns,
+  summaryJson,
+} from './summaryQueries.ts';
 import {locations} from './tables.ts';
 
 const userId = sql.placeholder('userId');
@@ -70,7 +76,7 @@ export async function findLocationDetail(
 
 const getEditableQuery = definePreparedQuery(database =>
   database
-    .select(summaryColumns)
+    .select(summaryJson)
     .from(locations)
     .where(
       and(
@@ -91,5 +97,5 @@ export function findEditableLocations(
   database: Database,
   parameters: {userId: string; now: Date},
 ): Promise<LocationSummary[]> {
-  return getEditableQuery(database).execute(parameters);
+  return readSummaries(getEditableQuery(database).execute(parameters));
 }

@@ -5,7 +5,7 @@ import type {Cell} from './clustering.ts';
 import {convertToUnitVector} from './distance.ts';
 import {getCellSize, type GridPoint, type GridRange} from './grid.ts';
 import type {LocationFilters, LocationSummary, NearbyQuery} from './schemas.ts';
-import {createOpaqueParameter, isActive, summaryColumns} from './summaryQueries.ts';
+import {createOpaqueParameter, isActive, readSummaries, summaryJson} from './summaryQueries.ts';
 import {locationCells, locations} from './tables.ts';
 
 const MAX_PIN_COUNT = 200;
@@ -65,7 +65,7 @@ const getNearestQuery = defineFilteredQuery('nearest_locations', (database, cond
   const sortKey = filters.isPlayingNow ? sql`(${distance}) + 0` : distance;
   // The constant limit lets PostgreSQL reuse one plan; with only a parameter, it plans every request again.
   const nearest = database
-    .select(summaryColumns)
+    .select(summaryJson)
     .from(locations)
     .where(condition)
     .orderBy(sql`${sortKey} LIMIT ${sql.raw(String(MAX_PAGE_SIZE))}`)
@@ -78,16 +78,18 @@ export function findNearestLocations(
   query: NearbyQuery,
   now: Date,
 ): Promise<LocationSummary[]> {
-  return getNearestQuery(database, query).execute({
-    unitVector: convertToUnitVector(query),
-    limit: query.limit,
-    now,
-  });
+  return readSummaries(
+    getNearestQuery(database, query).execute({
+      unitVector: convertToUnitVector(query),
+      limit: query.limit,
+      now,
+    }),
+  );
 }
 
 const getRangeQuery = defineFilteredQuery('locations_in_range', (database, condition) =>
   database
-    .select(summaryColumns)
+    .select(summaryJson)
     .from(locations)
     .where(
       and(
@@ -105,12 +107,12 @@ export function findLocationsInRange(
   filters: LocationFilters,
   now: Date,
 ): Promise<LocationSummary[]> {
-  return getRangeQuery(database, filters).execute({...range, now});
+  return readSummaries(getRangeQuery(database, filters).execute({...range, now}));
 }
 
 const getPointsQuery = defineFilteredQuery('locations_at_points', (database, condition) =>
   database
-    .select(summaryColumns)
+    .select(summaryJson)
     .from(
       sql`unnest(${createOpaqueParameter('xs', 'int[]')}, ${createOpaqueParameter('ys', 'int[]')}) AS point (x, y)`,
     )
@@ -127,11 +129,13 @@ export async function findLocationsAtPoints(
   if (points.length === 0) {
     return [];
   }
-  return getPointsQuery(database, filters).execute({
-    xs: points.map(point => point.x),
-    ys: points.map(point => point.y),
-    now,
-  });
+  return readSummaries(
+    getPointsQuery(database, filters).execute({
+      xs: points.map(point => point.x),
+      ys: points.map(point => point.y),
+      now,
+    }),
+  );
 }
 
 type CellTuple = [

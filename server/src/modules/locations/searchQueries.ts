@@ -1,7 +1,7 @@
 import {type SQL, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery} from '../../db/database.ts';
 import type {LocationSummary} from './schemas.ts';
-import {createOpaqueParameter, summaryColumns} from './summaryQueries.ts';
+import {createOpaqueParameter, readSummaries, summaryJson} from './summaryQueries.ts';
 import {locations} from './tables.ts';
 
 const CANDIDATES_PER_WORD = 200;
@@ -24,7 +24,7 @@ function buildSearchQuery(database: Database, condition?: SQL) {
     GROUP BY location_id
   ) AS matches`;
   return database
-    .select(summaryColumns)
+    .select(summaryJson)
     .from(matches)
     .innerJoin(locations, sql`${locations.id} = matches.location_id`)
     .where(condition)
@@ -43,7 +43,9 @@ export function findLocationsByPrefixes(
   now: Date,
 ): Promise<LocationSummary[]> {
   // A location can match with both its name and its club's name.
-  return getPrefixQuery(database).execute({prefixes, candidateCount: 2 * limit, limit, now});
+  return readSummaries(
+    getPrefixQuery(database).execute({prefixes, candidateCount: 2 * limit, limit, now}),
+  );
 }
 
 const getWordsQuery = definePreparedQuery(database =>
@@ -61,12 +63,14 @@ export function findLocationsByWords(
   limit: number,
   now: Date,
 ): Promise<LocationSummary[]> {
-  return getWordsQuery(database).execute({
-    // The longest words are the likeliest to be rare.
-    prefixes: words.toSorted((left, right) => right.length - left.length).slice(0, 3),
-    patterns: words.map(word => `%${word}%`),
-    candidateCount: CANDIDATES_PER_WORD,
-    limit,
-    now,
-  });
+  return readSummaries(
+    getWordsQuery(database).execute({
+      // The longest words are the likeliest to be rare.
+      prefixes: words.toSorted((left, right) => right.length - left.length).slice(0, 3),
+      patterns: words.map(word => `%${word}%`),
+      candidateCount: CANDIDATES_PER_WORD,
+      limit,
+      now,
+    }),
+  );
 }

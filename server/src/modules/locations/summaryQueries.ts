@@ -1,4 +1,5 @@
 import {type SQL, sql} from 'drizzle-orm';
+import type {LocationSummary} from './schemas.ts';
 import {locations} from './tables.ts';
 
 /** A literal, since PostgreSQL cannot match a parameter to the predicate of a partial index. */
@@ -18,8 +19,24 @@ export const summaryColumns = {
   checkInCount: sql<number>`(
     SELECT count(*)::int FROM check_ins
     WHERE check_ins.location_id = locations.id AND check_ins.expires_at > ${sql.placeholder('now')}
-  )`.as('check_in_count'),
+  )`,
 };
+
+/** The same fields as one JSON value, which Drizzle reads several times faster than ten columns. */
+export const summaryJson = {
+  summary: sql<LocationSummary>`(SELECT row_to_json(summary) FROM (SELECT ${sql.join(
+    Object.entries(summaryColumns).map(
+      ([name, column]) => sql`${column} AS ${sql.identifier(name)}`,
+    ),
+    sql`, `,
+  )}) AS summary)`.as('summary'),
+};
+
+export async function readSummaries(
+  rows: Promise<{summary: LocationSummary}[]>,
+): Promise<LocationSummary[]> {
+  return (await rows).map(row => row.summary);
+}
 
 /** True for a member of the location's board or, while it has no board, for its registrar. */
 export function buildCanEditCondition(userId: unknown): SQL<boolean> {
