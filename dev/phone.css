@@ -19,6 +19,9 @@
   src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
 }
 
+:root {
+  color-scheme: dark light;
+}
 html,
 body,
 #root {

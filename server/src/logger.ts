@@ -3,6 +3,8 @@ import {type DestinationStream, type Logger, pino} from 'pino';
 
 export type {Logger};
 
+/** One write per 4 KiB or 250 ms instead of one per request. pino flushes the rest on exit. */
+const BUFFER_OPTIONS = {sync: false, minLength: 4096, periodicFlush: 250};
 const EMAIL_ADDRESS_PATTERN = /[^\s<>"']+@[^\s<>"']+/g;
 
 interface SerializedError {
@@ -32,7 +34,7 @@ export function serializeError(error: unknown): SerializedError {
 
 /** Log errors under the key `error`, so that `serializeError` applies. */
 export function createLogger(
-  destination: DestinationStream = pino.destination({sync: false}),
+  destination: DestinationStream = pino.destination(BUFFER_OPTIONS),
 ): Logger {
   return pino({serializers: {error: serializeError}}, destination);
 }
