@@ -1,4 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {club, clubReservation, openClubPage} from '../../../test/fixtures/reservations';
 import {fill, press} from '../../../test/renderApp';
 
@@ -16,6 +17,12 @@ async function changeSlotLengthUnderBooking() {
   await screen.findByText('This affects 1 reservation');
   device.api.respond('patch', '/clubs/{id}', club);
   return device;
+}
+
+async function openSetupWithChangedHours() {
+  await openClubPage('Set up your club', {needsSetup: true});
+  await press('Next');
+  await press('More: Slot length');
 }
 
 test('keeping affected bookings repeats the change with the decision', async () => {
@@ -62,4 +69,20 @@ test('a change after a revocation closes the dashboard', async () => {
   device.api.refuse('get', '/clubs/{id}', 403, 'forbidden');
   await press('Save');
   expect(await screen.findByText('You no longer manage this club')).toBeOnTheScreen();
+});
+
+test("Android's back button returns to the previous set-up step", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openSetupWithChangedHours();
+  act(() => void addListener.mock.calls.findLast(([, listener]) => listener(undefined)));
+  addListener.mockRestore();
+  expect(await screen.findByText('Step 1 of 3')).toBeOnTheScreen();
+});
+
+test('leaving the set-up asks before changed hours are discarded', async () => {
+  await openSetupWithChangedHours();
+  await press('Back');
+  await screen.findByText('Step 1 of 3');
+  await press('Back');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -79,13 +79,10 @@ function SetupPage({club}: ClubPageProps) {
     <ScheduleFormScreen
       key={step}
       header={
-        <Header
-          title={t('club.setup.progress', {step: stepIndex + 1, total: STEPS.length})}
-          onBack={viewModel.goBack}
-        />
+        <Header title={t('club.setup.progress', {step: stepIndex + 1, total: STEPS.length})} />
       }
       change={viewModel.change}
-      isDirty={viewModel.isDirty}
+      isDirty={viewModel.isDiscardGuardActive}
       action={
         isReview
           ? {label: t('club.setup.switchOn'), onPress: () => finish(true)}

@@ -1,3 +1,4 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import type {Schemas} from 'data/api';
 import {useUpdateClub} from 'data/queries/clubs';
@@ -14,16 +15,17 @@ export function useClubSetupViewModel({id, openingSlots, slotMinutes}: Schemas['
   const [draft, setHours] = useState<WeeklyHours>();
   const hours = draft ?? {openingSlots, slotMinutes};
   const step = STEPS[stepIndex] ?? 'review';
+  // The header's button, Android's back button and the iOS swipe all return to the previous step.
+  usePreventRemove(stepIndex > 0 && !change.isSaving, () => setStepIndex(stepIndex - 1));
   return {
     change,
     step,
     stepIndex,
     hours,
     setHours,
-    isDirty: draft !== undefined,
+    isDiscardGuardActive: stepIndex === 0 && draft !== undefined,
     canContinue: step !== 'hours' || !hasProblem(hours),
     goForward: () => setStepIndex(stepIndex + 1),
-    goBack: () => (stepIndex === 0 ? navigation.goBack() : setStepIndex(stepIndex - 1)),
     finish: (usesReservations: boolean) =>
       change.save({...hours, usesReservations, needsSetup: false}),
   };
