@@ -23,11 +23,8 @@ export function BuzzForm({
 }) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {form, hasTooManyRecipients, lowAllowanceCount, canSend, toggleGroup} = useNewBuzzViewModel(
-    contacts,
-    initialLocation,
-  );
-  const {recipientIds} = form.values;
+  const {form, recipientIds, hasTooManyRecipients, lowAllowanceCount, canSend, toggleGroup} =
+    useNewBuzzViewModel(contacts, initialLocation);
   return (
     <Screen
       isScrollable={false}

@@ -45,6 +45,11 @@ export function includesAll(ids: string[], requiredIds: string[]): boolean {
   return requiredIds.every(id => ids.includes(id));
 }
 
+/** A chosen player can stop being a contact while the form is open, and then has no row to deselect. */
+export function retainContactIds(ids: (string | undefined)[], contacts: Contacts): string[] {
+  return contacts.players.map(({id}) => id).filter(id => ids.includes(id));
+}
+
 /** `day` at the clock time of `time`. */
 export function combineDayAndTime(day: Date | number, time: Date): number {
   return set(day, {
@@ -77,7 +82,7 @@ export function createDraft(
     repeatedBuzz?.recipients.map(({id}) => id) ?? [recipientId];
   const previousTime = repeatedBuzz?.proposedAt ? new Date(repeatedBuzz.proposedAt) : undefined;
   return {
-    recipientIds: contacts.players.map(({id}) => id).filter(id => requestedIds.includes(id)),
+    recipientIds: retainContactIds(requestedIds, contacts),
     groupId: group?.id ?? null,
     location: repeatedBuzz?.location ?? null,
     proposedAt: previousTime
@@ -96,7 +101,7 @@ export function createRequestBody(
     ({id, memberIds}) => id === groupId && includesAll(recipientIds, memberIds),
   );
   return {
-    recipientIds,
+    recipientIds: retainContactIds(recipientIds, contacts),
     groupId: group?.id,
     locationId: location?.id,
     proposedAt: proposedAt === null ? undefined : new Date(proposedAt).toISOString(),

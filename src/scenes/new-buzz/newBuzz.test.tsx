@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {TestDevice} from '../../../test/createTestDevice';
 import {createSocialDevice, joris, maud, openBuzzTab} from '../../../test/fixtures/social';
 import {fill, press} from '../../../test/renderApp';
@@ -29,6 +29,16 @@ test('deselecting a member drops the group', async () => {
   const device = await openForm();
   await press('Colleagues', 'checkbox');
   await press('Maud Dekker', 'checkbox');
+  await press('Send to 1 player');
+  expect(await getSentBody(device)).toEqual({recipientIds: [joris.id], message: ''});
+});
+
+test('a chosen player who is no longer a contact is left out', async () => {
+  const device = await openForm();
+  await press('Colleagues', 'checkbox');
+  device.api.respond('get', '/friends', {items: [joris], invitationUrl: ''});
+  device.api.respond('get', '/groups', {items: []});
+  act(() => device.socketServer.emit({type: 'contacts_changed'}));
   await press('Send to 1 player');
   expect(await getSentBody(device)).toEqual({recipientIds: [joris.id], message: ''});
 });

@@ -13,6 +13,7 @@ import {
   createDraft,
   createRequestBody,
   includesAll,
+  retainContactIds,
 } from './buzzDraft';
 
 const LOW_ALLOWANCE_COUNT = 5;
@@ -47,11 +48,12 @@ export function useNewBuzzViewModel(
       }
     },
   });
-  const {recipientIds} = form.values;
+  const recipientIds = retainContactIds(form.values.recipientIds, contacts);
   const hasTooManyRecipients = recipientIds.length > BUZZ_LIMITS.maxRecipientCount;
 
   return {
     form,
+    recipientIds,
     hasTooManyRecipients,
     /** Undefined while many Buzzes are left. */
     lowAllowanceCount: remainingCount <= LOW_ALLOWANCE_COUNT ? remainingCount : undefined,
