@@ -1,3 +1,4 @@
+import type {ReservationPeriod} from 'data/queries/reservations';
 import {ClubDashboardScene} from 'scenes/club-dashboard';
 import {ClubBlockedDatesScene} from 'scenes/club-dashboard/blocked-dates';
 import {ClubCourtsScene} from 'scenes/club-dashboard/courts';
@@ -16,7 +17,7 @@ type ClubParams = {clubId: string};
 
 export type ReservationsParamList = {
   Reserve: {locationId: string};
-  MyReservations: undefined;
+  MyReservations: {period?: ReservationPeriod} | undefined;
   /** The player's clubs and access requests. */
   Clubs: undefined;
   RequestClubAccess: undefined;

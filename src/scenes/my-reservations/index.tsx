@@ -33,7 +33,7 @@ export function MyReservationsScene() {
       <SegmentedControl
         options={PERIODS.map(value => ({value, label: t(`reservations.list.${value}`)}))}
         value={period}
-        onChange={value => viewModel.setPeriod(value)}
+        onChange={viewModel.selectPeriod}
       />
       <OfflineBanner message={t('reservations.list.offline')} />
       <QueryState query={query}>

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import type {Schemas} from 'data/api';
 import {createDeviceAtCourt, sarphatipark} from '../../../test/fixtures/locations';
-import {reservation} from '../../../test/fixtures/reservations';
+import {createAvailability, reservation} from '../../../test/fixtures/reservations';
 import {press, renderApp} from '../../../test/renderApp';
 
 async function openList(changes: Partial<Schemas['Reservation']> = {}) {
@@ -36,4 +36,17 @@ test('Directions opens the maps app', async () => {
   await waitFor(() => expect(screen.getByRole('button', {name: 'Directions'})).toBeEnabled());
   await press('Directions');
   expect(device.services.linking.openUrl).toHaveBeenCalledWith(sarphatipark.directionsUrls.apple);
+});
+
+test('Reserve again returns to the same list, on its upcoming reservations', async () => {
+  const device = await openList();
+  device.api.respond('get', '/locations/{id}/availability', createAvailability());
+  device.api.respond('post', '/reservations', reservation);
+  await press('Past', 'tab');
+  await press('Reserve again');
+  await press('Court 1, 19:00', 'radio');
+  await press(/^Reserve Court 1/);
+  await press('Confirm reservation');
+  await screen.findByRole('tab', {name: 'Upcoming', selected: true});
+  expect(screen.getAllByText('My reservations', {includeHiddenElements: true})).toHaveLength(1);
 });

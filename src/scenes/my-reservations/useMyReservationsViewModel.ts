@@ -8,19 +8,22 @@ import {
   useReservations,
 } from 'data/queries/reservations';
 import {useTranslation} from 'i18n';
+import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 
 export function useMyReservationsViewModel() {
   const {t} = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const [period, setPeriod] = useState<ReservationPeriod>('upcoming');
+  const navigation = useStackNavigation();
+  const period: ReservationPeriod =
+    useRouteParams<'MyReservations'>()?.period === 'past' ? 'past' : 'upcoming';
   const [reservationToCancel, setReservationToCancel] = useState<Schemas['Reservation']>();
   const query = useReservations(period);
   const cancellation = useCancelReservation();
   const closeCancellation = () => setReservationToCancel(undefined);
   return {
     period,
-    setPeriod,
+    selectPeriod: (value: ReservationPeriod) => navigation.setParams({period: value}),
     query,
     loadNextPage: () => void (query.hasNextPage && query.fetchNextPage({cancelRefetch: false})),
     reservationToCancel,

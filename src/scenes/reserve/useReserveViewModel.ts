@@ -40,7 +40,7 @@ export function useReserveViewModel() {
         onSuccess() {
           setSheet(undefined);
           showToast(t('reservations.reserve.reserved'));
-          navigation.replace('MyReservations');
+          navigation.popTo('MyReservations', {period: 'upcoming'});
         },
         onError(error) {
           haptics.trigger('error');
