@@ -64,6 +64,18 @@ test('opening the inbox marks it read up to the newest item', async () => {
   );
 });
 
+test('an inbox that was opened offline is marked read on reconnect', async () => {
+  const device = createSocialDevice({inbox: [createReceivedBuzz({isUnread: true})]});
+  await openBuzzTab(device);
+  await waitFor(() => expect(device.api.listRequests('post', '/inbox/read')).toHaveLength(1));
+  await press('Friends', 'tab');
+  act(() => device.setOnline(false));
+  await press('Inbox', 'tab');
+  await screen.findByText('Doublette?');
+  act(() => device.setOnline(true));
+  await waitFor(() => expect(device.api.listRequests('post', '/inbox/read')).toHaveLength(2));
+});
+
 test('a failed inbox loads on retry', async () => {
   const device = createSocialDevice();
   device.api.refuse('get', '/inbox', 403, 'forbidden');

@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import {useFriends} from 'data/queries/friends';
 import {useInbox, useMarkInboxRead, useUnreadCount} from 'data/queries/inbox';
 import {useIsForeground} from 'hooks/useIsForeground';
+import {useIsOnline} from 'hooks/useIsOnline';
 import {useNotificationPermission} from 'hooks/useNotificationPermission';
 
 export function useInboxViewModel() {
@@ -12,15 +13,16 @@ export function useInboxViewModel() {
   const {isMissing: isPermissionMissing} = useNotificationPermission();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
   const hasUnreadItems = useUnreadCount() > 0;
   const newestTime = query.data?.[0]?.createdAt;
   const hasFriends = Boolean(friendsQuery.data?.friends.length);
 
   useEffect(() => {
-    if (isFocused && isForeground && hasUnreadItems && newestTime) {
+    if (isFocused && isForeground && isOnline && hasUnreadItems && newestTime) {
       markRead(newestTime);
     }
-  }, [hasUnreadItems, isFocused, isForeground, markRead, newestTime]);
+  }, [hasUnreadItems, isFocused, isForeground, isOnline, markRead, newestTime]);
 
   return {
     query,
