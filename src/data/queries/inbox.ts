@@ -1,4 +1,10 @@
-import {useInfiniteQuery, useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {type Schemas, useApi} from 'data/api';
 import {useCreateMutation} from 'data/api/useCreateMutation';
@@ -15,13 +21,14 @@ export const BUZZ_LIMITS = {
 };
 
 export const inboxKey = ['inbox'];
+const itemsKey = [...inboxKey, 'items'];
 const unreadCountKey = [...inboxKey, 'unreadCount'];
 const getBuzzKey = (id: string) => [...inboxKey, 'buzz', id];
 
 export function useInbox() {
   const api = useApi();
   return useInfiniteQuery({
-    queryKey: [...inboxKey, 'items'],
+    queryKey: itemsKey,
     // A persisted page parameter of undefined is restored as null.
     queryFn: ({pageParam}) => api.get('/inbox', {query: {cursor: pageParam ?? undefined}}),
     initialPageParam: null as string | null,
@@ -41,9 +48,19 @@ export function useUnreadCount(): number {
   return data?.count ?? 0;
 }
 
+/** The inbox's copy is shown while the Buzz loads, and offline. */
 function useBuzz(id: string) {
   const api = useApi();
-  return useQuery({queryKey: getBuzzKey(id), queryFn: () => api.get('/buzzes/{id}', {path: {id}})});
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: getBuzzKey(id),
+    queryFn: () => api.get('/buzzes/{id}', {path: {id}}),
+    placeholderData: () =>
+      queryClient
+        .getQueryData<InfiniteData<{items: Schemas['InboxItem'][]}>>(itemsKey)
+        ?.pages.flatMap(page => page.items)
+        .find((item): item is Buzz => item.type === 'buzz' && item.id === id),
+  });
 }
 
 export function useBuzzAllowance() {

@@ -76,6 +76,15 @@ test('an inbox that was opened offline is marked read on reconnect', async () =>
   await waitFor(() => expect(device.api.listRequests('post', '/inbox/read')).toHaveLength(2));
 });
 
+test('a Buzz in the inbox opens offline', async () => {
+  const device = createSocialDevice({inbox: [createSentBuzz()]});
+  await openBuzzTab(device);
+  await screen.findByText('Doublette?');
+  act(() => device.setOnline(false));
+  await press(/You to Joris/);
+  expect(await screen.findByText('No answer · 1')).toBeOnTheScreen();
+});
+
 test('a failed inbox loads on retry', async () => {
   const device = createSocialDevice();
   device.api.refuse('get', '/inbox', 403, 'forbidden');
