@@ -83,8 +83,11 @@ test('empty states', async ({server, openPhone}) => {
   await openBuzzTab(phone);
   await phone.expectText('Time for a game?');
   await captureScreen(phone, 'buzz-inbox-empty');
-  await phone.press('New Buzz');
+  await phone.openLink(`carreau://locations/${(await createLocation(server)).id}`);
+  await phone.press('Buzz');
+  await phone.expectText('Better with friends');
   await captureScreen(phone, 'buzz-new-no-friends');
+  await phone.press('Back');
   await phone.press('Back');
   await phone.press('Groups', 'tab');
   await captureScreen(phone, 'groups-empty');

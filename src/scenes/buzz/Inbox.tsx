@@ -51,23 +51,17 @@ function CardSkeleton({count}: {count: number}) {
   );
 }
 
-export function Inbox({
-  requestCount,
-  onOpenFriends,
-}: {
+interface InboxProps {
   requestCount: number;
+  hasNoContacts: boolean;
   onOpenFriends(): void;
-}) {
+}
+
+export function Inbox({requestCount, hasNoContacts, onOpenFriends}: InboxProps) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const navigation = useStackNavigation();
-  const {query, hasFriends, isPermissionBannerVisible, refresh, loadMore} = useInboxViewModel();
+  const {query, isPermissionBannerVisible, refresh, loadMore} = useInboxViewModel();
   const refreshProps = usePullToRefresh(refresh);
-  const searchAction = {
-    icon: 'search',
-    label: t('friends.search.title'),
-    onPress: () => navigation.navigate('PlayerSearch'),
-  } as const;
   return (
     <FlashList
       data={query.data}
@@ -103,8 +97,7 @@ export function Inbox({
             <EmptyState
               icon="notifications"
               title={t('buzz.empty.title')}
-              message={t(hasFriends ? 'buzz.empty.withFriends' : 'buzz.empty.withoutFriends')}
-              action={hasFriends ? undefined : searchAction}
+              message={t(hasNoContacts ? 'buzz.empty.withoutFriends' : 'buzz.empty.withFriends')}
             />
           )}
         </QueryState>

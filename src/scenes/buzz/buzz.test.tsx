@@ -10,6 +10,19 @@ import {
 } from '../../../test/fixtures/social';
 import {press} from '../../../test/renderApp';
 
+test("without contacts, the inbox's main action is Find players", async () => {
+  const device = createSocialDevice({players: []});
+  device.api.respond('get', '/groups', {items: []});
+  await openBuzzTab(device);
+  await screen.findByRole('button', {name: 'Find players'});
+  expect(screen.queryByRole('button', {name: 'New Buzz'})).toBeNull();
+});
+
+test('a group member without friends is invited to send a Buzz', async () => {
+  await openBuzzTab(createSocialDevice({players: []}));
+  expect(await screen.findByText(/Send your friends a Buzz/)).toBeOnTheScreen();
+});
+
 test('a reply can be changed', async () => {
   const device = createSocialDevice({inbox: [createReceivedBuzz({ownReply: 'join'})]});
   const changedBuzz = createReceivedBuzz({ownReply: 'cant'});

@@ -22,8 +22,9 @@ export function BuzzScene() {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useStackNavigation();
-  const {segment, selectSegment, requestCount} = useBuzzViewModel();
-  const {icon, label, route} = MAIN_ACTIONS[segment];
+  const {segment, selectSegment, requestCount, hasNoContacts} = useBuzzViewModel();
+  const {icon, label, route} =
+    MAIN_ACTIONS[segment === 'inbox' && hasNoContacts ? 'friends' : segment];
   return (
     <Screen
       isScrollable={false}
@@ -31,7 +32,7 @@ export function BuzzScene() {
       footer={
         // In the inbox, Join is the primary button.
         <Button
-          variant={segment === 'inbox' ? 'secondary' : 'primary'}
+          variant={route === 'NewBuzz' ? 'secondary' : 'primary'}
           icon={icon}
           label={t(label)}
           onPress={() => navigation.navigate(route)}
@@ -46,7 +47,11 @@ export function BuzzScene() {
         <OfflineBanner message={t('buzz.offline')} />
       </View>
       {segment === 'inbox' && (
-        <Inbox requestCount={requestCount} onOpenFriends={() => selectSegment('friends')} />
+        <Inbox
+          requestCount={requestCount}
+          hasNoContacts={hasNoContacts}
+          onOpenFriends={() => selectSegment('friends')}
+        />
       )}
       {segment === 'friends' && <FriendList />}
       {segment === 'groups' && <GroupList />}

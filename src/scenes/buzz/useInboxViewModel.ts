@@ -26,7 +26,6 @@ export function useInboxViewModel() {
 
   return {
     query,
-    hasFriends,
     // Without friends or Buzzes, there is nothing to be notified of yet.
     isPermissionBannerVisible: isPermissionMissing && (hasFriends || newestTime !== undefined),
     refresh: () => Promise.all([query.refetch(), friendsQuery.refetch()]),
