@@ -19,6 +19,7 @@ export default {
   senderToGroup: '{{name}} to {{group}}',
   others: '{{total}} others',
   again: 'Buzz again',
+  back: 'Buzz back',
   openLocation: 'View location',
   reply: {
     join: 'Join',

@@ -21,6 +21,7 @@ export default {
   senderToGroup: '{{name}} à {{group}}',
   others: '{{total}} autres',
   again: 'Renvoyer ce Buzz',
+  back: 'Proposer une partie',
   openLocation: 'Voir le lieu',
   reply: {
     join: 'Je viens',

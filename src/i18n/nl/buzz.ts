@@ -22,6 +22,7 @@ export default {
   senderToGroup: '{{name}} aan {{group}}',
   others: '{{total}} anderen',
   again: 'Opnieuw buzzen',
+  back: 'Buzz terug',
   openLocation: 'Bekijk locatie',
   reply: {
     join: 'Ik doe mee',

@@ -29,12 +29,22 @@ function ReplySection({buzz, reply}: {buzz: Buzz; reply: Reply | null}) {
 
 export function BuzzDetailScene() {
   const {t} = useTranslation();
-  const {query, isMissing, repeatBuzz, openLocation} = useBuzzDetailViewModel();
+  const {query, isMissing, repeatBuzz, buzzSender, openLocation} = useBuzzDetailViewModel();
   return (
     <Screen
       header={<Header title={t('common.tabs.Buzz')} />}
       footer={
-        query.data?.isOwn && <Button icon="repeat" label={t('buzz.again')} onPress={repeatBuzz} />
+        query.data &&
+        (query.data.isOwn ? (
+          <Button icon="repeat" label={t('buzz.again')} onPress={repeatBuzz} />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="notifications"
+            label={t('buzz.back')}
+            onPress={buzzSender}
+          />
+        ))
       }
       onRefresh={query.refetch}>
       {isMissing ? (

@@ -23,6 +23,7 @@ export function useBuzzDetailViewModel() {
     isMissing:
       hasErrorCode(query.error, 'not_found') || hasErrorCode(query.error, 'invalid_request'),
     repeatBuzz: () => navigation.navigate('NewBuzz', {repeatedBuzz: buzz}),
+    buzzSender: () => navigation.navigate('NewBuzz', {recipientId: buzz?.sender.id}),
     openLocation: locationId
       ? () => navigation.navigate('LocationDetail', {locationId})
       : undefined,

@@ -53,6 +53,16 @@ test('a past Buzz is marked and takes no reply', async () => {
   expect(screen.queryByRole('button', {name: 'Join'})).toBeNull();
 });
 
+test('Buzz back addresses a new Buzz to the sender', async () => {
+  const buzz = createReceivedBuzz();
+  const device = createSocialDevice({inbox: [buzz]});
+  device.api.respond('get', '/buzzes/{id}', buzz);
+  await openBuzzTab(device);
+  await press(/Joris Bakker/);
+  await press('Buzz back');
+  expect(await screen.findByRole('checkbox', {name: 'Joris Bakker'})).toBeChecked();
+});
+
 test('a sent Buzz shows a reply as it arrives', async () => {
   const device = createSocialDevice({inbox: [createSentBuzz()]});
   await openBuzzTab(device);
