@@ -1,5 +1,5 @@
 import {captureScreen} from '../support/captureScreen.ts';
-import {createPlayer, test} from '../support/fixtures.ts';
+import {createPlayer, expect, test} from '../support/fixtures.ts';
 import {
   createClubOnMonday,
   createDailyHours,
@@ -30,6 +30,9 @@ test('reserve', async ({server, openPhone}) => {
   await phone.press('Wednesday 12 May', 'tab');
   await phone.press('Court 1, 19:00', 'radio');
   await captureScreen(phone, 'reserve');
+  await phone.updateSettings({isOnline: false});
+  await captureScreen(phone, 'reserve-offline');
+  await phone.updateSettings({isOnline: true});
   await phone.press('Reserve Court 1 · Wed 19:00');
   await captureScreen(phone, 'reserve-confirm');
   await insertOtherBooking(1, '19:00');
@@ -40,8 +43,8 @@ test('reserve', async ({server, openPhone}) => {
   await phone.expectText('My reservations');
   await openReserve(phone, club);
   await phone.expectText('You have two reservations');
-  await phone.updateSettings({isOnline: false});
-  await captureScreen(phone, 'reserve-limit-offline');
+  await expect(phone.getText('Your court is reserved')).toHaveCount(0);
+  await captureScreen(phone, 'reserve-limit');
 });
 
 test('reserve without free slots', async ({server, openPhone}) => {

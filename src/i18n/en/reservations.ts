@@ -19,7 +19,6 @@ export default {
     action: 'Reserve {{court}} · {{time}}',
     offline: "You're offline. Reserving needs a connection.",
     limit: 'You have two reservations here, which is the most at one time.',
-    viewOwn: 'View',
     status: {
       closed: 'Closed on this day',
       blocked: 'Blocked by the club',

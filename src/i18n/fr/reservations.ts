@@ -22,7 +22,6 @@ export default {
     action: 'Réserver {{court}} · {{time}}',
     offline: 'Vous êtes hors ligne. Il faut une connexion pour réserver.',
     limit: 'Vous avez déjà deux réservations ici, soit le maximum.',
-    viewOwn: 'Voir',
     status: {
       closed: 'Fermé ce jour-là',
       blocked: 'Bloqué par le club',

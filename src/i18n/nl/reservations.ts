@@ -22,7 +22,6 @@ export default {
     action: 'Reserveer {{court}} · {{time}}',
     offline: 'Je bent offline. Reserveren kan alleen met verbinding.',
     limit: 'Je hebt hier al twee reserveringen, en dat is het maximum.',
-    viewOwn: 'Bekijk',
     status: {
       closed: 'Op deze dag gesloten',
       blocked: 'Geblokkeerd door de club',

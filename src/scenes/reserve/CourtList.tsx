@@ -1,6 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
 import {RefreshControl, ScrollView} from 'react-native';
-import {Banner} from 'components/Banner';
 import {EmptyState} from 'components/EmptyState';
 import type {Schemas} from 'data/api';
 import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
@@ -56,24 +55,12 @@ export function CourtList({availability, viewModel}: CourtListProps) {
       keyExtractor={court => court.id}
       refreshControl={refreshControl}
       contentContainerStyle={styles.list}
-      ListHeaderComponent={
-        isLimitReached ? (
-          <Banner
-            icon="information-circle"
-            message={t('reservations.reserve.limit')}
-            action={{
-              label: t('reservations.reserve.viewOwn'),
-              onPress: viewModel.openOwnReservations,
-            }}
-            style={styles.banner}
-          />
-        ) : null
-      }
       renderItem={({item: court}) => (
         <CourtSlots
           court={court}
           slots={slots}
           selectedStart={selectedOffer?.courtId === court.id ? selectedOffer.start : undefined}
+          isDisabled={isLimitReached}
           onSelect={viewModel.selectSlot}
         />
       )}

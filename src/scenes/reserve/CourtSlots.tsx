@@ -11,11 +11,13 @@ import type {SlotSelection} from './slotSelection';
 import {useStyles} from './styles';
 
 const TEXT_COLORS = {free: 'text', taken: 'textMuted', own: 'successText'} as const;
+const DISABLED_TEXT_COLORS = {...TEXT_COLORS, free: 'textMuted'} as const;
 
 interface CourtSlotsProps {
   court: Schemas['CourtAvailability'];
   slots: Schemas['Slot'][];
   selectedStart: string | undefined;
+  isDisabled: boolean;
   onSelect(selection: SlotSelection): void;
 }
 
@@ -30,12 +32,14 @@ export const CourtSlots = memo(function CourtSlotsCard({
   court,
   slots,
   selectedStart,
+  isDisabled,
   onSelect,
 }: CourtSlotsProps) {
   const styles = useStyles();
   const {t, formatCourtLabel} = useTranslation();
   const isLargeText = useIsLargeText();
   const courtName = formatCourtLabel(court.label);
+  const textColors = isDisabled ? DISABLED_TEXT_COLORS : TEXT_COLORS;
   const freeCount = slots.length - court.takenSlotIndexes.length;
   const freeText =
     freeCount > 0
@@ -55,7 +59,7 @@ export const CourtSlots = memo(function CourtSlotsCard({
         <View style={styles.grid}>
           {slots.map(({start, startTime}, index) => {
             const state = getSlotState(court, index);
-            const isSelected = start === selectedStart;
+            const isSelected = !isDisabled && start === selectedStart;
             return (
               <View key={start} style={[styles.cell, isLargeText && styles.wideCell]}>
                 <Touchable
@@ -65,13 +69,13 @@ export const CourtSlots = memo(function CourtSlotsCard({
                     court: courtName,
                     time: startTime,
                   })}
-                  disabled={state !== 'free'}
+                  disabled={isDisabled || state !== 'free'}
                   onPress={() => onSelect({courtId: court.id, start})}
                   style={[styles.slot, styles[state], isSelected && styles.selected]}>
                   {state === 'own' && <Icon name="checkmark" size={16} color="successText" />}
                   <Text
                     variant={state === 'taken' ? 'body' : 'bodyStrong'}
-                    color={isSelected ? 'onFill' : TEXT_COLORS[state]}
+                    color={isSelected ? 'onFill' : textColors[state]}
                     style={state === 'taken' && styles.takenText}>
                     {startTime}
                   </Text>

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {View} from 'react-native';
-import {OfflineBanner} from 'components/Banner';
+import {Banner, OfflineBanner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {DayStrip} from 'components/DayStrip';
 import {Header} from 'components/Header';
@@ -25,6 +25,15 @@ function MainAction({viewModel}: {viewModel: ReserveViewModel}) {
   const nextFreeSlot = query.data?.nextFreeSlot;
   const formatSlot = ({date, startTime}: {date: string; startTime: string}) =>
     `${formatLocalDate(date, 'weekday')} ${startTime}`;
+  if (viewModel.calendar?.isLimitReached) {
+    return (
+      <Button
+        variant="secondary"
+        label={t('reservations.list.title')}
+        onPress={viewModel.openOwnReservations}
+      />
+    );
+  }
   if (nextFreeSlot) {
     return (
       <Button
@@ -45,7 +54,7 @@ function MainAction({viewModel}: {viewModel: ReserveViewModel}) {
             })
           : t('reservations.reserve.chooseSlot')
       }
-      isDisabled={!selectedOffer || !viewModel.canReserve}
+      isDisabled={!selectedOffer || !viewModel.isOnline}
       onPress={() => selectedOffer && viewModel.openConfirmation(selectedOffer)}
     />
   );
@@ -76,7 +85,11 @@ export function ReserveScene() {
       }
       footer={
         <>
-          <OfflineBanner message={t('reservations.reserve.offline')} />
+          {calendar?.isLimitReached ? (
+            <Banner icon="information-circle" message={t('reservations.reserve.limit')} />
+          ) : (
+            <OfflineBanner message={t('reservations.reserve.offline')} />
+          )}
           {calendar && <MainAction viewModel={viewModel} />}
         </>
       }>

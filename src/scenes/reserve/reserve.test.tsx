@@ -73,3 +73,9 @@ test('reserving is disabled offline, with a notice', async () => {
   await screen.findByText(/Reserving needs a connection/);
   expect(screen.getByRole('button', {name: /^Reserve Court 1/})).toBeDisabled();
 });
+
+test('with two reservations at the club, no slot can be chosen', async () => {
+  await openReserve({isLimitReached: true});
+  await screen.findByText(/You have two reservations here/);
+  expect(screen.getByRole('radio', {name: 'Court 1, 19:00'})).toBeDisabled();
+});

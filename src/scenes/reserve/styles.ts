@@ -5,7 +5,6 @@ export const useStyles = createStylesHook(colors => ({
   list: {paddingHorizontal: spacing.lg},
   skeleton: {flex: 1, overflow: 'hidden', paddingHorizontal: spacing.lg},
   message: {flexGrow: 1, paddingHorizontal: spacing.lg},
-  banner: {marginBottom: spacing.md},
   court: {marginBottom: spacing.md, paddingTop: 14},
   courtHeader: {
     flexDirection: 'row',

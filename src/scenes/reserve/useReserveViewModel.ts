@@ -68,7 +68,7 @@ export function useReserveViewModel() {
       date: requestedDate ?? query.data.days[0]?.date ?? query.data.date,
     },
     selectedOffer,
-    canReserve: isOnline && !availability?.isLimitReached,
+    isOnline,
     sheetKind: sheet?.kind,
     sheetOffer: getSheetOffer(),
     isReserving: creation.isPending,
