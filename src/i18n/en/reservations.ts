@@ -15,6 +15,7 @@ export default {
       taken: '{{court}}, {{time}}, taken',
       own: '{{court}}, {{time}}, yours',
     },
+    unavailable: 'Reserving is not possible',
     chooseSlot: 'Choose a time',
     action: 'Reserve {{court}} · {{time}}',
     offline: "You're offline. Reserving needs a connection.",

@@ -18,6 +18,7 @@ export default {
       taken: '{{court}}, {{time}}, pris',
       own: '{{court}}, {{time}}, à vous',
     },
+    unavailable: 'Réservation impossible',
     chooseSlot: 'Choisissez une heure',
     action: 'Réserver {{court}} · {{time}}',
     offline: 'Vous êtes hors ligne. Il faut une connexion pour réserver.',

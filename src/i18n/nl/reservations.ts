@@ -18,6 +18,7 @@ export default {
       taken: '{{court}}, {{time}}, bezet',
       own: '{{court}}, {{time}}, van jou',
     },
+    unavailable: 'Reserveren kan niet',
     chooseSlot: 'Kies een tijd',
     action: 'Reserveer {{court}} · {{time}}',
     offline: 'Je bent offline. Reserveren kan alleen met verbinding.',

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Banner, OfflineBanner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {DayStrip} from 'components/DayStrip';
+import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {LocalDatePicker} from 'components/LocalDatePicker';
@@ -65,7 +66,23 @@ export function ReserveScene() {
   const {t} = useTranslation();
   const viewModel = useReserveViewModel();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const {calendar} = viewModel;
+  const {calendar, unavailableMessage} = viewModel;
+  if (unavailableMessage) {
+    return (
+      <Screen header={<Header title={t('reservations.reserve.title')} />}>
+        <EmptyState
+          icon="calendar"
+          title={t('reservations.reserve.unavailable')}
+          message={unavailableMessage}
+          action={{
+            label: t('reservations.list.findClub'),
+            icon: 'map-outline',
+            onPress: viewModel.openMap,
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       isScrollable={false}

@@ -79,3 +79,13 @@ test('with two reservations at the club, no slot can be chosen', async () => {
   await screen.findByText(/You have two reservations here/);
   expect(screen.getByRole('radio', {name: 'Court 1, 19:00'})).toBeDisabled();
 });
+
+test('a club that switches reservations off no longer shows its slots', async () => {
+  const device = await openReserve();
+  await openConfirmation();
+  device.api.refuse('post', '/reservations', 422, 'reservations_disabled');
+  device.api.refuse('get', '/locations/{id}/availability', 422, 'reservations_disabled');
+  await press('Confirm reservation');
+  await screen.findByRole('button', {name: 'Find a club'});
+  expect(screen.queryByRole('radio')).toBeNull();
+});

@@ -9,6 +9,8 @@ import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import {useServices} from 'services';
 import {findOffer, type SlotOffer, type SlotSelection} from './slotSelection';
 
+const UNAVAILABLE_CODES = ['reservations_disabled', 'location_hidden'];
+
 export type ReserveViewModel = ReturnType<typeof useReserveViewModel>;
 
 export function useReserveViewModel() {
@@ -25,6 +27,7 @@ export function useReserveViewModel() {
   const query = useAvailability(locationId, requestedDate);
   const creation = useCreateReservation();
 
+  const isUnavailable = UNAVAILABLE_CODES.some(code => hasErrorCode(query.error, code));
   const availability = query.isPlaceholderData ? undefined : query.data;
   const selectedOffer = availability && selection && findOffer(availability, selection);
 
@@ -67,6 +70,8 @@ export function useReserveViewModel() {
       ...query.data,
       date: requestedDate ?? query.data.days[0]?.date ?? query.data.date,
     },
+    /** Set when the club takes no reservations, also when it stops while the screen is open. */
+    unavailableMessage: isUnavailable ? getErrorMessage(query.error) : undefined,
     selectedOffer,
     isOnline,
     sheetKind: sheet?.kind,
@@ -92,6 +97,7 @@ export function useReserveViewModel() {
     },
     closeSheet: () => setSheet(undefined),
     reserve,
+    openMap: () => navigation.popTo('Tabs', {screen: 'Map'}),
     openOwnReservations: () => navigation.navigate('MyReservations'),
   };
 }
