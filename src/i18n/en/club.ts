@@ -61,6 +61,7 @@ export default {
   day: {
     title: 'Day view',
     blocked: 'Blocked',
+    offline: "You're offline. New reservations may be missing.",
     closedMessage: 'There are no opening hours and no reservations on this day.',
   },
   courts: {

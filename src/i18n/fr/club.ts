@@ -64,6 +64,7 @@ export default {
   day: {
     title: 'Planning du jour',
     blocked: 'Bloqué',
+    offline: 'Vous êtes hors ligne. Des réservations peuvent manquer.',
     closedMessage: 'Il n’y a ni horaires ni réservations ce jour-là.',
   },
   courts: {

@@ -64,6 +64,7 @@ export default {
   day: {
     title: 'Dagoverzicht',
     blocked: 'Geblokkeerd',
+    offline: 'Je bent offline. Nieuwe reserveringen kunnen ontbreken.',
     closedMessage: 'Op deze dag zijn er geen openingstijden en geen reserveringen.',
   },
   courts: {

@@ -62,6 +62,13 @@ test('the board cancels a reservation with a reason', async () => {
   ).toEqual({reason: 'Waterlogged'});
 });
 
+test('offline, the day view says that it may be incomplete', async () => {
+  const device = await openClubPage('Day view');
+  await screen.findByText('Anouk Visser');
+  act(() => device.setOnline(false));
+  expect(await screen.findByText(/New reservations may be missing/)).toBeOnTheScreen();
+});
+
 test('a change after a revocation closes the dashboard', async () => {
   const device = await openClubPage(/Settings/);
   await press(/Take reservations/, 'switch');

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {OfflineBanner} from 'components/Banner';
 import {DayStrip} from 'components/DayStrip';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
@@ -8,6 +9,7 @@ import {QueryState} from 'components/QueryState';
 import {Screen} from 'components/Screen';
 import {Skeleton, SkeletonBlock} from 'components/Skeleton';
 import {Text} from 'components/Text';
+import {useIsOnline} from 'hooks/useIsOnline';
 import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
 import {useTranslation} from 'i18n';
 import {type ClubPageProps, createClubScene} from '../createClubScene';
@@ -20,6 +22,7 @@ function DayPage(props: ClubPageProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const formatLocalDate = useLocalDateFormat();
+  const isOnline = useIsOnline();
   const {
     date,
     setDate,
@@ -33,6 +36,7 @@ function DayPage(props: ClubPageProps) {
   return (
     <Screen
       isScrollable={false}
+      footer={!isOnline && query.data && <OfflineBanner message={t('club.day.offline')} />}
       header={
         <Header
           title={t('club.day.title')}
