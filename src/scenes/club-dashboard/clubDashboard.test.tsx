@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import {club, clubReservation, openClubPage} from '../../../test/fixtures/reservations';
+import {club, clubReservation, openClubPage, WEDNESDAY} from '../../../test/fixtures/reservations';
 import {fill, press} from '../../../test/renderApp';
 
 const CLUB_URL = `/clubs/${club.id}`;
@@ -67,6 +67,17 @@ test('offline, the day view says that it may be incomplete', async () => {
   await screen.findByText('Anouk Visser');
   act(() => device.setOnline(false));
   expect(await screen.findByText(/New reservations may be missing/)).toBeOnTheScreen();
+});
+
+test('unblocking dates is confirmed', async () => {
+  const block = {id: 'block-1', firstDate: WEDNESDAY, lastDate: WEDNESDAY};
+  const device = await openClubPage(/Blocked dates/, {
+    blockedDates: [{...block, courtIds: null, reason: null}],
+  });
+  device.api.respond('delete', '/clubs/{id}/blocked-dates/{blockId}', club);
+  await press(/^Unblock Wed/);
+  await press('Unblock');
+  expect(await screen.findByText('Saved')).toBeOnTheScreen();
 });
 
 test('a change after a revocation closes the dashboard', async () => {

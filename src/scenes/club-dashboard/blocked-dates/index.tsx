@@ -8,6 +8,7 @@ import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
+import {useToast} from 'components/Toast';
 import type {Schemas} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {useDeleteBlockedDates} from 'data/queries/clubs';
@@ -22,10 +23,12 @@ function BlockRow({club, block}: {club: Schemas['Club']; block: Schemas['Blocked
   const {t, formatCourtLabel, formatList} = useTranslation();
   const formatLocalDate = useLocalDateFormat();
   const getErrorMessage = useErrorMessage();
+  const showToast = useToast();
   const deletion = useDeleteBlockedDates(club.id);
   const [isConfirming, setIsConfirming] = useState(false);
+  // No-break spaces make a long range wrap between its dates.
   const dates = [...new Set([block.firstDate, block.lastDate])]
-    .map(date => formatLocalDate(date, 'short'))
+    .map(date => formatLocalDate(date, 'short').replace(/ /g, '\u00A0'))
     .join(' – ');
 
   function formatCourts(courtIds: string[]): string {
@@ -65,7 +68,7 @@ function BlockRow({club, block}: {club: Schemas['Club']; block: Schemas['Blocked
         confirmLabel={t('club.blocks.removeConfirm')}
         isLoading={deletion.isPending}
         errorMessage={deletion.error ? getErrorMessage(deletion.error) : undefined}
-        onConfirm={() => deletion.mutate(block.id)}
+        onConfirm={() => deletion.mutate(block.id, {onSuccess: () => showToast(t('club.saved'))})}
         onClose={() => setIsConfirming(false)}
       />
     </>
