@@ -96,9 +96,9 @@ test('a board blocks a date and cancels its booking, and the player reads why', 
   await boardPhone.press(/^First day/);
   await pickValue(boardPhone, 'date', WEDNESDAY);
   await boardPhone.press('Save');
-  await boardPhone.press(/^Cancel them/, 'radio');
+  await boardPhone.press(/^Cancel it/, 'radio');
   await boardPhone.fill('Reason for cancelling', 'New gravel');
-  await boardPhone.press('Cancel them and save');
+  await boardPhone.press('Cancel it and save');
   await expect(boardPhone.getControl('Unblock Wed 12 May')).toBeVisible();
 
   const playerPhone = await openPhone({player});

@@ -142,14 +142,26 @@ export default {
       other: 'This affects {{count}} reservations',
     },
     message: 'Nothing has been saved yet. What should happen?',
-    keep: 'Keep them',
+    keep: {
+      one: 'Keep it',
+      other: 'Keep them',
+    },
     keepHint: 'The players can still come.',
-    cancel: 'Cancel them',
+    cancel: {
+      one: 'Cancel it',
+      other: 'Cancel them',
+    },
     cancelHint: "We'll tell the players why.",
     more: 'And {{count}} more',
     confirm: {
-      keep: 'Keep them and save',
-      cancel: 'Cancel them and save',
+      keep: {
+        one: 'Keep it and save',
+        other: 'Keep them and save',
+      },
+      cancel: {
+        one: 'Cancel it and save',
+        other: 'Cancel them and save',
+      },
     },
   },
   errors: {

@@ -145,14 +145,26 @@ export default {
       other: 'Cela concerne {{count}} réservations',
     },
     message: 'Rien n’est encore enregistré. Que faut-il faire ?',
-    keep: 'Les garder',
+    keep: {
+      one: 'La garder',
+      other: 'Les garder',
+    },
     keepHint: 'Les joueurs peuvent toujours venir.',
-    cancel: 'Les annuler',
+    cancel: {
+      one: 'L’annuler',
+      other: 'Les annuler',
+    },
     cancelHint: 'Nous préviendrons les joueurs.',
     more: 'Et {{count}} de plus',
     confirm: {
-      keep: 'Les garder et enregistrer',
-      cancel: 'Les annuler et enregistrer',
+      keep: {
+        one: 'La garder et enregistrer',
+        other: 'Les garder et enregistrer',
+      },
+      cancel: {
+        one: 'L’annuler et enregistrer',
+        other: 'Les annuler et enregistrer',
+      },
     },
   },
   errors: {

@@ -145,14 +145,26 @@ export default {
       other: 'Dit raakt {{count}} reserveringen',
     },
     message: 'Er is nog niets opgeslagen. Wat moet er gebeuren?',
-    keep: 'Laten staan',
+    keep: {
+      one: 'Reservering laten staan',
+      other: 'Reserveringen laten staan',
+    },
     keepHint: 'De spelers kunnen gewoon komen.',
-    cancel: 'Annuleren',
+    cancel: {
+      one: 'Reservering annuleren',
+      other: 'Reserveringen annuleren',
+    },
     cancelHint: 'We laten de spelers weten waarom.',
     more: 'En nog {{count}}',
     confirm: {
-      keep: 'Laat ze staan en sla op',
-      cancel: 'Annuleer ze en sla op',
+      keep: {
+        one: 'Laten staan en opslaan',
+        other: 'Laten staan en opslaan',
+      },
+      cancel: {
+        one: 'Annuleren en opslaan',
+        other: 'Annuleren en opslaan',
+      },
     },
   },
   errors: {

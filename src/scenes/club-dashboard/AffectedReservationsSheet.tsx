@@ -42,7 +42,7 @@ export function AffectedReservationsSheet({
       isVisible
       title={t('club.affected.title', {count: reservationCount})}
       message={t('club.affected.message')}
-      confirmLabel={t(`club.affected.confirm.${form.values.action}`)}
+      confirmLabel={t(`club.affected.confirm.${form.values.action}`, {count: reservationCount})}
       cancelLabel={t('common.back')}
       isLoading={change.isSaving}
       onConfirm={form.submit}
@@ -52,7 +52,7 @@ export function AffectedReservationsSheet({
         {ACTIONS.map(action => (
           <ChoiceRow
             key={action}
-            title={t(`club.affected.${action}`)}
+            title={t(`club.affected.${action}`, {count: reservationCount})}
             subtitle={t(`club.affected.${action}Hint`)}
             isSelected={form.values.action === action}
             onPress={() => form.setValues({action})}
@@ -61,6 +61,7 @@ export function AffectedReservationsSheet({
       </ListCard>
       {form.values.action === 'cancel' && (
         <TextField
+          autoFocus
           label={t('club.reason')}
           hint={t('club.reasonHint')}
           {...form.getFieldProps('reason')}

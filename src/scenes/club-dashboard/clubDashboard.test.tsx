@@ -27,7 +27,7 @@ async function openSetupWithChangedHours() {
 
 test('keeping affected bookings repeats the change with the decision', async () => {
   const device = await changeSlotLengthUnderBooking();
-  await press('Keep them and save');
+  await press('Keep it and save');
   await screen.findByText('Saved');
   expect(device.api.listRequests('patch', CLUB_URL)[1].body).toMatchObject({
     slotMinutes: 75,
@@ -37,8 +37,8 @@ test('keeping affected bookings repeats the change with the decision', async () 
 
 test('cancelling affected bookings needs a reason', async () => {
   await changeSlotLengthUnderBooking();
-  await press(/Cancel them/, 'radio');
-  await press('Cancel them and save');
+  await press(/Cancel it/, 'radio');
+  await press('Cancel it and save');
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
