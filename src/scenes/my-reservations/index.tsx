@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {RefreshControl, View} from 'react-native';
+import {RefreshControl} from 'react-native';
 import {OfflineBanner} from 'components/Banner';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {EmptyState} from 'components/EmptyState';
@@ -55,18 +55,16 @@ export function MyReservationsScene() {
               />
             )}
             ListEmptyComponent={
-              <View style={styles.empty}>
-                <EmptyState
-                  icon="calendar"
-                  title={t(`reservations.list.empty.${period}.title`)}
-                  message={t(`reservations.list.empty.${period}.message`)}
-                  action={{
-                    label: t('reservations.list.findClub'),
-                    icon: 'map-outline',
-                    onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
-                  }}
-                />
-              </View>
+              <EmptyState
+                icon="calendar"
+                title={t(`reservations.list.empty.${period}.title`)}
+                message={t(`reservations.list.empty.${period}.message`)}
+                action={{
+                  label: t('reservations.list.findClub'),
+                  icon: 'map-outline',
+                  onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
+                }}
+              />
             }
           />
         )}

@@ -6,5 +6,4 @@ export const useStyles = createStylesHook(() => ({
   cancellation: {alignItems: 'flex-start', gap: spacing.sm},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   action: {flexGrow: 1},
-  empty: {paddingTop: spacing.xxl * 2},
 }));

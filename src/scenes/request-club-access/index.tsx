@@ -41,15 +41,15 @@ export function RequestClubAccessScene() {
           subtitle={location?.city}
           onPress={() => setIsPickerVisible(true)}
         />
+        {!location && (
+          <ListRow
+            icon="add"
+            title={t('club.access.registerLocation')}
+            onPress={registerLocation}
+          />
+        )}
       </ListCard>
       <FieldError message={form.getFieldError('locationId') && t('club.access.locationRequired')} />
-      {!location && (
-        <Button
-          variant="text"
-          label={t('club.access.registerLocation')}
-          onPress={registerLocation}
-        />
-      )}
       <TextField
         label={t('club.name')}
         autoCapitalize="words"

@@ -93,7 +93,7 @@ export function HoursEditor({hours, onChange}: HoursEditorProps) {
               <ListRow
                 title={getWeekdayName(weekday)}
                 subtitle={
-                  listRanges(hours, weekday).map(formatRange).join(', ') || t('club.hours.closed')
+                  listRanges(hours, weekday).map(formatRange).join('\n') || t('club.hours.closed')
                 }
                 accessory={
                   <Icon
