@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export default {
   segments: {
-    inbox: 'Boîte',
+    inbox: 'Messages',
     friends: 'Amis',
     groups: 'Groupes',
   },
@@ -17,8 +17,8 @@ export default {
   notificationTitle: '{{name}} propose une partie',
   unread: 'Non lu',
   past: 'Passé',
-  youTo: 'Vous à {{names}}',
-  senderToGroup: '{{name}} à {{group}}',
+  youTo: 'Envoyé à {{names}}',
+  senderToGroup: '{{name}} dans {{group}}',
   others: '{{total}} autres',
   again: 'Renvoyer ce Buzz',
   back: 'Proposer une partie',

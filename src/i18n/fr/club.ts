@@ -9,7 +9,7 @@ export default {
   reservationsOff: 'Réservations désactivées',
   name: 'Nom du club',
   reason: 'Motif de l’annulation',
-  reasonHint: 'Les joueurs le reçoivent dans leur boîte de réception et par e-mail.',
+  reasonHint: 'Les joueurs le reçoivent dans l’app et par e-mail.',
   reservationCount: {
     one: '{{count}} réservation',
     other: '{{count}} réservations',
@@ -44,7 +44,7 @@ export default {
   overview: {
     hidden: 'Ce lieu est masqué : personne ne peut réserver.',
     noHours: 'Personne ne peut réserver tant qu’il n’y a pas d’horaires.',
-    bookedToday: 'Réservés ce jour',
+    bookedToday: 'Réservations du jour',
     stillToPlay: 'Encore à jouer',
     manage: 'Gérer',
     courts: 'Réservables : {{reservable}} sur {{total}}',
@@ -74,7 +74,7 @@ export default {
     reservable: 'Réservable',
     reservableHint: 'Désactivez pour le laisser en accès libre.',
     freePlay: 'Accès libre',
-    archived: 'Archivé',
+    archived: 'Archivés',
     archive: 'Archiver ce terrain',
     archiveHint: 'Il disparaît de l’app et garde son historique. Vous pourrez le restaurer.',
   },
@@ -87,7 +87,7 @@ export default {
     add: 'Ajouter une plage',
     remove: 'Supprimer {{range}}',
     copy: 'Copier vers…',
-    copyTitle: 'Copier {{day}} vers',
+    copyTitle: 'Copier le {{day}} vers',
     copyConfirm: 'Copier',
     allDays: 'Tous les jours',
     problems: {

@@ -23,7 +23,7 @@ export default {
   rating: 'Niveau {{rating}}',
   filter: 'Filtrer par nom',
   friend: 'Ami',
-  requested: 'Demandé',
+  requested: 'En attente',
   add: 'Demander en ami',
   accept: 'Accepter',
   decline: 'Refuser',
@@ -92,8 +92,7 @@ export default {
     nameExample: 'Équipe du jeudi',
     rename: 'Renommer le groupe',
     emptyTitle: 'Un Buzz pour toute l’équipe',
-    emptyMessage:
-      'Réunissez vos coéquipiers ou collègues dans un groupe pour les prévenir en une fois.',
+    emptyMessage: 'Réunissez coéquipiers ou collègues dans un groupe.',
     missingTitle: 'Vous n’êtes pas dans ce groupe',
     missingMessage: 'Il a été supprimé, ou vous n’en êtes plus membre.',
     members: 'Membres',
@@ -104,7 +103,7 @@ export default {
     owner: 'Responsable',
     buzz: 'Envoyer un Buzz',
     noFriends: 'Dès que vous aurez des amis sur Carreau, vous pourrez les ajouter à ce groupe.',
-    addMembers: 'Ajouter',
+    addMembers: 'Ajouter des membres',
     addToGroup: 'Ajouter au groupe',
     added: {
       one: '{{count}} membre ajouté',

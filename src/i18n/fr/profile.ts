@@ -8,7 +8,7 @@ export default {
   nameSaved: 'Nom enregistré',
   reservations: 'Mes réservations',
   stickers: 'Autocollants de terrain',
-  club: 'Gestion du club',
+  club: 'Espace club',
   settings: 'Réglages',
   language: 'Langue',
   theme: 'Thème',
@@ -31,7 +31,7 @@ export default {
   notifications: {
     title: 'Notifications',
     offline: 'Il faut une connexion pour modifier ces réglages.',
-    explanation: 'Chaque Buzz arrive dans votre boîte, quels que soient ces réglages.',
+    explanation: 'Chaque Buzz arrive dans vos messages, quels que soient ces réglages.',
   },
   switches: {
     pushEnabled: {

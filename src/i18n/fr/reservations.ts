@@ -31,7 +31,7 @@ export default {
     },
     nextFree: 'Prochain créneau : {{day}} à {{time}}.',
     nothingFree: 'Rien n’est libre dans les deux semaines à venir. Revenez demain.',
-    goToSlot: 'Aller à {{time}}',
+    goToSlot: 'Choisir {{time}}',
     confirmTitle: 'Réserver ce terrain ?',
     confirm: 'Confirmer la réservation',
     cancellable:
@@ -82,7 +82,7 @@ export default {
   errors: {
     reservations_disabled: 'Ce club n’accepte pas de réservations pour le moment.',
     date_out_of_range: 'Vous pouvez réserver jusqu’à 14 jours à l’avance.',
-    slot_started: 'Ce créneau a déjà commencé. Choisissez-en un plus tard.',
+    slot_started: 'Ce créneau a déjà commencé. Choisissez-en un autre.',
     slot_unavailable: 'Le club a modifié ses horaires. Choisissez un autre créneau.',
     court_not_reservable: 'Ce terrain n’est plus réservable. Choisissez-en un autre.',
     date_blocked: 'Le club vient de bloquer ce terrain pour ce jour.',

@@ -2,7 +2,7 @@ import type english from '../en/club';
 import type {Translation} from '../types';
 
 export default {
-  title: 'Clubdashboard',
+  title: 'Clubbeheer',
   offline: 'Je bent offline. Wijzigen kan alleen met verbinding.',
   saved: 'Opgeslagen',
   reservationsOn: 'Reserveren aan',
@@ -11,12 +11,12 @@ export default {
   reason: 'Reden van annulering',
   reasonHint: 'Spelers krijgen dit in hun inbox en per e-mail.',
   reservationCount: {
-    one: '{{count}} reservering',
-    other: '{{count}} reserveringen',
+    one: '{{count}} reservering',
+    other: '{{count}} reserveringen',
   },
   access: {
     emptyTitle: 'Zit je in het bestuur van een club?',
-    emptyMessage: 'Vraag een gratis dashboard aan voor je banen, openingstijden en reserveringen.',
+    emptyMessage: 'Vraag gratis toegang aan en beheer je banen, openingstijden en reserveringen.',
     request: 'Toegang aanvragen',
     clubs: 'Jouw clubs',
     requests: 'Jouw aanvragen',
@@ -76,7 +76,7 @@ export default {
     freePlay: 'Vrij spelen',
     archived: 'Gearchiveerd',
     archive: 'Deze baan archiveren',
-    archiveHint: 'De baan verdwijnt uit de app en houdt haar geschiedenis. Terugzetten kan altijd.',
+    archiveHint: 'De baan verdwijnt uit de app, maar de historie blijft. Terugzetten kan altijd.',
   },
   hours: {
     title: 'Openingstijden',
@@ -106,7 +106,7 @@ export default {
     allCourts: 'Alle banen',
     courtsRequired: 'Kies minstens één baan.',
     note: 'Toelichting voor spelers (optioneel)',
-    remove: 'Geef {{dates}} vrij',
+    remove: '{{dates}} vrijgeven',
     removeMessage: 'Spelers kunnen deze banen dan weer reserveren.',
     removeConfirm: 'Vrijgeven',
   },
@@ -137,7 +137,7 @@ export default {
     },
     next: 'Volgende',
     switchOn: 'Reserveren aanzetten',
-    later: 'Opslaan en uit laten',
+    later: 'Alleen opslaan',
   },
   affected: {
     title: {

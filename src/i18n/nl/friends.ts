@@ -13,17 +13,17 @@ export default {
   viewRequests: 'Bekijk',
   receivedRequests: 'Verzoeken',
   sentRequests: 'Verstuurde verzoeken',
-  suggestions: 'Onlangs mee gespeeld',
+  suggestions: 'Recente medespelers',
   empty: {
     title: 'Leuker met vrienden',
     message: 'Zoek de mensen met wie je speelt, of nodig ze uit voor Carreau.',
   },
-  invite: 'Nodig een vriend uit',
+  invite: 'Vriend uitnodigen',
   invitation: 'Potje pétanque? Voeg me toe als vriend in Carreau: {{url}}',
   rating: 'Sterkte {{rating}}',
   filter: 'Filter op naam',
   friend: 'Vriend',
-  requested: 'Gevraagd',
+  requested: 'Verstuurd',
   add: 'Stuur een verzoek',
   accept: 'Accepteren',
   decline: 'Weigeren',
@@ -51,7 +51,7 @@ export default {
     action: 'Blokkeren',
     title: '{{name}} blokkeren?',
     message:
-      'Een vriendschap stopt hiermee. Deze speler kan je niet vinden, geen verzoeken of Buzzes sturen en krijgt geen bericht.',
+      'Een vriendschap stopt hiermee. Deze speler kan je niet vinden, geen verzoeken of Buzzes sturen en krijgt hier geen melding van.',
   },
   blocked: {
     title: 'Geblokkeerde spelers',
@@ -70,7 +70,7 @@ export default {
   player: {
     title: 'Speler',
     rating: 'Speelsterkte',
-    mostPlayed: 'Meest bespeelde locatie',
+    mostPlayed: 'Speelt het vaakst hier',
     buzz: 'Stuur een Buzz',
     missingTitle: 'Speler niet gevonden',
     missingMessage: 'Deze link werkt niet meer. Vraag om een nieuwe uitnodiging.',

@@ -6,7 +6,7 @@ export default {
   closedDay: '{{day}}, gesloten',
   reserve: {
     title: 'Baan reserveren',
-    subtitle: '{{club}} · {{minutes}} minuten per keer',
+    subtitle: '{{club}} · {{minutes}} min per keer',
     freeCount: {
       one: '{{count}} vrij',
       other: '{{count}} vrij',
@@ -29,9 +29,9 @@ export default {
       full: 'Helemaal volgeboekt',
       ended: 'Vandaag geen tijden meer',
     },
-    nextFree: 'Eerst vrij: {{day}} om {{time}}.',
+    nextFree: 'Eerste vrije baan: {{day}} om {{time}}.',
     nothingFree: 'De komende twee weken is er niets vrij. Kijk morgen nog eens.',
-    goToSlot: 'Naar {{time}}',
+    goToSlot: 'Kies {{time}}',
     confirmTitle: 'Deze baan reserveren?',
     confirm: 'Reservering bevestigen',
     cancellable:
@@ -81,7 +81,7 @@ export default {
   errors: {
     reservations_disabled: 'Bij deze club kun je op dit moment niet reserveren.',
     date_out_of_range: 'Je kunt reserveren van vandaag tot 14 dagen vooruit.',
-    slot_started: 'Deze tijd is al begonnen. Kies een latere.',
+    slot_started: 'Dit tijdvak is al begonnen. Kies een later tijdvak.',
     slot_unavailable: 'De club heeft de tijden gewijzigd. Kies opnieuw.',
     court_not_reservable: 'Deze baan is niet meer te reserveren. Kies een andere.',
     date_blocked: 'De club heeft deze baan net geblokkeerd voor die dag.',

@@ -4,7 +4,7 @@ import {Chip} from 'components/Chip';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
-import {useWeekdayName} from './useWeekdayName';
+import {useWeekdayNames} from './useWeekdayNames';
 import {WEEKDAYS} from './weeklyHours';
 
 interface CopyDaySheetProps {
@@ -16,7 +16,7 @@ interface CopyDaySheetProps {
 export function CopyDaySheet({sourceWeekday, onCopy, onClose}: CopyDaySheetProps) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const getWeekdayName = useWeekdayName();
+  const {getWeekdayName, getWeekdayTitle} = useWeekdayNames();
   const [targets, setTargets] = useState<number[]>([]);
   const otherWeekdays = WEEKDAYS.filter(weekday => weekday !== sourceWeekday);
   const areAllSelected = targets.length === otherWeekdays.length;
@@ -40,7 +40,7 @@ export function CopyDaySheet({sourceWeekday, onCopy, onClose}: CopyDaySheetProps
         {otherWeekdays.map(weekday => (
           <Chip
             key={weekday}
-            label={getWeekdayName(weekday)}
+            label={getWeekdayTitle(weekday)}
             isSelected={targets.includes(weekday)}
             onPress={() =>
               setTargets(

@@ -11,7 +11,7 @@ import {useTranslation} from 'i18n';
 import {CopyDaySheet} from './CopyDaySheet';
 import {RangeRow} from './RangeRow';
 import {useStyles} from './styles';
-import {useWeekdayName} from './useWeekdayName';
+import {useWeekdayNames} from './useWeekdayNames';
 import {
   addRange,
   findProblem,
@@ -69,7 +69,7 @@ function DayEditor({hours, weekday, onChange}: HoursEditorProps & {weekday: numb
 export function HoursEditor({hours, onChange}: HoursEditorProps) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const getWeekdayName = useWeekdayName();
+  const {getWeekdayTitle} = useWeekdayNames();
   const [expandedWeekday, setExpandedWeekday] = useState(WEEKDAYS[0]);
   return (
     <>
@@ -91,7 +91,7 @@ export function HoursEditor({hours, onChange}: HoursEditorProps) {
           return (
             <View key={weekday}>
               <ListRow
-                title={getWeekdayName(weekday)}
+                title={getWeekdayTitle(weekday)}
                 subtitle={
                   listRanges(hours, weekday).map(formatRange).join('\n') || t('club.hours.closed')
                 }
