@@ -1,9 +1,7 @@
 import {endOfDay} from 'date-fns/endOfDay';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {useTranslation} from 'i18n';
-import {useServices} from 'services';
-import {useTheme} from 'theme';
+import {DateTimeDialog} from 'components/DateTimeDialog';
 
 /** A day on which no time zone changes its clock. */
 const REFERENCE_DATE = '2027-01-13';
@@ -14,13 +12,8 @@ interface PickerProps {
   onClose(): void;
 }
 
-function useDialogProps({onChange, onClose}: PickerProps, pattern: string) {
-  const {t, language} = useTranslation();
+function createCallbacks({onChange, onClose}: PickerProps, pattern: string) {
   return {
-    language,
-    colorScheme: useTheme().colorScheme,
-    confirmLabel: t('common.done'),
-    cancelLabel: t('common.cancel'),
     onCancel: onClose,
     onConfirm(value: Date) {
       onClose();
@@ -35,10 +28,9 @@ export function LocalDatePicker({
   maximum,
   ...props
 }: PickerProps & {minimum?: string; maximum?: string}) {
-  const {DateTimePicker} = useServices();
   return (
-    <DateTimePicker
-      {...useDialogProps(props, 'yyyy-MM-dd')}
+    <DateTimeDialog
+      {...createCallbacks(props, 'yyyy-MM-dd')}
       mode="date"
       value={parseISO(props.value)}
       minimumDate={minimum ? parseISO(minimum) : undefined}
@@ -49,10 +41,9 @@ export function LocalDatePicker({
 
 /** The platform's time picker for an `HH:mm` value. It is shown while it is mounted. */
 export function LocalTimePicker(props: PickerProps) {
-  const {DateTimePicker} = useServices();
   return (
-    <DateTimePicker
-      {...useDialogProps(props, 'HH:mm')}
+    <DateTimeDialog
+      {...createCallbacks(props, 'HH:mm')}
       mode="time"
       value={parseISO(`${REFERENCE_DATE}T${props.value}`)}
     />

@@ -5,13 +5,12 @@ import {startOfHour} from 'date-fns/startOfHour';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {ListCard} from 'components/Card';
+import {DateTimeDialog} from 'components/DateTimeDialog';
 import {IconButton} from 'components/IconButton';
 import {ListRow, type ListRowProps} from 'components/ListRow';
 import {LocationPickerSheet} from 'components/LocationPicker';
 import {BUZZ_LIMITS} from 'data/queries/inbox';
 import {useTranslation} from 'i18n';
-import {useServices} from 'services';
-import {useTheme} from 'theme';
 import {type BuzzDraft, combineDayAndTime, getNextOccurrence} from './buzzDraft';
 import {useStyles} from './styles';
 
@@ -51,9 +50,7 @@ interface ProposalFieldsProps {
 }
 
 export function ProposalFields({draft: {location, proposedAt}, onChange}: ProposalFieldsProps) {
-  const {DateTimePicker} = useServices();
-  const {colorScheme} = useTheme();
-  const {t, language, formatDay, formatTime} = useTranslation();
+  const {t, formatDay, formatTime} = useTranslation();
   const [picker, setPicker] = useState<'location' | 'date' | 'time'>();
   const now = new Date();
   const pickerValue = proposedAt === null ? startOfHour(addHours(now, 1)) : new Date(proposedAt);
@@ -107,17 +104,13 @@ export function ProposalFields({draft: {location, proposedAt}, onChange}: Propos
         onClose={() => setPicker(undefined)}
       />
       {(picker === 'date' || picker === 'time') && (
-        <DateTimePicker
+        <DateTimeDialog
           mode={picker}
           value={pickerValue}
           {...(picker === 'date' && {
             minimumDate: now,
             maximumDate: addDays(now, BUZZ_LIMITS.maxDaysAhead),
           })}
-          language={language}
-          colorScheme={colorScheme}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
           onConfirm={value => confirmPicker({proposedAt: calculateProposedAt(value)})}
           onCancel={() => setPicker(undefined)}
         />
