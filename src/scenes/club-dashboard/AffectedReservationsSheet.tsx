@@ -34,7 +34,9 @@ export function AffectedReservationsSheet({
     initialValues: {action: 'keep', reason: ''},
     schema,
     onSubmit: async ({action, reason}) =>
-      change.decide(action === 'keep' ? {action, fingerprint} : {action, fingerprint, reason}),
+      change.sendDecision(
+        action === 'keep' ? {action, fingerprint} : {action, fingerprint, reason},
+      ),
   });
   const hiddenCount = reservationCount - reservations.length;
   return (
@@ -46,7 +48,7 @@ export function AffectedReservationsSheet({
       cancelLabel={t('common.back')}
       isLoading={change.isSaving}
       onConfirm={form.submit}
-      onClose={change.dismiss}>
+      onClose={change.dismissConflict}>
       <ErrorBanner message={change.errorMessage} />
       <ListCard role="radiogroup" aria-label={t('club.affected.message')}>
         {ACTIONS.map(action => (

@@ -7,6 +7,6 @@ export function parseTime(time: string): number {
 }
 
 export function formatTime(minuteOfDay: number): string {
-  const pad = (value: number) => String(value).padStart(2, '0');
-  return `${pad(Math.floor(minuteOfDay / 60))}:${pad(minuteOfDay % 60)}`;
+  const padNumber = (value: number) => String(value).padStart(2, '0');
+  return `${padNumber(Math.floor(minuteOfDay / 60))}:${padNumber(minuteOfDay % 60)}`;
 }

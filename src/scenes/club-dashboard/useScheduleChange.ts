@@ -13,8 +13,8 @@ export interface ScheduleChangeState {
   errorMessage: string | undefined;
   /** Set while the server waits for the board to keep or cancel these reservations. */
   affected: AffectedReservations | undefined;
-  decide(decision: Decision): void;
-  dismiss(): void;
+  sendDecision(decision: Decision): void;
+  dismissConflict(): void;
 }
 
 /** Saves a change, and sends it again with the board's decision when it affects reservations. */
@@ -52,7 +52,7 @@ export function useScheduleChange<Input extends {decision?: Decision}>(
     errorMessage:
       error && !hasErrorCode(error, 'reservations_affected') ? getErrorMessage(error) : undefined,
     affected: conflict?.affected,
-    decide: decision => conflict && save({...conflict.input, decision}),
-    dismiss: () => setConflict(undefined),
+    sendDecision: decision => conflict && save({...conflict.input, decision}),
+    dismissConflict: () => setConflict(undefined),
   };
 }

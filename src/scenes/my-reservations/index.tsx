@@ -77,7 +77,7 @@ export function MyReservationsScene() {
           cancelLabel={t('reservations.cancel.keep')}
           isLoading={viewModel.isCancelling}
           errorMessage={viewModel.cancellationErrorMessage}
-          onConfirm={() => viewModel.cancel(reservationToCancel.id)}
+          onConfirm={() => viewModel.cancelReservation(reservationToCancel.id)}
           onClose={viewModel.closeCancellation}>
           <ReservationSummary
             reservation={reservationToCancel}

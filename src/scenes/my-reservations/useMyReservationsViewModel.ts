@@ -34,7 +34,7 @@ export function useMyReservationsViewModel() {
       setReservationToCancel(reservation);
     },
     closeCancellation,
-    cancel(reservationId: string) {
+    cancelReservation(reservationId: string) {
       cancellation.mutate(reservationId, {
         onSuccess() {
           closeCancellation();

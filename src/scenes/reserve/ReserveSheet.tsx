@@ -43,7 +43,7 @@ export function ReserveSheet({viewModel}: {viewModel: ReserveViewModel}) {
       cancelLabel={t(isTaken ? 'reservations.reserve.otherTime' : 'common.back')}
       isLoading={viewModel.isReserving}
       errorMessage={viewModel.errorMessage}
-      onConfirm={() => viewModel.reserve(offer)}
+      onConfirm={() => viewModel.reserveSlot(offer)}
       onClose={closeSheet}>
       <ReservationSummary reservation={offer} detail={viewModel.calendar?.clubName ?? ''} />
       {offer.isCancellable ? (

@@ -17,7 +17,7 @@ async function openConfirmation() {
   await press('Reserve Court 1 · Wed 19:00');
 }
 
-async function loseSlot(takenCourtLabels: string[]) {
+async function confirmTakenSlot(takenCourtLabels: string[]) {
   const device = await openReserve();
   await openConfirmation();
   device.api.refuse('post', '/reservations', 409, 'slot_taken');
@@ -45,12 +45,12 @@ test('the confirm sheet says when a booking cannot be cancelled', async () => {
 });
 
 test('a slot that was just taken offers another court at that time', async () => {
-  await loseSlot(['1']);
+  await confirmTakenSlot(['1']);
   expect(screen.getByRole('button', {name: 'Reserve Court 2'})).toBeOnTheScreen();
 });
 
 test('a slot that was just taken says when no other court is free', async () => {
-  await loseSlot(['1', '2']);
+  await confirmTakenSlot(['1', '2']);
   expect(screen.getByText(/no other court is free/)).toBeOnTheScreen();
 });
 

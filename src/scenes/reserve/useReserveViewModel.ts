@@ -36,7 +36,7 @@ export function useReserveViewModel() {
     setRequestedDate(date === query.data?.days[0]?.date ? undefined : date);
   }
 
-  function reserve(offer: SlotOffer) {
+  function reserveSlot(offer: SlotOffer) {
     creation.mutate(
       {courtId: offer.courtId, start: offer.start, end: offer.end},
       {
@@ -96,7 +96,7 @@ export function useReserveViewModel() {
       setSheet({kind: 'confirm', offer});
     },
     closeSheet: () => setSheet(undefined),
-    reserve,
+    reserveSlot,
     openMap: () => navigation.popTo('Tabs', {screen: 'Map'}),
     openOwnReservations: () => navigation.navigate('MyReservations'),
   };

@@ -71,7 +71,7 @@ function SetupPage({club}: ClubPageProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const viewModel = useClubSetupViewModel(club);
-  const {step, stepIndex, hours, finish} = viewModel;
+  const {step, stepIndex, hours, finishSetup} = viewModel;
   const title = t(`club.setup.steps.${step}.title`);
   const isReview = step === 'review';
   useAnnouncement(title);
@@ -85,7 +85,7 @@ function SetupPage({club}: ClubPageProps) {
       isDirty={viewModel.isDiscardGuardActive}
       action={
         isReview
-          ? {label: t('club.setup.switchOn'), onPress: () => finish(true)}
+          ? {label: t('club.setup.switchOn'), onPress: () => finishSetup(true)}
           : {
               label: t('club.setup.next'),
               isDisabled: !viewModel.canContinue,
@@ -93,7 +93,7 @@ function SetupPage({club}: ClubPageProps) {
             }
       }
       secondaryAction={
-        isReview ? {label: t('club.setup.later'), onPress: () => finish(false)} : undefined
+        isReview ? {label: t('club.setup.later'), onPress: () => finishSetup(false)} : undefined
       }>
       <View style={styles.progress}>
         {STEPS.map((name, index) => (

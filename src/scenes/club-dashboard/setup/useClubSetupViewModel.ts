@@ -26,7 +26,7 @@ export function useClubSetupViewModel({id, openingSlots, slotMinutes}: Schemas['
     isDiscardGuardActive: stepIndex === 0 && draft !== undefined,
     canContinue: step !== 'hours' || !hasProblem(hours),
     goForward: () => setStepIndex(stepIndex + 1),
-    finish: (usesReservations: boolean) =>
+    finishSetup: (usesReservations: boolean) =>
       change.save({...hours, usesReservations, needsSetup: false}),
   };
 }
