@@ -1,4 +1,5 @@
 import {revokeBoardAccess} from '../../server/src/modules/clubs/service.ts';
+import {captureLoadStates} from '../support/captureLoadStates.ts';
 import {captureScreen} from '../support/captureScreen.ts';
 import {createLocation, createPlayer, test} from '../support/fixtures.ts';
 import {
@@ -84,6 +85,9 @@ test('club day view', async ({server, openPhone}) => {
   await phone.press('Day view');
   await phone.expectText('Anouk Visser');
   await captureScreen(phone, 'club-day');
+  await phone.updateSettings({isOnline: false});
+  await captureScreen(phone, 'club-day-offline');
+  await phone.updateSettings({isOnline: true});
   await phone.press(/^Maximiliaan/);
   await captureScreen(phone, 'club-day-cancel');
   await phone.press('Keep it');
@@ -159,4 +163,14 @@ test('club blocked dates', async ({server, openPhone}) => {
   await phone.press('Save');
   await phone.expectText('Court 1 and Court 2');
   await captureScreen(phone, 'club-blocks');
+});
+
+test('club day view without reservations', async ({server, openPhone}) => {
+  const club = await createClubOnMonday(server, {hours: []});
+  const phone = await openPhone({player: club.boardMember});
+  await openDashboard(phone, club);
+  await phone.press('Day view');
+  await phone.expectText('Closed on this day');
+  await captureScreen(phone, 'club-day-closed');
+  await captureLoadStates(phone, 'club-day', /\/day\?/, () => phone.press(/^Tuesday 11/, 'tab'));
 });

@@ -1,3 +1,4 @@
+import {captureLoadStates} from '../support/captureLoadStates.ts';
 import {captureScreen} from '../support/captureScreen.ts';
 import {createPlayer, expect, test} from '../support/fixtures.ts';
 import {
@@ -95,4 +96,21 @@ test('my reservations', async ({server, openPhone}) => {
   await captureScreen(phone, 'my-reservations');
   await phone.press('Cancel Wednesday 12 May 19:00');
   await captureScreen(phone, 'my-reservations-cancel');
+});
+
+test('reservations that do not load', async ({server, openPhone}) => {
+  const club = await createClubOnMonday(server);
+  const phone = await openPhone({player: await createPlayer(server)});
+  await captureLoadStates(phone, 'my-reservations', /\/api\/reservations/, () =>
+    phone.openLink('carreau://reservations'),
+  );
+  await captureLoadStates(phone, 'reserve', /\/availability/, () => openReserve(phone, club));
+});
+
+test('reserve at a club without reservations', async ({server, openPhone}) => {
+  const club = await createClubOnMonday(server, {usesReservations: false});
+  const phone = await openPhone({player: await createPlayer(server)});
+  await phone.openLink(`carreau://locations/${club.locationId}/reserve`);
+  await phone.expectText('Reserving is not possible');
+  await captureScreen(phone, 'reserve-unavailable');
 });

@@ -1,6 +1,7 @@
 import {addHours, startOfHour} from 'date-fns';
 import {createFinishedGame} from '../../server/test/support/gameFactories.ts';
 import type {TestServer} from '../../server/test/support/testServer.ts';
+import {captureLoadStates} from '../support/captureLoadStates.ts';
 import {captureScreen} from '../support/captureScreen.ts';
 import {createLocation, createPlayer, test} from '../support/fixtures.ts';
 import {
@@ -98,6 +99,12 @@ test('empty states', async ({server, openPhone}) => {
   await phone.fill('Search by name', 'Joris');
   await phone.expectText('Nobody by that name');
   await captureScreen(phone, 'player-search-empty');
+});
+
+test('an inbox that does not load', async ({server, openPhone}) => {
+  const {sanne} = await createContacts(server);
+  const phone = await openPhone({player: sanne, settings});
+  await captureLoadStates(phone, 'buzz-inbox', /\/api\/inbox$/, () => openBuzzTab(phone));
 });
 
 test('new Buzz', async ({server, openPhone}) => {
