@@ -32,20 +32,27 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
   const status = game?.status === 'live' || game?.status === 'finished' ? game.status : 'abandoned';
   const isLive = status === 'live';
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  // A selection holds for one revision: another phone may send the same ends while the sheet is open.
+  const [selection, setSelection] = useState<{revision?: number; clientIds: string[]}>();
   // An end that has a counterpart on the server is probably the same end, so it starts unselected.
-  const [selectedIds, setSelectedIds] = useState(() =>
-    queuedEnds.filter(end => end.index > storedEnds.length).map(end => end.clientId),
+  const selectedEnds = queuedEnds.filter(end =>
+    selection && selection.revision === game?.revision
+      ? selection.clientIds.includes(end.clientId)
+      : end.index > storedEnds.length,
   );
-  const selectedEnds = queuedEnds.filter(end => selectedIds.includes(end.clientId));
+  const selectedIds = selectedEnds.map(end => end.clientId);
   const resultingScore = calculateScore([...storedEnds, ...selectedEnds]);
   const isWithinLimit = canAppendEnds(storedEnds, selectedEnds);
 
   const resolveConflict = (keptClientIds: string[]) =>
     store.resolveConflict(keptClientIds).catch(() => setHasSaveFailed(true));
   const toggleEnd = (clientId: string) =>
-    setSelectedIds(ids =>
-      ids.includes(clientId) ? ids.filter(id => id !== clientId) : [...ids, clientId],
-    );
+    setSelection({
+      revision: game?.revision,
+      clientIds: selectedIds.includes(clientId)
+        ? selectedIds.filter(id => id !== clientId)
+        : [...selectedIds, clientId],
+    });
   const describeEnd = (end: EndResult & {index: number}) =>
     t('games.ends.stored', {index: end.index, team: end.team, points: end.points});
 

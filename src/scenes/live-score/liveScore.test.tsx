@@ -171,6 +171,15 @@ test('conflicting ends cannot be added beyond 13', async () => {
   expect(screen.getByRole('button', {name: 'Add 1 end'})).toBeDisabled();
 });
 
+test('a conflicting end is unticked when another phone enters it meanwhile', async () => {
+  const device = await openGame();
+  await press('Team A scored 3');
+  await refuseEnd(device, 'index_mismatch', emptyGame);
+  await screen.findByRole('checkbox', {checked: true});
+  await emitGame(device, 'end_entered', appendEnd(emptyGame, 'A', 3));
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
 test('a live game from the server is pinned above the tabs', async () => {
   const device = createSignedInDevice();
   device.api.respond('get', '/games/current', {game: gameAt11});
