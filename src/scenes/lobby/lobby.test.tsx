@@ -71,6 +71,17 @@ test('the start of the game opens Live Score without leaving the game', async ()
   expect(device.socketServer.commands).toHaveLength(1);
 });
 
+test('a game that was played while the phone was disconnected opens its summary', async () => {
+  const device = await joinLobby();
+  device.api.respond(
+    'get',
+    '/games/{id}',
+    createGame({revision: 9, status: 'finished', scoreA: 13}),
+  );
+  await act(async () => device.socketServer.emit({type: 'resync'}));
+  expect(await screen.findByText('You won!')).toBeOnTheScreen();
+});
+
 test('a removed player is told so', async () => {
   const device = await joinLobby();
   await emitGame(device, 'remove_player', createLobby({revision: 2, players: [opponent]}));

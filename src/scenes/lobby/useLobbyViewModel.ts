@@ -1,11 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useToast} from 'components/Toast';
 import {hasErrorCode} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {useCurrentUser} from 'data/queries/currentUser';
-import {useCurrentReservation} from 'data/queries/games';
+import {recordEndedGame, useCurrentReservation} from 'data/queries/games';
 import {useLiveGameState} from 'data/realtime/liveGame';
 import {hasQueuedAbandonment} from 'data/realtime/liveGame/commandQueue';
 import {getActiveGameId} from 'data/realtime/liveGame/liveGameStore';
@@ -27,6 +27,7 @@ export function useLobbyViewModel() {
   const {courtId} = useRouteParams<'Lobby'>();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
+  const queryClient = useQueryClient();
   const socket = useSocket();
   const isOnline = useIsOnline();
   const isSocketOpen = useIsSocketOpen();
@@ -51,6 +52,16 @@ export function useLobbyViewModel() {
     }
   }, [hasStarted, isFocused, navigation]);
 
+  // A phone that was locked in the lobby can miss the whole game.
+  const hasEnded = game?.status === 'finished' || game?.status === 'abandoned';
+  const missedGame = hasEnded && isMember && !hasStarted ? game : undefined;
+  useEffect(() => {
+    if (missedGame && isFocused) {
+      recordEndedGame(queryClient, missedGame);
+      navigation.replace('GameSummary', {gameId: missedGame.id});
+    }
+  }, [isFocused, missedGame, navigation, queryClient]);
+
   // That refusal gave the store the live game. The next join is sent when that game has ended.
   const isBlockedByLiveGame = Boolean(activeGameId) && hasErrorCode(joinError, 'already_in_game');
   useEffect(() => {
@@ -73,13 +84,10 @@ export function useLobbyViewModel() {
     if (!game) {
       return joinError ? 'failed' : 'joining';
     }
-    if (game.status === 'live' && isMember) {
-      return 'open';
-    }
-    if (remainingSeconds <= 0) {
+    if (game.status === 'lobby' && remainingSeconds <= 0) {
       return 'expired';
     }
-    return isMember && game.status === 'lobby' ? 'open' : 'removed';
+    return isMember ? 'open' : 'removed';
   }
 
   return {
