@@ -1,7 +1,14 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 import type {Game} from 'data/realtime/liveGame/score';
 import type {TestDevice} from '../../../test/createTestDevice';
-import {COURT_ID, createGame, emitGame, opponent, ownPlayer} from '../../../test/fixtures/liveGame';
+import {
+  COURT_ID,
+  createDeviceInGame,
+  createGame,
+  emitGame,
+  opponent,
+  ownPlayer,
+} from '../../../test/fixtures/liveGame';
 import {createSignedInDevice, press, renderApp} from '../../../test/renderApp';
 
 const LOBBY_URL = `carreau://courts/${COURT_ID}`;
@@ -134,5 +141,15 @@ describe('with another live game', () => {
       clientId,
     );
     expect(await screen.findByText('Court 2')).toBeOnTheScreen();
+  });
+
+  test('the next game reuses the Live Score below the lobby', async () => {
+    const device = await openLobby({game: createLobby()}, createDeviceInGame(liveGame));
+    await screen.findByText("You're already in a game");
+    await emitGame(device, 'abandon_game', {...liveGame, revision: 2, status: 'abandoned'});
+    await screen.findByText('The teams are complete');
+    await emitGame(device, 'start', createGame({revision: 2}));
+    await screen.findByRole('heading', {name: /^End 1/});
+    expect(screen.getAllByText(/^Live · /, {includeHiddenElements: true})).toHaveLength(1);
   });
 });

@@ -48,7 +48,8 @@ export function useLobbyViewModel() {
   const hasStarted = game !== undefined && game.id === activeGameId;
   useEffect(() => {
     if (hasStarted && isFocused) {
-      navigation.replace('LiveScore');
+      // The stack may still hold the Live Score of a game that was abandoned for this one.
+      navigation.popTo('LiveScore');
     }
   }, [hasStarted, isFocused, navigation]);
 
