@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {AbandonGameSheet} from 'components/AbandonGameSheet';
+import {OfflineBanner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
@@ -26,6 +27,7 @@ export function LiveGameChoice({viewModel}: {viewModel: LobbyViewModel}) {
   );
   return (
     <Screen header={<Header title={t('games.lobby.title')} />} footer={footer}>
+      <OfflineBanner message={t('games.play.offline')} />
       <EmptyState
         icon="radio"
         title={t('games.lobby.inGameTitle')}

@@ -127,6 +127,13 @@ describe('with another live game', () => {
     expect(await screen.findByRole('heading', {name: /^End 1/})).toBeOnTheScreen();
   });
 
+  test('an offline player is told that joining needs a connection', async () => {
+    const device = await openLobby(refusal);
+    await screen.findByText("You're already in a game");
+    await act(async () => device.setOnline(false));
+    expect(screen.getByText(/Starting a game needs a connection/)).toBeOnTheScreen();
+  });
+
   test('Abandon joins the lobby once the server has acknowledged it', async () => {
     const device = await openLobby(refusal);
     await press('Abandon it and join');
