@@ -89,6 +89,16 @@ describe('storage', () => {
     expect(getEnds()).toEqual([]);
   });
 
+  test('an end entered online changes the state once', async () => {
+    const {store, connect, enterEnd} = await startStore();
+    await store.receiveGame(game);
+    await connect();
+    const listener = jest.fn();
+    store.subscribe(listener);
+    await enterEnd('A', 2);
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test('a failed write rejects and enters nothing', async () => {
     const {device, enterEnd, getEnds} = await queueTwoEnds();
     device.services.storage.setItem.mockRejectedValueOnce(new Error('Disk full'));

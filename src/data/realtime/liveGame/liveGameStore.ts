@@ -159,7 +159,11 @@ export class LiveGameStore {
     this.listeners.forEach(listener => listener());
   }
 
-  private async storeQueue(queue: CommandQueue): Promise<void> {
+  /** On an open socket the first command is sent next, so the same write marks it as sent. */
+  private async storeQueue(changedQueue: CommandQueue): Promise<void> {
+    const queue = this.options.socket.isOpen
+      ? {...changedQueue, sentClientId: changedQueue.commands[0]?.clientId ?? null}
+      : changedQueue;
     await this.options.queueStorage.write(queue);
     this.setState({queue});
   }
@@ -190,7 +194,7 @@ export class LiveGameStore {
       resendTimer: setTimeout(() => this.restartSending(), acknowledgementTimeoutMs),
     };
     if (queue.sentClientId !== clientId) {
-      await this.storeQueue({...queue, sentClientId: clientId});
+      await this.storeQueue(queue);
     }
     socket.send(command);
   }
