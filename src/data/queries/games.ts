@@ -43,13 +43,18 @@ export function useOpenLobbies(locationId: string) {
   });
 }
 
+/** Hands `game` to `useGame`, so that its summary opens offline. */
+export function cacheGame(queryClient: QueryClient, game: Schemas['Game']): void {
+  queryClient.setQueryDefaults(gameDetailKey, persistedQueryOptions);
+  queryClient.setQueryData([...gameDetailKey, game.id], game);
+}
+
 /** Stores the summary of `game` for offline use, and invalidates what its result changes. */
 export function recordEndedGame(queryClient: QueryClient, game: Schemas['Game']): void {
   for (const queryKey of [['games'], ['stats'], ['leaderboard'], currentUserKey]) {
     void queryClient.invalidateQueries({queryKey});
   }
-  queryClient.setQueryDefaults(gameDetailKey, persistedQueryOptions);
-  queryClient.setQueryData([...gameDetailKey, game.id], game);
+  cacheGame(queryClient, game);
 }
 
 /** Not cached: a sticker can be linked between two scans. */

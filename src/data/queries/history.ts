@@ -70,9 +70,3 @@ export function useHistoryPreload(): void {
   useInfiniteQuery({...createHistoryOptions(api), ...preloadOptions});
   useQuery({...createStatsOptions(api), ...preloadOptions});
 }
-
-/** Returns a function that hands a game from history to `useGame`, so that its summary opens offline. */
-export function useCacheGame() {
-  const queryClient = useQueryClient();
-  return (game: Schemas['Game']) => queryClient.setQueryData(['games', 'detail', game.id], game);
-}

@@ -6,6 +6,7 @@ import {Text} from 'components/Text';
 import type {Schemas} from 'data/api';
 import {useGameFormatters} from 'hooks/useGameFormatters';
 import {useTranslation} from 'i18n';
+import {formatRatingChange} from 'i18n/formatRatingChange';
 import {useStyles} from './styles';
 
 export function RatingRow({player}: {player: Schemas['GamePlayer']}) {
@@ -23,10 +24,7 @@ export function RatingRow({player}: {player: Schemas['GamePlayer']}) {
         <View style={styles.rating}>
           <Text variant="bodyStrong">{ratingAfter ?? ratingBefore}</Text>
           {ratingAfter !== null && (
-            <Badge
-              tone={change > 0 ? 'success' : 'neutral'}
-              label={`${change < 0 ? '−' : '+'}${Math.abs(change)}`}
-            />
+            <Badge tone={change > 0 ? 'success' : 'neutral'} label={formatRatingChange(change)} />
           )}
         </View>
       }

@@ -6,8 +6,8 @@ import {Touchable} from 'components/Touchable';
 import type {Schemas} from 'data/api';
 import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
+import {formatRatingChange} from 'i18n/formatRatingChange';
 import {describeGame} from './describeGame';
-import {formatRatingChange} from './formatRatingChange';
 import {useStyles} from './styles';
 
 const RESULT_TONES = {won: 'success', lost: 'primary', abandoned: 'neutral'} as const;

@@ -1,9 +1,11 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {Schemas} from 'data/api';
 import {useCurrentUser} from 'data/queries/currentUser';
-import {useCacheGame, useHistory} from 'data/queries/history';
+import {cacheGame} from 'data/queries/games';
+import {useHistory} from 'data/queries/history';
 import {useStats} from 'data/queries/stats';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import type {TabParamList} from 'navigation/types';
@@ -17,7 +19,7 @@ export function useHistoryViewModel() {
   const allGamesQuery = useHistory();
   const gamesQuery = useHistory(selectedLocationId);
   const statsQuery = useStats();
-  const cacheGame = useCacheGame();
+  const queryClient = useQueryClient();
 
   // Stats name the locations of older games; the loaded games add those with only abandoned games.
   const locationNamesById = new Map(
@@ -42,7 +44,7 @@ export function useHistoryViewModel() {
       }
     },
     openGame(game: Schemas['Game']) {
-      cacheGame(game);
+      cacheGame(queryClient, game);
       navigation.navigate('GameSummary', {gameId: game.id});
     },
     openLocation: (locationId: string) => navigation.navigate('LocationDetail', {locationId}),
