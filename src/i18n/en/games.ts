@@ -41,7 +41,7 @@ export default {
   },
   openLobbies: {
     title: 'Starting now',
-    join: 'Join',
+    join: 'Join {{names}}',
   },
   lobby: {
     title: 'Start game',

@@ -45,8 +45,8 @@ export default {
       'Les autres vous rejoignent en choisissant le même terrain ou en scannant votre code.',
   },
   openLobbies: {
-    title: 'Parties sur le point de commencer',
-    join: 'Rejoindre',
+    title: 'Ça va commencer',
+    join: 'Rejoindre {{names}}',
   },
   lobby: {
     title: 'Nouvelle partie',

@@ -44,7 +44,7 @@ export default {
   },
   openLobbies: {
     title: 'Begint zo',
-    join: 'Meedoen',
+    join: 'Doe mee met {{names}}',
   },
   lobby: {
     title: 'Nieuwe partij',

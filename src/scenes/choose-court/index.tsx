@@ -1,8 +1,8 @@
-import {Badge} from 'components/Badge';
 import {OfflineBanner} from 'components/Banner';
 import {ListCard} from 'components/Card';
 import {Header} from 'components/Header';
 import {ListRow} from 'components/ListRow';
+import {LobbyRow} from 'components/OpenLobbies/LobbyRow';
 import {QueryState} from 'components/QueryState';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
@@ -14,7 +14,7 @@ import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 
 export function ChooseCourtScene() {
   const navigation = useStackNavigation();
-  const {t, formatCourtLabel, formatList} = useTranslation();
+  const {t, formatCourtLabel} = useTranslation();
   const {locationId} = useRouteParams<'ChooseCourt'>();
   const locationQuery = useLocation(locationId);
   const lobbiesQuery = useOpenLobbies(locationId);
@@ -22,15 +22,16 @@ export function ChooseCourtScene() {
 
   function renderCourt({id, label}: {id: string; label: string}) {
     const lobby = lobbiesQuery.data?.find(({courtId}) => courtId === id);
-    return (
+    const openLobby = () => navigation.replace('Lobby', {courtId: id});
+    return lobby && isOnline ? (
+      <LobbyRow key={id} lobby={lobby} onPress={openLobby} />
+    ) : (
       <ListRow
         key={id}
-        icon={lobby ? 'people' : 'flag'}
+        icon="flag"
         title={formatCourtLabel(label)}
-        subtitle={lobby && formatList(lobby.playerNames)}
-        trailing={lobby && <Badge tone="success" label={t('games.openLobbies.join')} />}
         isDisabled={!isOnline}
-        onPress={() => navigation.replace('Lobby', {courtId: id})}
+        onPress={openLobby}
       />
     );
   }
