@@ -27,9 +27,13 @@ async function setUpDoublette(server: TestServer, score: [number, number]) {
 }
 
 test('play', async ({server, openPhone}) => {
+  await createLocation(server);
   const phone = await openPhone({player: await createPlayer(server)});
   await phone.press('Play', 'tab');
   await captureScreen(phone, 'play-introduction');
+  await phone.press('No sticker?');
+  await captureScreen(phone, 'play-choose-location');
+  await phone.press('Close');
   await phone.press('Scan a court');
   await captureScreen(phone, 'play-scanner');
   await phone.scanCode((await createSticker(server)).url);

@@ -10,8 +10,7 @@ export default {
   },
   play: {
     introductionTitle: 'Scan the court to play',
-    introduction:
-      'Everyone scans the same sticker, and you keep score together. No sticker? Choose a court on the map and tap Start game.',
+    introduction: 'Everyone scans the same sticker, and you keep score together.',
     scan: 'Scan a court',
     instruction: "Point at the court's sticker or a player's code",
     torchOn: 'Turn the torch on',
@@ -21,7 +20,8 @@ export default {
     codeHint: 'The 12 characters on the sticker.',
     codeInvalid: 'A court code has 12 letters and digits.',
     findCourt: 'Find the court',
-    withoutSticker: 'No sticker? Choose a court on the map and tap Start game.',
+    chooseLocation: 'No sticker?',
+    locationTitle: 'Where are you playing?',
     cameraDenied: "Carreau can't use the camera.",
     cameraFailed: "The camera didn't start.",
     allowCamera: 'Allow camera',

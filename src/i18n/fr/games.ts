@@ -12,9 +12,8 @@ export default {
     '3v3': 'Triplette',
   },
   play: {
-    introductionTitle: 'Scannez le terrain pour jouer',
-    introduction:
-      'Chacun scanne le même autocollant et vous comptez les points ensemble. Pas d’autocollant ? Choisissez un terrain sur la carte.',
+    introductionTitle: 'Scannez et jouez',
+    introduction: 'Chacun scanne le même code, et vous comptez ensemble.',
     scan: 'Scanner un terrain',
     instruction: 'Visez l’autocollant ou le code d’un joueur',
     torchOn: 'Allumer la lampe',
@@ -24,8 +23,8 @@ export default {
     codeHint: 'Les 12 caractères de l’autocollant.',
     codeInvalid: 'Un code de terrain compte 12 lettres et chiffres.',
     findCourt: 'Trouver le terrain',
-    withoutSticker:
-      'Pas d’autocollant ? Choisissez un terrain sur la carte et lancez-y une partie.',
+    chooseLocation: 'Pas de code ?',
+    locationTitle: 'Où jouez-vous ?',
     cameraDenied: 'Carreau n’a pas accès à la caméra.',
     cameraFailed: 'La caméra n’a pas démarré.',
     allowCamera: 'Autoriser',

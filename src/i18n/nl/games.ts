@@ -13,8 +13,7 @@ export default {
   },
   play: {
     introductionTitle: 'Scan de baan en speel',
-    introduction:
-      'Iedereen scant dezelfde sticker, en jullie houden samen de stand bij. Geen sticker? Kies een baan op de kaart en start daar een partij.',
+    introduction: 'Iedereen scant dezelfde sticker, en jullie houden samen de stand bij.',
     scan: 'Scan een baan',
     instruction: 'Richt op de sticker of op de code van een speler',
     torchOn: 'Zaklamp aanzetten',
@@ -24,7 +23,8 @@ export default {
     codeHint: 'De 12 tekens op de sticker.',
     codeInvalid: 'Een baancode heeft 12 letters en cijfers.',
     findCourt: 'Zoek de baan',
-    withoutSticker: 'Geen sticker? Kies een baan op de kaart en start daar een partij.',
+    chooseLocation: 'Geen sticker?',
+    locationTitle: 'Waar speel je?',
     cameraDenied: 'Carreau mag de camera niet gebruiken.',
     cameraFailed: 'De camera is niet gestart.',
     allowCamera: 'Camera toestaan',

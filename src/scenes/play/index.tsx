@@ -1,20 +1,26 @@
+import {View} from 'react-native';
 import {Banner, OfflineBanner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {EmptyState} from 'components/EmptyState';
 import {TabHeader} from 'components/Header';
+import {LocationPickerSheet} from 'components/LocationPicker';
 import {Screen} from 'components/Screen';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
 import {CodeForm} from './CodeForm';
+import {useStyles} from './styles';
 import {usePlayViewModel} from './usePlayViewModel';
 import {Viewfinder} from './Viewfinder';
 
 export function PlayScene() {
+  const styles = useStyles();
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   const viewModel = usePlayViewModel();
-  const {mode} = viewModel;
+  const {mode, sheet, openSheet, closeSheet} = viewModel;
   const cameraActions = {
     denied: {label: t('games.play.allowCamera'), onPress: viewModel.requestPermission},
     blocked: {label: t('common.openSettings'), onPress: viewModel.openSettings},
@@ -26,12 +32,22 @@ export function PlayScene() {
       {mode === 'introduction' && (
         <Button icon="scan" label={t('games.play.scan')} onPress={viewModel.requestPermission} />
       )}
-      <Button
-        variant="secondary"
-        icon="keypad"
-        label={t('games.play.typeCode')}
-        onPress={() => viewModel.setIsCodeSheetVisible(true)}
-      />
+      <View style={[styles.alternatives, !isLargeText && styles.horizontal]}>
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('games.play.typeCode')}
+          style={!isLargeText && styles.equalWidth}
+          onPress={() => openSheet('code')}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('games.play.chooseLocation')}
+          style={!isLargeText && styles.equalWidth}
+          onPress={() => openSheet('location')}
+        />
+      </View>
     </>
   );
 
@@ -67,20 +83,23 @@ export function PlayScene() {
             </Text>
             <CodeForm onSubmit={viewModel.openCode} />
           </Card>
-          <Text color="textMuted" align="center">
-            {t('games.play.withoutSticker')}
-          </Text>
+          <Button
+            variant="secondary"
+            icon="location"
+            label={t('games.play.chooseLocation')}
+            onPress={() => openSheet('location')}
+          />
         </>
       )}
-      <Sheet
-        isVisible={viewModel.isCodeSheetVisible}
-        title={t('games.play.typeCode')}
-        onClose={() => viewModel.setIsCodeSheetVisible(false)}>
+      <Sheet isVisible={sheet === 'code'} title={t('games.play.typeCode')} onClose={closeSheet}>
         <CodeForm autoFocus onSubmit={viewModel.openCode} />
-        <Text variant="caption" color="textMuted" align="center">
-          {t('games.play.withoutSticker')}
-        </Text>
       </Sheet>
+      <LocationPickerSheet
+        isVisible={sheet === 'location'}
+        title={t('games.play.locationTitle')}
+        onSelect={({id}) => viewModel.openLocation(id)}
+        onClose={closeSheet}
+      />
     </Screen>
   );
 }

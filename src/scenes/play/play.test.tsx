@@ -1,13 +1,14 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {PermissionStatus} from 'services';
 import {COURT_ID} from '../../../test/fixtures/liveGame';
-import {createSignedInDevice, fill, press, renderApp} from '../../../test/renderApp';
+import {createDeviceAtCourt, sarphatipark} from '../../../test/fixtures/locations';
+import {fill, press, renderApp} from '../../../test/renderApp';
 
 const CODE = 'ACDEFHJKMNPR';
 const STICKER_URL = `https://carreau.example/c/${CODE}`;
 
 async function openPlayTab(cameraPermission: PermissionStatus = 'granted') {
-  const device = createSignedInDevice();
+  const device = createDeviceAtCourt();
   device.state.permissions.camera = cameraPermission;
   device.api.respond('get', '/stickers/{code}', {
     code: CODE,
@@ -61,6 +62,26 @@ test.each([STICKER_URL, `carreau://courts/${COURT_ID}`])(
     );
   },
 );
+
+test('the camera stops when the tab is left', async () => {
+  await openPlayTab();
+  const scanner = await screen.findByTestId('code-scanner');
+  await press('Rules', 'tab');
+  expect(scanner.props.isActive).toBe(false);
+});
+
+test('without a sticker, a nearby court opens its lobby', async () => {
+  const {api, socketServer} = await openPlayTab();
+  api.respond('get', '/locations/own', {items: []});
+  await press('No sticker?');
+  await press(/^Sarphatipark/);
+  await press('Court 1');
+  await waitFor(() =>
+    expect(socketServer.commands).toMatchObject([
+      {type: 'join_lobby', courtId: sarphatipark.courts[0].id},
+    ]),
+  );
+});
 
 test('a held foreign code is reported once and never opened', async () => {
   const {services} = await openPlayTab();

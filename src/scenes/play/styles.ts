@@ -20,5 +20,8 @@ export const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.scrim,
   },
   frame: {flexGrow: 1, width: '80%', minHeight: 110, maxHeight: 260},
+  alternatives: {gap: spacing.sm},
+  horizontal: {flexDirection: 'row'},
+  equalWidth: {flex: 1, paddingHorizontal: spacing.sm},
   codeInput: {fontFamily: fonts.extraBold, fontSize: 22, letterSpacing: 1},
 }));

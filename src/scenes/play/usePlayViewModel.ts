@@ -20,7 +20,7 @@ export function usePlayViewModel() {
   const [wasRefused, setWasRefused] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [isCodeSheetVisible, setIsCodeSheetVisible] = useState(false);
+  const [sheet, setSheet] = useState<'code' | 'location'>();
   const lastSeenTimes = useRef(new Map<string, number>());
 
   useEffect(
@@ -68,10 +68,11 @@ export function usePlayViewModel() {
 
   return {
     mode: getMode(),
-    isCameraActive: isFocused && !isCodeSheetVisible,
+    isCameraActive: isFocused && !sheet,
     isTorchOn,
-    isCodeSheetVisible,
-    setIsCodeSheetVisible,
+    sheet,
+    openSheet: setSheet,
+    closeSheet: () => setSheet(undefined),
     setHasCameraFailed,
     handleScannedValue,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
@@ -81,8 +82,12 @@ export function usePlayViewModel() {
         .then(status => setWasRefused(status !== 'granted'), crashReporter.recordError),
     openSettings: () => linking.openAppSettings().catch(crashReporter.recordError),
     openCode(code: string) {
-      setIsCodeSheetVisible(false);
+      setSheet(undefined);
       navigation.navigate('CourtCode', {code});
+    },
+    openLocation(locationId: string) {
+      setSheet(undefined);
+      navigation.navigate('ChooseCourt', {locationId});
     },
   } as const;
 }
