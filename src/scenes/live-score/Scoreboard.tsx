@@ -19,6 +19,8 @@ import {useLiveScoreViewModel} from './useLiveScoreViewModel';
 
 /** In a smaller window the numerals shrink and Undo moves to the header. */
 const FULL_LAYOUT_SIZE = {width: 360, height: 780};
+/** From these window heights, the compact layout has room for larger numerals. */
+const MEDIUM_NUMERAL_HEIGHTS = {normalText: 720, largeText: 800};
 
 export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
   const styles = useStyles();
@@ -30,6 +32,8 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
   const {width, height} = useWindowDimensions();
   const isCompact =
     width < FULL_LAYOUT_SIZE.width || height < FULL_LAYOUT_SIZE.height || isLargeText;
+  const compactSize =
+    height >= MEDIUM_NUMERAL_HEIGHTS[isLargeText ? 'largeText' : 'normalText'] ? 'medium' : 'small';
   const undoProps = {
     icon: 'arrow-undo',
     label: t('games.undo.last'),
@@ -97,7 +101,7 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
             members={formatTeamMembers(game, team)}
             points={score[team]}
             hasJack={!winner && lastEnd?.team === team}
-            isCompact={isCompact}
+            size={isCompact ? compactSize : 'large'}
           />
         ))}
       </View>

@@ -14,7 +14,7 @@ interface TeamPanelProps {
   members: string;
   points: number;
   hasJack: boolean;
-  isCompact: boolean;
+  size: 'small' | 'medium' | 'large';
 }
 
 export const TeamPanel = memo(function TeamPanelView({
@@ -22,12 +22,13 @@ export const TeamPanel = memo(function TeamPanelView({
   members,
   points,
   hasJack,
-  isCompact,
+  size,
 }: TeamPanelProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {t} = useTranslation();
   const {fill, text, container} = teamColors[team];
+  const isCompact = size !== 'large';
   return (
     <View
       accessible
@@ -57,10 +58,7 @@ export const TeamPanel = memo(function TeamPanelView({
         style={styles.members}>
         {members}
       </Text>
-      <Text
-        variant="score"
-        numberOfLines={1}
-        style={isCompact ? styles.compactScore : styles.score}>
+      <Text variant="score" numberOfLines={1} style={styles[`${size}Score`]}>
         {points}
       </Text>
       <View style={styles.progress}>

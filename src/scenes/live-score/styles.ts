@@ -15,8 +15,9 @@ export const useStyles = createStylesHook(colors => ({
   panelTitle: {flexDirection: 'row', alignItems: 'center', gap: 6},
   members: {flexGrow: 1},
   // Two digits are wider than the panel's padded content at 360 points.
-  score: {marginHorizontal: -spacing.md},
-  compactScore: {fontSize: 56, lineHeight: 62},
+  largeScore: {marginHorizontal: -spacing.md},
+  mediumScore: {fontSize: 88, lineHeight: 100},
+  smallScore: {fontSize: 56, lineHeight: 62},
   progress: {flexDirection: 'row', alignSelf: 'stretch', gap: 2},
   segment: {flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.border},
   keypad: {flex: 1, justifyContent: 'flex-end', gap: spacing.xs},
