@@ -15,6 +15,7 @@ import {
   findWinner,
   type Game,
 } from 'data/realtime/liveGame/score';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
 
@@ -28,6 +29,7 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
   const styles = useStyles();
   const {t} = useTranslation();
   const store = useLiveGameStore();
+  const isLargeText = useIsLargeText();
   const storedEnds = game?.ends ?? [];
   const status = game?.status === 'live' || game?.status === 'finished' ? game.status : 'abandoned';
   const isLive = status === 'live';
@@ -87,7 +89,8 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
     );
   }
 
-  const footer = (
+  // At large text, pinned actions would hide the ends that they add or discard.
+  const actions = (
     <>
       <ErrorBanner message={hasSaveFailed ? t('games.live.saveFailed') : undefined} />
       {isLive && selectedEnds.length > 0 && (
@@ -111,7 +114,11 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
   );
 
   return (
-    <Sheet isVisible title={t(`games.conflict.${status}.title`)} footer={footer} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={t(`games.conflict.${status}.title`)}
+      footer={!isLargeText && actions}
+      onClose={onClose}>
       <Text color="textMuted">{t(`games.conflict.${status}.message`)}</Text>
       {game && (
         <Card style={styles.storedScore}>
@@ -125,6 +132,7 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
         {t('games.conflict.yourEnds')}
       </Text>
       <ListCard>{queuedEnds.map(renderEnd)}</ListCard>
+      {isLargeText && actions}
     </Sheet>
   );
 }
@@ -133,15 +141,14 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
 export function Conflict(props: ConflictProps) {
   const {t} = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(true);
-  return (
-    <>
-      <Banner
-        tone="primary"
-        icon="alert-circle"
-        message={t('games.notices.conflict')}
-        action={{label: t('games.conflict.review'), onPress: () => setIsSheetVisible(true)}}
-      />
-      {isSheetVisible && <ConflictSheet {...props} onClose={() => setIsSheetVisible(false)} />}
-    </>
+  return isSheetVisible ? (
+    <ConflictSheet {...props} onClose={() => setIsSheetVisible(false)} />
+  ) : (
+    <Banner
+      tone="primary"
+      icon="alert-circle"
+      message={t('games.notices.conflict')}
+      action={{label: t('games.conflict.review'), onPress: () => setIsSheetVisible(true)}}
+    />
   );
 }
