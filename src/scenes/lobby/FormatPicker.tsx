@@ -17,10 +17,7 @@ export function FormatPicker({value, isDisabled, onChange}: FormatPickerProps) {
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
   return (
-    <View
-      role="radiogroup"
-      aria-label={t('games.lobby.format')}
-      style={isLargeText ? styles.stackedFormats : styles.formats}>
+    <View role="radiogroup" aria-label={t('games.lobby.format')} style={styles.formats}>
       {(Object.keys(TEAM_SIZES) as Format[]).map(format => (
         <Touchable
           key={format}
@@ -29,15 +26,13 @@ export function FormatPicker({value, isDisabled, onChange}: FormatPickerProps) {
           aria-label={`${format}, ${t(`games.formats.${format}`)}`}
           disabled={isDisabled}
           onPress={() => onChange(format)}
-          style={[
-            styles.format,
-            !isLargeText && styles.equalWidth,
-            format === value && styles.selectedFormat,
-          ]}>
+          style={[styles.format, format === value && styles.selectedFormat]}>
           <Text variant="subtitle">{format}</Text>
-          <Text variant="caption" color={format === value ? 'text' : 'textMuted'}>
-            {t(`games.formats.${format}`)}
-          </Text>
+          {!isLargeText && (
+            <Text variant="caption" color={format === value ? 'text' : 'textMuted'}>
+              {t(`games.formats.${format}`)}
+            </Text>
+          )}
         </Touchable>
       ))}
     </View>

@@ -8,9 +8,8 @@ export const useStyles = createStylesHook(colors => ({
   qrCode: {padding: spacing.sm, borderRadius: radius.sm, backgroundColor: colors.white},
   shrinking: {flexShrink: 1},
   formats: {flexDirection: 'row', gap: spacing.sm},
-  stackedFormats: {gap: spacing.sm},
-  equalWidth: {flex: 1},
   format: {
+    flex: 1,
     alignItems: 'center',
     paddingVertical: spacing.md,
     borderRadius: radius.md,
