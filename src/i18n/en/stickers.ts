@@ -42,6 +42,7 @@ export default {
     street: 'Street',
     houseNumber: 'House number',
     houseNumberInvalid: 'Start with the number, like 12-A or 7 bus 3.',
+    checkAddress: 'Check the address.',
     submit: 'Send request',
     offline: "You're offline. Requesting stickers needs a connection.",
     sent: 'Your stickers are requested',

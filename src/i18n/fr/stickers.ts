@@ -46,6 +46,7 @@ export default {
     street: 'Rue',
     houseNumber: 'Numéro',
     houseNumberInvalid: 'Commencez par le numéro, comme 12-A ou 7 bte 3.',
+    checkAddress: 'Vérifiez l’adresse.',
     submit: 'Envoyer la demande',
     offline: 'Vous êtes hors ligne. Une demande nécessite une connexion.',
     sent: 'Votre demande est envoyée',

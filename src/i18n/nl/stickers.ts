@@ -45,6 +45,7 @@ export default {
     street: 'Straat',
     houseNumber: 'Huisnummer',
     houseNumberInvalid: 'Begin met het nummer, zoals 12-A of 7 bus 3.',
+    checkAddress: 'Controleer het adres.',
     submit: 'Aanvraag versturen',
     offline: 'Je bent offline. Voor een aanvraag heb je verbinding nodig.',
     sent: 'Je stickers zijn aangevraagd',

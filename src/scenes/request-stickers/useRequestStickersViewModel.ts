@@ -71,7 +71,7 @@ export function useRequestStickersViewModel() {
   ).some(form.getFieldError);
   // The field with the error may be behind the keyboard.
   const fieldErrorMessage =
-    hasFieldError && form.hasSubmitted ? t('common.errors.invalid_request') : undefined;
+    hasFieldError && form.hasSubmitted ? t('stickers.request.checkAddress') : undefined;
   return {
     form,
     nextRequestAt,
