@@ -51,7 +51,7 @@ export default {
     title: 'Nouvelle partie',
     timeLeft: '{{time}}',
     qrCode: 'Code QR pour rejoindre cette partie',
-    invitation: 'Pour vous rejoindre, on scanne l’autocollant ou ce code.',
+    invitation: 'Les autres scannent l’autocollant ou ce code.',
     format: 'Formule',
     teams: 'Équipes',
     balance: 'Équilibrer',
@@ -127,7 +127,7 @@ export default {
     speechOn: 'Annoncer le score',
     speechOff: 'Ne plus annoncer le score',
     saveFailed: 'Votre téléphone n’a pas pu l’enregistrer. Libérez de l’espace et réessayez.',
-    undoNotAllowed: 'Seul le joueur qui a saisi cette mène ou lancé la partie peut l’annuler.',
+    undoNotAllowed: 'Seul le joueur qui a saisi cette mène ou lancé la partie peut l’effacer.',
   },
   ends: {
     title: 'Mènes',
@@ -145,8 +145,8 @@ export default {
     action: 'Marquer {{points}} et gagner',
   },
   undo: {
-    last: 'Annuler la dernière mène',
-    title: 'Annuler la mène {{index}} ?',
+    last: 'Effacer la dernière mène',
+    title: 'Effacer la mène {{index}} ?',
     message: 'L’équipe {{team}} a marqué {{points}}. Le score revient à {{A}} – {{B}}.',
     action: 'Effacer la mène {{index}}',
   },
@@ -160,7 +160,7 @@ export default {
   notices: {
     alreadyEntered: 'Cette mène était déjà saisie. Elle ne compte qu’une fois.',
     conflict: 'Vos mènes ne correspondent pas au score.',
-    undoRefused: 'Cette mène n’a pas pu être annulée : la partie avait continué.',
+    undoRefused: 'Cette mène n’a pas pu être effacée : la partie avait continué.',
     abandonRefused: 'La partie était déjà terminée : elle n’a pas été abandonnée.',
   },
   conflict: {

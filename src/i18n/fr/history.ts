@@ -33,7 +33,7 @@ export default {
     olderFailed: 'Les parties plus anciennes ne se sont pas chargées.',
   },
   stats: {
-    emptyTitle: 'Terminez une partie pour voir vos statistiques',
+    emptyTitle: 'Terminez une partie',
     emptyMessage: 'Votre niveau de jeu démarre à {{rating}} et évolue à chaque partie.',
     rating: 'Niveau de jeu',
     thisMonth: '{{change}} ce mois-ci',

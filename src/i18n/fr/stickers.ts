@@ -66,7 +66,7 @@ export default {
     linked: 'Quiconque le scanne lance désormais une partie sur ce terrain.',
     takenTitle: 'Déjà associé',
     startGame: 'Lancer une partie ici',
-    openCourt: 'Aller à son terrain',
+    openCourt: 'Voir son terrain',
   },
   errors: {
     sticker_already_linked: 'Quelqu’un vient d’associer cet autocollant à un terrain.',

@@ -50,7 +50,7 @@ export default {
     title: 'Nieuwe partij',
     timeLeft: '{{time}}',
     qrCode: 'QR-code om mee te doen',
-    invitation: 'Anderen doen mee door de sticker op de baan of deze code te scannen.',
+    invitation: 'Anderen scannen de baansticker of deze code.',
     format: 'Spelvorm',
     teams: 'Teams',
     balance: 'Verdeel op rating',
@@ -125,7 +125,7 @@ export default {
     speechOn: 'Stand uitspreken',
     speechOff: 'Stand niet meer uitspreken',
     saveFailed: 'Je telefoon kon dat niet bewaren. Maak ruimte vrij en probeer het opnieuw.',
-    undoNotAllowed: 'Alleen wie deze mène invoerde of de partij startte, kan haar ongedaan maken.',
+    undoNotAllowed: 'Alleen wie deze mène invoerde of de partij startte, kan de mène wissen.',
   },
   ends: {
     title: 'Mènes',
@@ -151,7 +151,7 @@ export default {
   abandon: {
     title: 'Deze partij afbreken?',
     message:
-      'De partij stopt voor alle spelers. Ze blijft in je geschiedenis en niemands rating verandert.',
+      'De partij stopt voor alle spelers. Ze blijft in je historie en niemands rating verandert.',
     action: 'Partij afbreken',
     cancel: 'Doorspelen',
   },
@@ -208,7 +208,7 @@ export default {
   errors: {
     unknown_code: 'Dat is geen baancode.',
     already_in_game:
-      'Je kunt één partij tegelijk spelen. Hervat je partij, of breek haar af om hier mee te doen.',
+      'Je kunt één partij tegelijk spelen. Hervat je partij, of breek die af om hier mee te doen.',
     lobby_full: 'Deze partij heeft al zes spelers.',
     lobby_expired: 'Deze partij is niet meer open. Doe opnieuw mee op de baan.',
     teams_incomplete: 'De teams passen nog niet bij de spelvorm.',
