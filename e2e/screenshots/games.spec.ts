@@ -1,13 +1,16 @@
+import {randomUUID} from 'node:crypto';
 import {reservations} from '../../server/src/modules/reservations/tables.ts';
 import {createEndCommand, createGameClient} from '../../server/test/support/gameClient.ts';
 import {createLiveGame} from '../../server/test/support/gameFactories.ts';
 import {createSticker} from '../../server/test/support/stickerFactories.ts';
 import type {TestServer} from '../../server/test/support/testServer.ts';
 import {captureScreen} from '../support/captureScreen.ts';
+import {delayFailure} from '../support/delayFailure.ts';
 import {createLocation, createPlayer, test} from '../support/fixtures.ts';
 import {enterEnd, enterWinningEnd, resumeGame} from '../support/game.ts';
 
 const LONG_NAME = 'Marie-Christine Vandenbroucken';
+const MAX_LOBBY_PLAYERS = 6;
 const HOUR_MS = 3_600_000;
 
 async function setUpDoublette(server: TestServer, score: [number, number]) {
@@ -67,6 +70,7 @@ test('lobby', async ({server, openPhone}) => {
   }
   await phone.expectText(LONG_NAME);
   await captureScreen(phone, 'lobby');
+  await captureScreen(phone, 'lobby-teams', phone.getControl(/^Anouk Visser/));
   await phone.press(/^Anouk Visser/);
   await captureScreen(phone, 'lobby-player-menu');
   await phone.press('Close');
@@ -79,6 +83,28 @@ test('lobby', async ({server, openPhone}) => {
   await phone.page.clock.setFixedTime(Date.now() + HOUR_MS);
   await phone.expectText('Time is up');
   await captureScreen(phone, 'lobby-expired');
+});
+
+test('full lobby', async ({server, openPhone}) => {
+  const [court] = (await createLocation(server)).courts;
+  for (let index = 0; index < MAX_LOBBY_PLAYERS; index++) {
+    await (await createGameClient(server)).joinLobby(court);
+  }
+  const phone = await openPhone({player: await createPlayer(server)});
+  await phone.openLink(`carreau://courts/${court.id}`);
+  await phone.expectText('already has six players');
+  await captureScreen(phone, 'lobby-full');
+});
+
+test('summary without cached data', async ({server, openPhone}) => {
+  const phone = await openPhone({player: await createPlayer(server)});
+  const gameId = randomUUID();
+  const failRequests = await delayFailure(phone, new RegExp(`/games/${gameId}$`));
+  await phone.openLink(`carreau://games/${gameId}`);
+  await captureScreen(phone, 'game-summary-loading');
+  failRequests();
+  await phone.expectText("That didn't load");
+  await captureScreen(phone, 'game-summary-error');
 });
 
 test('joining from a location', async ({server, openPhone}) => {
@@ -95,8 +121,7 @@ test('joining from a location', async ({server, openPhone}) => {
   const player = await createPlayer(server);
   const phone = await openPhone({player});
   await phone.openLink(`carreau://locations/${id}`);
-  await phone.getText('Starting now').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'open-lobbies');
+  await captureScreen(phone, 'open-lobbies', phone.getControl(/^Court 2/));
   await phone.press('Start game');
   await captureScreen(phone, 'choose-court');
   await phone.press(/^Court 2/);

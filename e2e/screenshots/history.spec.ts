@@ -1,6 +1,7 @@
 import {insertDemoData} from '../../server/dev/demo/index.ts';
 import {setUpGameRecorder} from '../../server/test/support/gameRecorder.ts';
 import {captureScreen} from '../support/captureScreen.ts';
+import {delayFailure} from '../support/delayFailure.ts';
 import {createLocation, createPlayer, signInUser, test} from '../support/fixtures.ts';
 
 const LONG_NAME = 'Marie-Antoinette Vandenbroucke';
@@ -49,15 +50,14 @@ test('history without cached data', async ({server, openPhone}) => {
   const phone = await openPhone({player: await createPlayer(server), settings: {isOnline: false}});
   await phone.press('History', 'tab');
   await captureScreen(phone, 'history-offline');
-  let failRequests = () => {};
-  const failure = new Promise<void>(resolve => (failRequests = resolve));
-  await phone.page.route(/\/api\/(games|me\/stats)$/, route =>
-    failure.then(() => route.fulfill({status: 500})),
-  );
+  const failRequests = await delayFailure(phone, /\/api\/(games|me\/stats)$/);
   await phone.updateSettings({isOnline: true});
   await captureScreen(phone, 'history-loading');
+  await phone.press('Stats', 'tab');
+  await captureScreen(phone, 'history-stats-loading');
+  await phone.press('Games', 'tab');
   failRequests();
-  await phone.expectText("That didn't load", {timeout: 30_000});
+  await phone.expectText("That didn't load");
   await captureScreen(phone, 'history-error');
 });
 
@@ -72,11 +72,23 @@ test('leaderboard', async ({server, openPhone}) => {
   await recordGame({score: [9, 13]});
   const phone = await openPhone({player});
   await phone.openLink(`carreau://locations/${location.id}`);
-  await phone.getText('1 point for each game').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'leaderboard');
+  await captureScreen(phone, 'leaderboard', phone.getControl(/^Rank 2,/, 'group'));
   await phone.openLink(
     `carreau://locations/${(await createLocation(server, {name: 'Museumplein'})).id}`,
   );
-  await phone.getText('Win the first game here').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'leaderboard-empty');
+  await captureScreen(phone, 'leaderboard-empty', phone.getText('No boss yet'));
+});
+
+test('leaderboard without cached data', async ({server, openPhone}) => {
+  const {id} = await createLocation(server);
+  const phone = await openPhone({player: await createPlayer(server)});
+  const failRequests = await delayFailure(phone, /\/leaderboard$/);
+  await phone.openLink(`carreau://locations/${id}`);
+  const heading = phone.getControl('Leaderboard', 'heading');
+  await captureScreen(phone, 'leaderboard-loading', heading);
+  failRequests();
+  await phone.expectText("That didn't load");
+  await captureScreen(phone, 'leaderboard-error', heading);
+  await phone.updateSettings({isOnline: false});
+  await captureScreen(phone, 'leaderboard-offline', heading);
 });

@@ -4,6 +4,7 @@ import {
 } from '../../server/src/modules/stickers/requestService.ts';
 import {createSticker, createStickerRequest} from '../../server/test/support/stickerFactories.ts';
 import {captureScreen} from '../support/captureScreen.ts';
+import {delayFailure} from '../support/delayFailure.ts';
 import {createLocation, createPlayer, moveNorth, SARPHATIPARK, test} from '../support/fixtures.ts';
 import {fillAddress, openStickers} from '../support/stickers.ts';
 
@@ -19,7 +20,7 @@ test('sticker request', async ({server, openPhone}) => {
   await fillAddress(phone, '12AB');
   await phone.press('Send request');
   await phone.expectText('A Dutch postcode');
-  await captureScreen(phone, 'stickers-request-invalid');
+  await captureScreen(phone, 'stickers-request-invalid', phone.getText('A Dutch postcode'));
   await phone.fill('Postcode', '1072 GH');
   await phone.updateSettings({isOnline: false});
   await captureScreen(phone, 'stickers-request-offline');
@@ -42,6 +43,16 @@ test('sticker list', async ({server, openPhone}) => {
   await openStickers(phone);
   await phone.expectText('Your requests');
   await captureScreen(phone, 'stickers-limit');
+});
+
+test('sticker list without data', async ({server, openPhone}) => {
+  const phone = await openPhone({player: await createPlayer(server)});
+  const failRequests = await delayFailure(phone, /\/sticker-requests$/);
+  await openStickers(phone);
+  await captureScreen(phone, 'stickers-loading');
+  failRequests();
+  await phone.expectText("That didn't load");
+  await captureScreen(phone, 'stickers-error');
 });
 
 test('sticker link', async ({server, openPhone}) => {

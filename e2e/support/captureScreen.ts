@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {AxeBuilder} from '@axe-core/playwright';
-import {expect} from '@playwright/test';
+import {expect, type Locator} from '@playwright/test';
 import {DEFAULT_VIEWPORT, type Phone} from './phone.ts';
 
 export const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
@@ -53,10 +53,13 @@ async function listSeriousViolations({page}: Phone): Promise<string[]> {
 
 /**
  * Saves the current screen as screenshots/<name>.<variant>.png in both themes, in French at 320 points and
- * in Dutch at 200% text, and fails the test on a serious accessibility violation.
+ * in Dutch at 200% text, and fails the test on a serious accessibility violation. Each variant is scrolled
+ * so that `anchor` is in the middle.
  */
-export async function captureScreen(phone: Phone, name: string): Promise<void> {
+export async function captureScreen(phone: Phone, name: string, anchor?: Locator): Promise<void> {
   const {page} = phone;
+  // A handle, because the locator's text changes with the language.
+  const anchorElement = await anchor?.elementHandle();
   let currentLanguageTag: string = DEFAULT_VARIANT.languageTag;
   for (const {
     name: variantName,
@@ -76,6 +79,7 @@ export async function captureScreen(phone: Phone, name: string): Promise<void> {
       languageTag === currentLanguageTag ? {fontScale} : {languageTag, fontScale},
     );
     currentLanguageTag = languageTag;
+    await anchorElement?.evaluate(element => element.scrollIntoView({block: 'center'}));
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}.${variantName}.png`});
     if (isAudited) {
