@@ -5,6 +5,7 @@ import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
 import type {Schemas} from 'data/api';
 import {useGameFormatters} from 'hooks/useGameFormatters';
+import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
 import {useTranslation} from 'i18n';
 import {formatRatingChange} from 'i18n/formatRatingChange';
 import {useStyles} from './styles';
@@ -13,11 +14,12 @@ export function RatingRow({player}: {player: Schemas['GamePlayer']}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {formatPlayerName} = useGameFormatters();
+  const isNarrow = useIsNarrowWindow();
   const {ratingBefore, ratingAfter, team} = player;
   const change = (ratingAfter ?? ratingBefore) - ratingBefore;
   return (
     <ListRow
-      leading={<Avatar name={player.displayName} />}
+      leading={!isNarrow && <Avatar name={player.displayName} />}
       title={formatPlayerName(player)}
       subtitle={team ? t('games.team', {team}) : undefined}
       trailing={

@@ -8,6 +8,7 @@ import {MenuSheet} from 'components/MenuSheet';
 import {Text} from 'components/Text';
 import {type Game, type Team, TEAMS} from 'data/realtime/liveGame/score';
 import {useGameFormatters} from 'hooks/useGameFormatters';
+import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
 import {useTranslation} from 'i18n';
 import {useTheme} from 'theme';
 import {teamColors} from 'theme/teams';
@@ -40,6 +41,7 @@ export function PlayerList({game, isEditable, onChangeTeams, onRemove}: PlayerLi
   const styles = useStyles();
   const {t} = useTranslation();
   const {formatPlayerName} = useGameFormatters();
+  const isNarrow = useIsNarrowWindow();
   const [selectedPlayerId, setSelectedPlayerId] = useState<string>();
   const selectedPlayer = game.players.find(player => player.id === selectedPlayerId);
   const missingCount = TEAM_SIZES[game.format] * 2 - game.players.length;
@@ -70,7 +72,7 @@ export function PlayerList({game, isEditable, onChangeTeams, onRemove}: PlayerLi
         {game.players.map(player => (
           <ListRow
             key={player.id}
-            leading={<Avatar name={player.displayName} />}
+            leading={!isNarrow && <Avatar name={player.displayName} />}
             title={formatPlayerName(player)}
             subtitle={t('games.lobby.rating', {rating: player.ratingBefore})}
             trailing={<TeamPill team={player.team} isEditable={isEditable} />}
@@ -80,7 +82,7 @@ export function PlayerList({game, isEditable, onChangeTeams, onRemove}: PlayerLi
         ))}
         {missingCount > 0 && (
           <View style={styles.vacancy}>
-            <View style={styles.vacantAvatar} />
+            {!isNarrow && <View style={styles.vacantAvatar} />}
             <Text color="textMuted" style={styles.shrinking}>
               {t('games.lobby.waitingForPlayers', {count: missingCount})}
             </Text>
