@@ -44,7 +44,7 @@ export function LeaderboardRow({entry, isOwn}: LeaderboardRowProps) {
           {isBoss && <BossBadge />}
         </View>
         <Text variant="caption" color="textMuted">
-          {totals.join(' · ')}
+          {totals.join(isLargeText ? '\n' : ' · ')}
         </Text>
       </View>
       <Text variant="heading">{entry.points}</Text>
