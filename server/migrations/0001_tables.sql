@@ -239,6 +239,7 @@ CREATE TABLE "locations" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"club_name" text,
 	"uses_reservations" boolean DEFAULT false NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (join_search_words(name || coalesce(club_name, '') || city)) STORED,
 	"unit_vector" "cube" GENERATED ALWAYS AS (cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])) STORED,
 	"grid_x" integer GENERATED ALWAYS AS (floor((0.5 + lon / 360) * 2 ^ 24)) STORED,
 	"grid_y" integer GENERATED ALWAYS AS (floor((0.5 - asinh(tan(radians(lat))) / (2 * pi())) * 2 ^ 24)) STORED

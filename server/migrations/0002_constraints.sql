@@ -1,12 +1,6 @@
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_no_overlap"
   EXCLUDE USING gist ("court_id" WITH =, tstzrange("start", "end") WITH &&) WHERE ("status" = 'booked');
 --> statement-breakpoint
--- Must agree with splitSearchWords in src/modules/geocoding/searchTerms.ts.
-CREATE FUNCTION split_search_words(input text) RETURNS text[] LANGUAGE sql IMMUTABLE
-RETURN array_remove(regexp_split_to_array(
-  lower(regexp_replace(regexp_replace(normalize(input, NFKD), '[\u0300-\u036f]', '', 'g'), '[Œœ]', 'oe', 'g') COLLATE "C"),
-  '[^a-z0-9]+'), '');
---> statement-breakpoint
 CREATE FUNCTION list_search_terms(location_rows locations[]) RETURNS SETOF location_search_terms
 LANGUAGE sql STABLE AS $$
   WITH names AS MATERIALIZED (

@@ -13,13 +13,21 @@ export function splitSearchWords(text: string): string[] {
   );
 }
 
-/** Every term that is one deletion, transposition, substitution or insertion away from `term`, as a prefix. */
-export function createTypoVariants(term: string): string[] {
+export function countCommonPrefixLength(left: string, right: string): number {
+  let length = 0;
+  while (length < left.length && left[length] === right[length]) {
+    length++;
+  }
+  return length;
+}
+
+/** Every prefix that is one deletion, transposition, substitution or insertion, at `maxIndex` or before, away from `term`. */
+export function createTypoVariants(term: string, maxIndex = term.length): string[] {
   if (term.length > MAX_TYPO_TERM_LENGTH) {
     return [];
   }
   const variants = new Set<string>();
-  for (let index = 0; index < term.length; index++) {
+  for (let index = 0; index < term.length && index <= maxIndex; index++) {
     const head = term.slice(0, index);
     const tail = term.slice(index + 1);
     variants.add(head + tail);

@@ -48,11 +48,29 @@ export function findLocationsByPrefixes(
   );
 }
 
+const getNeighborsQuery = definePreparedQuery(database => {
+  const term = createOpaqueParameter('term', 'text');
+  return database
+    .select({term: sql<string>`term`})
+    .from(
+      sql`(
+        (SELECT term FROM location_search_terms WHERE term < ${term} ORDER BY term DESC LIMIT 1)
+        UNION ALL
+        (SELECT term FROM location_search_terms WHERE term >= ${term} ORDER BY term LIMIT 1)
+      ) AS neighbors`,
+    )
+    .prepare('neighboring_search_terms');
+});
+
+/** The stored terms just before and after `term`; one of them shares the longest prefix with it. */
+export async function findNeighboringTerms(database: Database, term: string): Promise<string[]> {
+  return (await getNeighborsQuery(database).execute({term})).map(row => row.term);
+}
+
 const getWordsQuery = definePreparedQuery(database =>
   buildSearchQuery(
     database,
-    sql`array_to_string(split_search_words(concat_ws(' ', ${locations.name}, ${locations.clubName}, ${locations.city})), '')
-      LIKE ALL (${createOpaqueParameter('patterns', 'text[]')}::text[])`,
+    sql`${locations.searchText} LIKE ALL (${createOpaqueParameter('patterns', 'text[]')}::text[])`,
   ).prepare('locations_by_words'),
 );
 

@@ -1,7 +1,15 @@
 import type {Context} from '../../context.ts';
-import {createTypoVariants, splitSearchWords} from '../geocoding/searchTerms.ts';
+import {
+  countCommonPrefixLength,
+  createTypoVariants,
+  splitSearchWords,
+} from '../geocoding/searchTerms.ts';
 import type {LocationSearch, LocationSummary} from './schemas.ts';
-import {findLocationsByPrefixes, findLocationsByWords} from './searchQueries.ts';
+import {
+  findLocationsByPrefixes,
+  findLocationsByWords,
+  findNeighboringTerms,
+} from './searchQueries.ts';
 
 const MIN_TYPO_TERM_LENGTH = 5;
 
@@ -21,7 +29,15 @@ export async function searchLocations(
     matches = await findLocationsByWords(database, words, limit, now);
   }
   if (matches.length === 0 && term.length >= MIN_TYPO_TERM_LENGTH) {
-    matches = await findLocationsByPrefixes(database, createTypoVariants(term), limit, now);
+    // The text before the typo is correct, so the typo is no later than the longest stored prefix.
+    const neighbors = await findNeighboringTerms(database, term);
+    const maxIndex = Math.max(0, ...neighbors.map(other => countCommonPrefixLength(term, other)));
+    matches = await findLocationsByPrefixes(
+      database,
+      createTypoVariants(term, maxIndex),
+      limit,
+      now,
+    );
   }
   return matches;
 }

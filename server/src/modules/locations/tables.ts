@@ -44,6 +44,10 @@ export const locations = pgTable(
     clubName: text(),
     /** Copied from `clubs` by a trigger. */
     usesReservations: boolean().notNull().default(false),
+    /** The name, club name and city, without case, accents, spaces or punctuation. */
+    searchText: text().generatedAlwaysAs(
+      sql`join_search_words(name || coalesce(club_name, '') || city)`,
+    ),
     /** The position on the unit sphere, where straight-line order equals great-circle order. */
     unitVector: cube().generatedAlwaysAs(
       sql`cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])`,
