@@ -64,14 +64,14 @@ function retryOnDeadlock(
   };
 }
 
-/** Returns a getter that builds a prepared statement once per database. */
-export function definePreparedQuery<Query>(
-  prepare: (database: Database) => Query,
-): (database: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
-  return database => {
-    const query = queries.get(database) ?? prepare(database);
-    queries.set(database, query);
+/** Returns a getter that builds a prepared statement once per database or transaction. */
+export function definePreparedQuery<Query, Target extends Executor = Database>(
+  prepare: (executor: Target) => Query,
+): (executor: Target) => Query {
+  const queries = new WeakMap<Target, Query>();
+  return executor => {
+    const query = queries.get(executor) ?? prepare(executor);
+    queries.set(executor, query);
     return query;
   };
 }

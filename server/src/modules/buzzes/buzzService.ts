@@ -17,8 +17,8 @@ function serializeBuzz({proposedAt, createdAt, ...row}: queries.BuzzRow): Buzz {
   return {
     ...row,
     type: 'buzz',
-    proposedAt: proposedAt?.toISOString() ?? null,
-    createdAt: createdAt.toISOString(),
+    proposedAt: proposedAt && new Date(proposedAt).toISOString(),
+    createdAt: new Date(createdAt).toISOString(),
     expiresAt: expiresAt.toISOString(),
   };
 }

@@ -93,23 +93,33 @@ export function listPlayersByPrefix(
   return getPrefixQuery(database).execute({viewerId, query, limit});
 }
 
+const getSubstringQuery = definePreparedQuery(database => {
+  const viewerId = sql.placeholder('viewerId');
+  const pattern = createSearchName(sql`${sql.placeholder('pattern')}::text`);
+  return (
+    selectPlayers(database, viewerId)
+      .where(
+        and(
+          sql`${users.searchName} LIKE ${pattern}`,
+          not(hasNamePrefix(sql.placeholder('query'))),
+          isSearchableBy(viewerId),
+        ),
+      )
+      .limit(sql.placeholder('limit'))
+      // Unnamed, so that PostgreSQL chooses between the trigram index and a scan for each pattern.
+      .prepare('')
+  );
+});
+
 /** Excludes the results of `listPlayersByPrefix`. A query too short for the trigram index matches the start of a word. */
 export function listPlayersBySubstring(
-  executor: Executor,
+  database: Database,
   viewerId: string,
   query: string,
   limit: number,
 ) {
   const pattern = `%${query.length < TRIGRAM_LENGTH ? ' ' : ''}${escapeLikePattern(query)}%`;
-  return selectPlayers(executor, viewerId)
-    .where(
-      and(
-        sql`${users.searchName} LIKE ${createSearchName(sql`${pattern}::text`)}`,
-        not(hasNamePrefix(query)),
-        isSearchableBy(viewerId),
-      ),
-    )
-    .limit(limit);
+  return getSubstringQuery(database).execute({viewerId, query, pattern, limit});
 }
 
 export async function findPlayer(executor: Executor, viewerId: string, playerId: string) {

@@ -124,8 +124,7 @@ export async function countFutureReservations(
   executor: Executor,
   parameters: {userId: string; locationId: string; now: Date},
 ) {
-  const query =
-    '$client' in executor ? getFutureCountQuery(executor) : prepareFutureCountQuery(executor);
+  const query = getFutureCountQuery(executor);
   return getFirstRow(await query.execute(parameters)).reservationCount;
 }
 

@@ -1,68 +1,52 @@
-import {and, eq, gte, isNotNull, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery, getFirstRow} from '../../db/database.ts';
-import {gamePlayers} from '../games/tables.ts';
+import {eq, sql} from 'drizzle-orm';
+import {type Database, definePreparedQuery} from '../../db/database.ts';
+import {users} from '../users/tables.ts';
+import {MAX_RATING_POINTS} from './schemas.ts';
 
-const isRatedGameOfUser = and(
-  eq(gamePlayers.userId, sql.placeholder('userId')),
-  isNotNull(gamePlayers.ratedAt),
-);
+type RatingSample = [epochMilliseconds: number, rating: number];
 
-const getRatingChangeQuery = definePreparedQuery(database =>
+const ratedGames = sql`game_players WHERE user_id = users.id AND rated_at IS NOT NULL`;
+
+const getSummaryQuery = definePreparedQuery(database =>
   database
     .select({
-      change: sql<number>`coalesce(sum(${gamePlayers.ratingAfter} - ${gamePlayers.ratingBefore}), 0)::int`,
+      rating: users.rating,
+      ratingChange: sql<number>`(
+        SELECT coalesce(sum(rating_after - rating_before), 0)::int
+        FROM ${ratedGames} AND rated_at >= ${sql.placeholder('since')})`,
+      initialSample: sql<RatingSample | null>`(
+        SELECT json_build_array(extract(epoch FROM joined_at) * 1000, rating_before)
+        FROM ${ratedGames} ORDER BY rated_at LIMIT 1)`,
+      samples: sql<RatingSample[]>`(
+        SELECT coalesce(json_agg(json_build_array(extract(epoch FROM rated_at) * 1000, rating_after) ORDER BY rated_at), '[]')
+        FROM (
+          SELECT rated_at, rating_after, row_number() OVER (ORDER BY rated_at DESC) - 1 AS offset_from_latest
+          FROM ${ratedGames}
+        ) AS ratings
+        WHERE offset_from_latest % ${sql.placeholder('step')} = 0)`,
     })
-    .from(gamePlayers)
-    .where(and(isRatedGameOfUser, gte(gamePlayers.ratedAt, sql.placeholder('since'))))
-    .prepare('sum_rating_changes'),
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_rating_summary'),
 );
 
-export async function sumRatingChanges(
+/**
+ * The current rating, its change from `since`, and at most `MAX_RATING_POINTS` samples, oldest first:
+ * the rating before the first game, and after evenly spaced games up to the latest.
+ */
+export async function findRatingSummary(
   database: Database,
   userId: string,
+  gameCount: number,
   since: Date,
-): Promise<number> {
-  return getFirstRow(
-    await getRatingChangeQuery(database).execute({userId, since: since.toISOString()}),
-  ).change;
-}
-
-const getInitialRatingQuery = definePreparedQuery(database =>
-  database
-    .select({at: gamePlayers.joinedAt, rating: gamePlayers.ratingBefore})
-    .from(gamePlayers)
-    .where(isRatedGameOfUser)
-    .orderBy(gamePlayers.ratedAt)
-    .limit(1)
-    .prepare('find_initial_rating'),
-);
-
-/** The rating before the player's first finished game. */
-export async function findInitialRating(database: Database, userId: string) {
-  return (await getInitialRatingQuery(database).execute({userId})).at(0);
-}
-
-const getRatingSamplesQuery = definePreparedQuery(database => {
-  const ratings = database
-    .select({
-      at: sql`${gamePlayers.ratedAt}`.mapWith(gamePlayers.ratedAt).as('at'),
-      rating: sql<number>`${gamePlayers.ratingAfter}`.as('rating'),
-      offsetFromLatest: sql`row_number() OVER (ORDER BY ${gamePlayers.ratedAt} DESC) - 1`.as(
-        'offset_from_latest',
-      ),
-    })
-    .from(gamePlayers)
-    .where(isRatedGameOfUser)
-    .as('ratings');
-  return database
-    .select({at: ratings.at, rating: ratings.rating})
-    .from(ratings)
-    .where(sql`${ratings.offsetFromLatest} % ${sql.placeholder('step')} = 0`)
-    .orderBy(ratings.at)
-    .prepare('list_rating_samples');
-});
-
-/** The rating after the latest game and after every `step`th game before it, oldest first. */
-export function listRatingSamples(database: Database, userId: string, step: number) {
-  return getRatingSamplesQuery(database).execute({userId, step});
+) {
+  const step = Math.max(1, Math.ceil(gameCount / (MAX_RATING_POINTS - 1)));
+  const [row] = await getSummaryQuery(database).execute({userId, step, since});
+  return (
+    row && {
+      rating: row.rating,
+      ratingChange: row.ratingChange,
+      samples: row.initialSample ? [row.initialSample, ...row.samples] : [],
+    }
+  );
 }

@@ -1,17 +1,15 @@
 import {startOfMonth} from 'date-fns/startOfMonth';
 import {inLocalTime} from '../../clock.ts';
 import type {Context} from '../../context.ts';
-import type {Database} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
-import {getUser} from '../users/service.ts';
 import {
   findRankedEntry,
   hasLocation,
   listTopEntries,
   listUserEntries,
 } from './leaderboardQueries.ts';
-import {findInitialRating, listRatingSamples, sumRatingChanges} from './ratingQueries.ts';
-import {type Leaderboard, MAX_RATING_POINTS, type Stats} from './schemas.ts';
+import {findRatingSummary} from './ratingQueries.ts';
+import type {Leaderboard, Stats} from './schemas.ts';
 
 export async function getLeaderboard(
   {database}: Context,
@@ -37,40 +35,29 @@ export async function getLeaderboard(
   };
 }
 
-async function listRatingHistory(
-  database: Database,
-  userId: string,
-  gameCount: number,
-): Promise<Stats['ratingHistory']> {
-  const initialRating = await findInitialRating(database, userId);
-  if (!initialRating) {
-    return [];
-  }
-  const step = Math.max(1, Math.ceil(gameCount / (MAX_RATING_POINTS - 1)));
-  const samples = await listRatingSamples(database, userId, step);
-  return [initialRating, ...samples].map(({at, rating}) => ({at: at.toISOString(), rating}));
-}
-
 export async function getStats({database, clock}: Context, userId: string): Promise<Stats> {
   const monthStart = new Date(startOfMonth(clock.now(), {in: inLocalTime}));
-  const [{rating}, ratingChangeThisMonth, entries] = await Promise.all([
-    getUser(database, userId),
-    sumRatingChanges(database, userId, monthStart),
-    listUserEntries(database, userId),
-  ]);
+  const entries = await listUserEntries(database, userId);
   const sumEntries = (key: 'games' | 'wins' | 'scoreTotal' | 'endCount') =>
     entries.reduce((sum, entry) => sum + entry[key], 0);
   const games = sumEntries('games');
   const wins = sumEntries('wins');
   const endCount = sumEntries('endCount');
+  const summary = await findRatingSummary(database, userId, games, monthStart);
+  if (!summary) {
+    throw new ProblemError(401, 'unauthorized', 'The account no longer exists');
+  }
   return {
-    rating,
-    ratingChangeThisMonth,
+    rating: summary.rating,
+    ratingChangeThisMonth: summary.ratingChange,
     games,
     wins,
     winPercentage: games === 0 ? 0 : (100 * wins) / games,
     averagePointsPerEnd: endCount === 0 ? 0 : sumEntries('scoreTotal') / endCount,
-    ratingHistory: await listRatingHistory(database, userId, games),
+    ratingHistory: summary.samples.map(([time, rating]) => ({
+      at: new Date(time).toISOString(),
+      rating,
+    })),
     locations: entries.map(({wins, scoreTotal, endCount, ...locationRank}) => locationRank),
   };
 }

@@ -1,10 +1,26 @@
-import {eq, inArray} from 'drizzle-orm';
-import {type Executor, getFirstRow, type Transaction} from '../../db/database.ts';
+import {eq, inArray, sql} from 'drizzle-orm';
+import {
+  definePreparedQuery,
+  type Executor,
+  getFirstRow,
+  type Transaction,
+} from '../../db/database.ts';
 import type {UserUpdate} from './schemas.ts';
 import {type UserRow, users} from './tables.ts';
 
+function prepareUserQuery(executor: Executor) {
+  return executor
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare('find_user');
+}
+
+const getUserQuery = definePreparedQuery(prepareUserQuery);
+
 export async function findUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
-  const [user] = await executor.select().from(users).where(eq(users.id, userId));
+  const query = getUserQuery(executor);
+  const [user] = await query.execute({userId});
   return user;
 }
 
