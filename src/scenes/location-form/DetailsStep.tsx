@@ -71,7 +71,6 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
 
       {!existing?.clubId && (
         <ListCard>
-          {' '}
           <Stepper
             label={t('location.form.courtCount')}
             value={courtCount}
