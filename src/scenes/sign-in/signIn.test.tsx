@@ -42,6 +42,19 @@ test('a wrong code is explained at the field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/That code isn't right/);
 });
 
+test.each([
+  ['a pasted code', '123456654 321', '654321'],
+  ['a typed digit', '1234567', '7'],
+])('%s replaces a refused code', async (_name, text, expectedCode) => {
+  const device = createDevice();
+  device.api.refuse('post', '/auth/verify', 422, 'code_invalid');
+  await requestCode(device);
+  await fill('Six-digit code', '123456');
+  await screen.findByRole('alert');
+  await fill('Six-digit code', text);
+  expect(await screen.findByDisplayValue(expectedCode)).toBeOnTheScreen();
+});
+
 test('resending is disabled during the countdown', async () => {
   await requestCode(createDevice());
   expect(await screen.findByRole('button', {name: /New code in \d+ s/})).toBeDisabled();

@@ -14,6 +14,13 @@ import {useRouteParams} from 'navigation/hooks';
 
 export const CODE_LENGTH = 6;
 
+/** Input that does not fit after `currentCode`, typed or pasted, replaces it. */
+function extractCode(text: string, currentCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const hasOverflow = digits.length > CODE_LENGTH && digits.startsWith(currentCode);
+  return (hasOverflow ? digits.slice(currentCode.length) : digits).slice(0, CODE_LENGTH);
+}
+
 export function useVerifyCodeViewModel() {
   const {email, resendDelaySeconds} = useRouteParams<'VerifyCode'>();
   const {t} = useTranslation();
@@ -28,7 +35,7 @@ export function useVerifyCodeViewModel() {
   const [resendTime, setResendTime] = useState(() => Date.now() + resendDelaySeconds * 1000);
 
   function changeCode(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = extractCode(text, code);
     if (digits === code || verifyCode.isPending) {
       return;
     }
