@@ -1,15 +1,14 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type PropsWithChildren, type ReactNode, type Ref, useContext} from 'react';
+import {type PropsWithChildren, type ReactNode, useContext} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
-  type ScrollViewProps,
   type StyleProp,
   View,
   type ViewStyle,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FormScrollView, type FormScrollViewProps} from 'components/FormScrollView';
 import {Glow} from 'components/Gradient';
 import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
 import {usePullToRefresh} from 'hooks/usePullToRefresh';
@@ -30,7 +29,7 @@ interface ScreenProps {
   hasGlow?: boolean;
   onRefresh?(): Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollProps?: ScrollViewProps & {ref?: Ref<ScrollView>};
+  scrollProps?: FormScrollViewProps;
 }
 
 /** The bottom padding that keeps content clear of the home indicator, or of the Play button inside a tab. */
@@ -64,13 +63,12 @@ export function Screen({
       {hasGlow && <Glow />}
       {header}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
           contentContainerStyle={[styles.content, !footer && {paddingBottom}, contentStyle]}
           {...scrollProps}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}

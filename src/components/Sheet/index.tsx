@@ -1,8 +1,9 @@
 import {type PropsWithChildren, type ReactNode, useEffect, useState} from 'react';
-import {KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, Platform, Pressable, View} from 'react-native';
 import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FormScrollView} from 'components/FormScrollView';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {spacing} from 'theme';
@@ -69,17 +70,14 @@ function SheetPanel({
               <View style={styles.handle} />
             </View>
           </GestureDetector>
-          <ScrollView
-            bounces={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+          <FormScrollView bounces={false} contentContainerStyle={styles.content}>
             {!isTitleHidden && (
               <Text role="heading" variant="subtitle">
                 {title}
               </Text>
             )}
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

@@ -1,5 +1,6 @@
 import {type Ref, useState} from 'react';
 import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
+import {useScrollIntoView} from 'components/FormScrollView';
 import {Text} from 'components/Text';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useTheme} from 'theme';
@@ -37,8 +38,9 @@ export function TextField({
   const styles = useStyles();
   const {colors, colorScheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const container = useScrollIntoView(isFocused, error);
   return (
-    <View style={[styles.container, containerStyle]}>
+    <View ref={container} style={[styles.container, containerStyle]}>
       <Text aria-hidden variant="label">
         {label}
       </Text>

@@ -3,7 +3,6 @@ import {Button} from 'components/Button';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
-import {FieldError} from 'components/TextField';
 import {useTranslation} from 'i18n';
 import {CodeInput} from './CodeInput';
 import {useStyles} from './styles';
@@ -36,10 +35,9 @@ export function VerifyCodeScene() {
       <OfflineBanner message={t('signIn.offline')} />
       <CodeInput
         code={viewModel.code}
-        isInvalid={viewModel.codeError !== undefined}
+        error={viewModel.codeError}
         onChange={viewModel.changeCode}
       />
-      <FieldError message={viewModel.codeError} />
       <ErrorBanner message={viewModel.resendError} />
       <Button
         variant="text"

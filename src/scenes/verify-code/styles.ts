@@ -2,7 +2,8 @@ import {createStylesHook, radius, spacing} from 'theme';
 
 export const useStyles = createStylesHook(colors => ({
   content: {paddingHorizontal: spacing.xl},
-  cells: {flexDirection: 'row', gap: spacing.sm, marginTop: spacing.md},
+  field: {gap: spacing.md, marginTop: spacing.md},
+  cells: {flexDirection: 'row', gap: spacing.sm},
   cell: {
     flex: 1,
     height: 64,
