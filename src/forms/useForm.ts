@@ -1,6 +1,7 @@
 import {type FormikErrors, type FormikValues, useFormik} from 'formik';
 import type Joi from 'joi';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import type {TextInput} from 'react-native';
 import {ApiError} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {type MessageKey, type Translate, useTranslation} from 'i18n';
@@ -73,6 +74,17 @@ export function useForm<Values extends FormikValues>({
     },
   });
 
+  /** In the order in which the fields mounted. */
+  const inputs = useRef(new Map<string, TextInput | null>());
+  const focusFirstInvalidField = useEffectEvent(() =>
+    [...inputs.current].find(([name]) => formik.errors[name])?.[1]?.focus(),
+  );
+  useEffect(() => {
+    if (formik.submitCount > 0 && !formik.isSubmitting) {
+      focusFirstInvalidField();
+    }
+  }, [formik.isSubmitting, formik.submitCount]);
+
   function getFieldError(name: keyof Values & string): string | undefined {
     const {touched, error} = formik.getFieldMeta(name);
     return touched ? error : undefined;
@@ -92,11 +104,13 @@ export function useForm<Values extends FormikValues>({
     getFieldError,
     /** The props of a `TextField`. */
     getFieldProps: (name: TextFieldName<Values>) => ({
+      formRef: (input: TextInput | null) => void inputs.current.set(name, input),
       value: formik.values[name] as string,
       error: getFieldError(name),
       onChangeText: (text: string) => void formik.setFieldValue(name, text),
       // An empty field that the player only passed through gets its error on submit.
-      onBlur: () => void (formik.values[name] && formik.setFieldTouched(name)),
+      // Validating here would remove the server's errors.
+      onBlur: () => void (formik.values[name] && formik.setFieldTouched(name, true, false)),
     }),
   };
 }

@@ -1,4 +1,4 @@
-import {type Ref, useState} from 'react';
+import {type Ref, useImperativeHandle, useRef, useState} from 'react';
 import {type StyleProp, TextInput, type TextInputProps, View, type ViewStyle} from 'react-native';
 import {useScrollIntoView} from 'components/FormScrollView';
 import {Text} from 'components/Text';
@@ -14,6 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onBlur'> {
   onBlur?(): void;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
+  /** From `getFieldProps`: lets the form focus this field when a submit finds it invalid. */
+  formRef?: Ref<TextInput>;
 }
 
 export function FieldError({message}: {message: string | undefined}) {
@@ -33,18 +35,24 @@ export function TextField({
   style,
   onFocus,
   onBlur,
+  ref,
+  formRef,
   ...inputProps
 }: TextFieldProps) {
   const styles = useStyles();
   const {colors, colorScheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const container = useScrollIntoView(isFocused, error);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  useImperativeHandle(formRef, () => input.current as TextInput, []);
   return (
     <View ref={container} style={[styles.container, containerStyle]}>
       <Text aria-hidden variant="label">
         {label}
       </Text>
       <TextInput
+        ref={input}
         aria-label={label}
         accessibilityHint={error ?? hint}
         maxFontSizeMultiplier={2}

@@ -30,7 +30,6 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
   const {countryCode, courtCount, surface, isClub} = form.values;
   const postcodeProps = form.getFieldProps('postcode');
   const isStacked = isLargeText || postcodeProps.error !== undefined;
-  const hasFieldError = (['name', 'address', 'postcode', 'city'] as const).some(form.getFieldError);
   return (
     <Screen
       header={
@@ -42,13 +41,7 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
       footer={
         <>
           <OfflineBanner message={t('location.form.offline')} />
-          <ErrorBanner
-            message={
-              hasFieldError && form.hasSubmitted
-                ? t('common.errors.invalid_request')
-                : form.submitErrorMessage
-            }
-          />
+          <ErrorBanner message={form.submitErrorMessage} />
           <Button
             label={t('location.form.next')}
             icon="arrow-forward"

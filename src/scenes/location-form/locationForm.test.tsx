@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {createDeviceAtCourt, sarphatipark} from '../../../test/fixtures/locations';
 import {fill, press, renderApp} from '../../../test/renderApp';
 
@@ -70,6 +71,13 @@ test('an invalid postcode is explained at the field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(
     /A Dutch postcode has 4 digits and 2 letters/,
   );
+});
+
+test('a refused submit focuses the first invalid field', async () => {
+  const focus = jest.mocked(TextInput.prototype.focus).mockClear();
+  await fillDetails('12AB');
+  await waitFor(() => expect(focus).toHaveBeenCalledTimes(1));
+  expect(focus.mock.contexts[0].props['aria-label']).toBe('Postcode');
 });
 
 test('leaving a filled form asks first', async () => {
