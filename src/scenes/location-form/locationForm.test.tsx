@@ -1,6 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
-import {createDeviceAtCourt, sarphatipark} from '../../../test/fixtures/locations';
+import {
+  createDeviceAtCourt,
+  sarphatipark,
+  SARPHATIPARK_LINK,
+} from '../../../test/fixtures/locations';
 import {fill, press, renderApp} from '../../../test/renderApp';
 
 const FREE_POSITION = {lat: 52.36, lon: 4.9};
@@ -40,6 +44,26 @@ test('the dragged position is saved', async () => {
   await press('Save location');
   await screen.findByText('Sarphatipark is on the map');
   expect(device.api.listRequests('post', '/locations')[0].body).toMatchObject(FREE_POSITION);
+});
+
+async function changeCity(device, place) {
+  await placePin(FREE_POSITION);
+  await press('Back');
+  device.api.respond('get', '/geocoding/address', {place: {countryCode: 'NL', ...place}});
+  await fill('City', place.name);
+  await press('Next: place the pin');
+  await screen.findByText('Save location');
+}
+
+test('changing the address to another town takes back the confirmation of the pin', async () => {
+  await changeCity(await fillDetails(), {name: 'Utrecht', lat: 52.09, lon: 5.12});
+  expect(await screen.findByRole('button', {name: 'Save location'})).toBeDisabled();
+});
+
+test('correcting the address within the town keeps the placed pin', async () => {
+  await changeCity(await fillDetails(), {name: 'Amsterdam-Zuid', lat: 52.34, lon: 4.87});
+  await screen.findByRole('checkbox', {checked: true});
+  expect(screen.getByTestId('map').props.draggablePin).toMatchObject(FREE_POSITION);
 });
 
 test('a pin within 50 m of a location warns, and can still be saved', async () => {
@@ -84,5 +108,18 @@ test('leaving a filled form asks first', async () => {
   await fillDetails('12AB');
   await screen.findByRole('alert');
   fireEvent.press(screen.getByRole('button', {name: 'Back'}));
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('leaving after moving only the pin asks first', async () => {
+  const device = createDeviceAtCourt();
+  device.api.respond('get', '/locations/{id}', {...sarphatipark, canEdit: true});
+  await renderApp(device, SARPHATIPARK_LINK);
+  await press('More options');
+  await press('Edit location');
+  await press('Next: place the pin');
+  await placePin(FREE_POSITION);
+  await press('Back');
+  await press('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

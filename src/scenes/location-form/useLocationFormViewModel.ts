@@ -72,10 +72,9 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
     initialValues,
     schema,
     async onSubmit(details) {
-      if (!pin.isConfirmed) {
-        const place = await geocodeAddress.mutateAsync(details);
-        pin.suggest(place ?? undefined);
-      }
+      const isInSameArea =
+        details.postcode === existing?.postcode && details.city === existing.city;
+      pin.suggest(isInSameArea ? null : await geocodeAddress.mutateAsync(details));
       Keyboard.dismiss();
       setStep('pin');
     },
@@ -121,7 +120,7 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
     pin,
     step,
     isOnline: useIsOnline(),
-    hasUnsavedInput: step === 'details' && form.isDirty,
+    hasUnsavedInput: step === 'details' && (form.isDirty || pin.isDirty),
     position,
     async placePinAtPosition() {
       const fix = await position.requestFix();

@@ -1,9 +1,12 @@
 import {useState} from 'react';
+import {calculateDistanceMeters} from 'data/geometry';
 import type {Coordinates, MapCamera} from 'services';
 
 const COUNTRY_CAMERA: MapCamera = {lat: 51.5, lon: 4.9, zoom: 6};
 const SUGGESTION_ZOOM = 14;
 const EXACT_ZOOM = 17;
+/** A pin farther than this from the geocoded address was placed for another address. */
+const MAX_ADDRESS_DISTANCE_METERS = 10_000;
 
 /** The gazetteer is accurate to about 1 km, so a suggested pin counts only once the player places or confirms it. */
 export function usePin(initialCoordinates: Coordinates | undefined) {
@@ -17,6 +20,8 @@ export function usePin(initialCoordinates: Coordinates | undefined) {
     initialCoordinates ? 'player' : 'suggestion',
   );
 
+  const isConfirmed = source !== 'suggestion';
+
   function centerOn({lat, lon}: Coordinates, zoom: number) {
     setCoordinates({lat, lon});
     setCamera({lat, lon, zoom});
@@ -25,10 +30,23 @@ export function usePin(initialCoordinates: Coordinates | undefined) {
   return {
     camera,
     coordinates,
-    isConfirmed: source !== 'suggestion',
+    isConfirmed,
+    isDirty:
+      isConfirmed &&
+      (coordinates.lat !== initialCoordinates?.lat || coordinates.lon !== initialCoordinates.lon),
     isAtPosition: source === 'position',
-    suggest: (place: Coordinates | undefined) => place && centerOn(place, SUGGESTION_ZOOM),
-    toggleConfirmation: () => setSource(source === 'suggestion' ? 'player' : 'suggestion'),
+    /** Moves the pin to `place`, unless the player has confirmed one near it. */
+    suggest(place: Coordinates | null) {
+      const isFarFromPlace =
+        place && calculateDistanceMeters(place, coordinates) > MAX_ADDRESS_DISTANCE_METERS;
+      if (isConfirmed && !isFarFromPlace) {
+        centerOn(coordinates, EXACT_ZOOM);
+      } else if (place) {
+        centerOn(place, SUGGESTION_ZOOM);
+        setSource('suggestion');
+      }
+    },
+    toggleConfirmation: () => setSource(isConfirmed ? 'suggestion' : 'player'),
     place(newCoordinates: Coordinates) {
       setCoordinates(newCoordinates);
       setSource('player');
