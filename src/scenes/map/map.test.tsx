@@ -73,3 +73,14 @@ test('the map zooms out until a court a few kilometres away is in view', async (
   await openMap(device);
   expect(screen.getByTestId('map').props.camera.zoom).toBeCloseTo(10.5, 1);
 });
+
+test('the map also zooms out to the courts that match a filter', async () => {
+  const device = await openMap();
+  device.api.respond('get', '/locations/nearby', {
+    items: [{...sarphatiparkSummary, name: 'De Amstel', lat: 52.39, distanceMeters: 4000}],
+  });
+  await press('Clubs', 'checkbox');
+  await screen.findByText('De Amstel');
+  await press('Show my position');
+  await waitFor(() => expect(screen.getByTestId('map').props.camera.zoom).toBeCloseTo(10.5, 1));
+});

@@ -60,12 +60,12 @@ export function useMapViewModel() {
   );
   const viewportQuery = useViewport(mapCamera.region, filters);
 
-  const freshResults = nearbyQuery.isPlaceholderData || hasFilters ? undefined : nearbyQuery.data;
+  const freshResults = nearbyQuery.isPlaceholderData ? undefined : nearbyQuery.data;
   useEffect(() => {
-    if (freshResults) {
+    if (freshResults && !hasFilters) {
       setLastResults(prepareForStorage(freshResults));
     }
-  }, [freshResults, setLastResults]);
+  }, [freshResults, hasFilters, setLastResults]);
 
   const isShowingLastResults = (!isOnline || nearbyQuery.isError) && Boolean(lastResults?.length);
   const results = isShowingLastResults ? lastResults : nearbyQuery.data;
