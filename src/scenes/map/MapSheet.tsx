@@ -10,6 +10,7 @@ import {useTranslation} from 'i18n';
 import {NearbyList} from './NearbyList';
 import {PinPreview} from './PinPreview';
 import {useStyles} from './styles';
+import {useAndroidBack} from './useAndroidBack';
 import type {MapViewModel} from './useMapViewModel';
 
 const COLLAPSED_HEIGHT = 104;
@@ -40,6 +41,9 @@ export function MapSheet({viewModel, restingHeight, expandedHeight, topPosition}
   const {selectedLocation, camera, openLocation, clearSelection} = viewModel;
 
   useEffect(() => sheet.current?.snapToIndex(RESTING_INDEX), [camera, selectedLocation]);
+  useAndroidBack(isExpanded || selectedLocation !== undefined, () =>
+    selectedLocation ? clearSelection() : sheet.current?.snapToIndex(RESTING_INDEX),
+  );
 
   // A button as well as a drag handle, for players who cannot drag.
   const renderHandle = () => (

@@ -1,4 +1,5 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
 import {createDeviceAtCourt, sarphatiparkSummary} from '../../../test/fixtures/locations';
 import {press, renderApp} from '../../../test/renderApp';
 
@@ -10,6 +11,8 @@ async function openMap(device = createDeviceAtCourt()) {
   await screen.findByText('Sarphatipark');
   return device;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('the nearby request carries a position rounded to three decimals', async () => {
   expect(listNearbyQueries(await openMap())).toEqual([{lat: 52.353, lon: 4.897, limit: 20}]);
@@ -83,4 +86,17 @@ test('the map also zooms out to the courts that match a filter', async () => {
   await screen.findByText('De Amstel');
   await press('Show my position');
   await waitFor(() => expect(screen.getByTestId('map').props.camera.zoom).toBeCloseTo(10.5, 1));
+});
+
+test("Android's back button closes the pin preview", async () => {
+  const device = await openMap();
+  // Offline, the pins are those of the last results, which need no viewport.
+  act(() => device.setOnline(false));
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await press('Sarphatipark, 1 court');
+  await screen.findByRole('button', {name: 'View location'});
+  const [, handleBack] = addEventListener.mock.lastCall;
+  act(() => void handleBack());
+  expect(screen.queryByRole('button', {name: 'View location'})).toBeNull();
 });
