@@ -1,8 +1,9 @@
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {createContext, useContext, useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
 import {Touchable} from 'components/Touchable';
@@ -21,6 +22,25 @@ function SheetBackground({style}: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().sheetBackground]} />;
 }
 
+const IsExpandedContext = createContext(false);
+
+/** A button as well as a drag handle, for players who cannot drag. */
+function SheetHandle() {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {snapToIndex} = useBottomSheet();
+  const isExpanded = useContext(IsExpandedContext);
+  return (
+    <Touchable
+      aria-label={isExpanded ? t('map.collapseList') : t('map.expandList')}
+      hitSlop={14}
+      onPress={() => snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
+      style={styles.handleArea}>
+      <View style={styles.handle} />
+    </Touchable>
+  );
+}
+
 interface MapSheetProps {
   viewModel: MapViewModel;
   restingHeight: number;
@@ -31,7 +51,6 @@ interface MapSheetProps {
 
 export function MapSheet({viewModel, restingHeight, expandedHeight, topPosition}: MapSheetProps) {
   const styles = useStyles();
-  const {t} = useTranslation();
   const sheet = useRef<BottomSheet>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const snapPoints = useMemo(
@@ -45,43 +64,36 @@ export function MapSheet({viewModel, restingHeight, expandedHeight, topPosition}
     selectedLocation ? clearSelection() : sheet.current?.snapToIndex(RESTING_INDEX),
   );
 
-  // A button as well as a drag handle, for players who cannot drag.
-  const renderHandle = () => (
-    <Touchable
-      aria-label={isExpanded ? t('map.collapseList') : t('map.expandList')}
-      hitSlop={14}
-      onPress={() => sheet.current?.snapToIndex(isExpanded ? RESTING_INDEX : EXPANDED_INDEX)}
-      style={styles.handleArea}>
-      <View style={styles.handle} />
-    </Touchable>
-  );
-
   return (
-    <BottomSheet
-      ref={sheet}
-      index={RESTING_INDEX}
-      snapPoints={snapPoints}
-      animatedPosition={topPosition}
-      animateOnMount={false}
-      enableDynamicSizing={false}
-      // By default the sheet is one accessibility element, which hides its content from a screen reader.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={renderHandle}
-      onChange={index => setIsExpanded(index === EXPANDED_INDEX)}>
-      <BottomSheetScrollView key={selectedLocation?.id} contentContainerStyle={styles.sheetContent}>
-        {selectedLocation ? (
-          <PinPreview
-            summary={selectedLocation}
-            onOpen={() => openLocation(selectedLocation.id)}
-            onClose={clearSelection}
-          />
-        ) : (
-          <NearbyList viewModel={viewModel} />
-        )}
-      </BottomSheetScrollView>
-    </BottomSheet>
+    <IsExpandedContext value={isExpanded}>
+      <BottomSheet
+        ref={sheet}
+        index={RESTING_INDEX}
+        snapPoints={snapPoints}
+        animatedPosition={topPosition}
+        animateOnMount={false}
+        enableDynamicSizing={false}
+        // By default the sheet is one accessibility element, which hides its content from a screen reader.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onChange={index => setIsExpanded(index === EXPANDED_INDEX)}>
+        <BottomSheetScrollView
+          key={selectedLocation?.id}
+          contentContainerStyle={styles.sheetContent}>
+          {selectedLocation ? (
+            <PinPreview
+              summary={selectedLocation}
+              onOpen={() => openLocation(selectedLocation.id)}
+              onClose={clearSelection}
+            />
+          ) : (
+            <NearbyList viewModel={viewModel} />
+          )}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </IsExpandedContext>
   );
 }
