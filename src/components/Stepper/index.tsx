@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
@@ -30,7 +30,9 @@ export function Stepper({
 
   function changeBy(difference: number) {
     haptics.trigger('selection');
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    const newValue = Math.min(max, Math.max(min, value + difference));
+    AccessibilityInfo.announceForAccessibility(formatValue(newValue));
+    onChange(newValue);
   }
 
   return (
@@ -46,7 +48,7 @@ export function Stepper({
           isDisabled={value <= min}
           onPress={() => changeBy(-step)}
         />
-        <Text aria-live="polite" variant="subtitle" align="center" style={styles.value}>
+        <Text variant="subtitle" align="center" style={styles.value}>
           {formatValue(value)}
         </Text>
         <IconButton

@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {TextInput} from 'react-native';
+import {AccessibilityInfo, TextInput} from 'react-native';
 import {
   createDeviceAtCourt,
   sarphatipark,
@@ -122,4 +122,11 @@ test('leaving after moving only the pin asks first', async () => {
   await press('Back');
   await press('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a changed number of courts is announced', async () => {
+  await renderApp(createDeviceAtCourt());
+  await press('Add location');
+  await press('More: Number of courts');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('2');
 });
