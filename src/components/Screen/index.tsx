@@ -64,7 +64,11 @@ export function Screen({
       {header}
       {isScrollable ? (
         <FormScrollView
-          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl {...refreshProps} progressViewOffset={isFullBleed ? insets.top : 0} />
+            )
+          }
           contentContainerStyle={[styles.content, !footer && {paddingBottom}, contentStyle]}
           {...scrollProps}>
           {children}
