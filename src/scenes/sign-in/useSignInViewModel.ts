@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import {Keyboard} from 'react-native';
 import {
   getRetryDelaySeconds,
   RESEND_DELAY_SECONDS,
@@ -25,6 +26,8 @@ export function useSignInViewModel() {
     initialValues: {email: ''},
     schema,
     async onSubmit({email}) {
+      // Android reports a keyboard only as it opens, so the next screen would not avoid an open one.
+      Keyboard.dismiss();
       const resendDelaySeconds = await requestCode.mutateAsync(email).then(
         () => RESEND_DELAY_SECONDS,
         error => {
