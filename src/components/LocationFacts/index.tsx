@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Badge} from 'components/Badge';
 import {describeSurface} from 'components/LocationRow';
@@ -10,12 +11,17 @@ const WALKING_RANGE_METERS = 2500;
 
 const styles = StyleSheet.create({facts: {flexDirection: 'row', flexWrap: 'wrap', gap: 6}});
 
-export function LocationFacts({location}: {location: LocationSummary}) {
+/** A row of badges, which starts with `children`. */
+export function LocationFacts({
+  location,
+  children,
+}: PropsWithChildren<{location: LocationSummary}>) {
   const {t, formatDistance} = useTranslation();
   const {fix} = usePosition();
   const distanceMeters = fix && calculateDistanceMeters(fix, location);
   return (
     <View style={styles.facts}>
+      {children}
       <Badge label={t('common.courtCount', {count: location.courtCount})} />
       <Badge label={describeSurface(t, location.surface)} />
       {distanceMeters !== undefined && (

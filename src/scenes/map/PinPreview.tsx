@@ -6,6 +6,7 @@ import {IconButton} from 'components/IconButton';
 import {LocationFacts} from 'components/LocationFacts';
 import {Text} from 'components/Text';
 import {formatAddress, type LocationSummary, useLocation} from 'data/queries/locations';
+import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
 
@@ -21,28 +22,21 @@ export function PinPreview({summary, onOpen, onClose}: PinPreviewProps) {
   const openDirections = useOpenDirections();
   const {data: details} = useLocation(summary.id);
   const location = details ?? summary;
+  useAnnouncement(summary.name);
+  // The actions precede the facts, so that they are in view on a small phone and with large text.
   return (
     <View style={styles.preview}>
-      <View style={styles.previewHeader}>
-        <View style={styles.fill}>
-          <Text role="heading" variant="subtitle">
+      <View>
+        <View style={styles.previewHeader}>
+          <Text role="heading" variant="subtitle" style={styles.fill}>
             {location.name}
           </Text>
-          <Text color="textMuted">{details ? formatAddress(details) : location.city}</Text>
+          <IconButton variant="filled" icon="close" label={t('common.close')} onPress={onClose} />
         </View>
-        <IconButton variant="filled" icon="close" label={t('common.close')} onPress={onClose} />
+        <Text color="textMuted">{details ? formatAddress(details) : location.city}</Text>
       </View>
-      <LocationFacts location={location} />
-      {location.checkInCount > 0 && (
-        <View style={styles.previewRow}>
-          <Badge
-            tone="success"
-            icon="people"
-            label={t('location.hereNow', {count: location.checkInCount})}
-          />
-        </View>
-      )}
-      <View style={styles.previewRow}>
+      <View style={styles.previewActions}>
+        <Button label={t('map.viewLocation')} onPress={onOpen} style={styles.previewButton} />
         <Button
           variant="secondary"
           icon="navigate"
@@ -51,8 +45,16 @@ export function PinPreview({summary, onOpen, onClose}: PinPreviewProps) {
           onPress={() => details && openDirections(details)}
           style={styles.previewButton}
         />
-        <Button label={t('map.viewLocation')} onPress={onOpen} style={styles.previewButton} />
       </View>
+      <LocationFacts location={location}>
+        {location.checkInCount > 0 && (
+          <Badge
+            tone="success"
+            icon="people"
+            label={t('location.hereNow', {count: location.checkInCount})}
+          />
+        )}
+      </LocationFacts>
     </View>
   );
 }

@@ -78,8 +78,8 @@ export const useStyles = createStylesHook(colors => ({
   notices: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
   fartherHeader: {marginTop: spacing.xl},
 
-  preview: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
-  previewHeader: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md},
-  previewRow: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  preview: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  previewHeader: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  previewActions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   previewButton: {flexGrow: 1},
 }));
