@@ -12,13 +12,24 @@ interface EmptyStateProps {
   action?: ButtonProps;
   /** A smaller form, for use inside a card or sheet. */
   isCompact?: boolean;
+  /** False where the illustration would push the action out of view. */
+  hasIllustration?: boolean;
 }
 
-export function EmptyState({title, message, icon, action, isCompact = false}: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  icon,
+  action,
+  isCompact = false,
+  hasIllustration = true,
+}: EmptyStateProps) {
   const styles = useStyles();
   return (
     <View style={[styles.container, !isCompact && styles.centered]}>
-      <ThrowIllustration icon={isCompact ? undefined : icon} height={isCompact ? 84 : 150} />
+      {hasIllustration && (
+        <ThrowIllustration icon={isCompact ? undefined : icon} height={isCompact ? 84 : 150} />
+      )}
       <Text
         role="heading"
         variant={isCompact ? 'heading' : 'subtitle'}

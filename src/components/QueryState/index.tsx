@@ -13,6 +13,7 @@ interface QueryStateProps<Data> {
   };
   skeleton?: ReactNode;
   isCompact?: boolean;
+  hasIllustration?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -21,6 +22,7 @@ export function QueryState<Data>({
   query,
   skeleton = <ListSkeleton />,
   isCompact,
+  hasIllustration,
   children,
 }: QueryStateProps<Data>) {
   const {t} = useTranslation();
@@ -33,6 +35,7 @@ export function QueryState<Data>({
     return (
       <EmptyState
         isCompact={isCompact}
+        hasIllustration={hasIllustration}
         icon="cloud-offline"
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
@@ -43,6 +46,7 @@ export function QueryState<Data>({
     return (
       <EmptyState
         isCompact={isCompact}
+        hasIllustration={hasIllustration}
         icon="alert"
         title={t('common.errorTitle')}
         message={getErrorMessage(query.error)}

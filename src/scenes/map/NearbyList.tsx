@@ -1,18 +1,23 @@
 import {Fragment} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Divider} from 'components/Card';
 import {EmptyState} from 'components/EmptyState';
 import {LocationRow} from 'components/LocationRow';
 import {QueryState} from 'components/QueryState';
 import {SectionHeader} from 'components/SectionHeader';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
 import {MapNotices} from './MapNotices';
 import {useStyles} from './styles';
 import type {MapViewModel} from './useMapViewModel';
 
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 800;
+
 export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
   const styles = useStyles();
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const hasIllustration = !useIsLargeText() && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const {
     origin,
     nearbyQuery,
@@ -50,12 +55,13 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
       </View>
       <MapNotices viewModel={viewModel} />
       <View style={styles.inset}>
-        <QueryState query={nearbyQuery} isCompact>
+        <QueryState query={nearbyQuery} isCompact hasIllustration={hasIllustration}>
           {() => (
             <>
               {isNothingNearby && (
                 <EmptyState
                   isCompact
+                  hasIllustration={hasIllustration}
                   title={t('map.emptyTitle')}
                   message={t('map.emptyMessage')}
                   action={{
@@ -74,6 +80,7 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
               {hasFilters && locations.length === 0 && (
                 <EmptyState
                   isCompact
+                  hasIllustration={hasIllustration}
                   title={t('map.noMatchTitle')}
                   message={t('map.noMatchMessage')}
                   action={{
