@@ -7,6 +7,7 @@ import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {Wordmark} from 'components/Wordmark';
 import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
 import {useSignInViewModel} from './useSignInViewModel';
@@ -16,10 +17,11 @@ export function SignInScene() {
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const {form, errorMessage, hasSessionExpired, isOnline, openRules} = useSignInViewModel();
   return (
     <Screen hasGlow contentStyle={styles.content}>
-      {!isKeyboardVisible && (
+      {!isKeyboardVisible && !isLargeText && (
         <View style={styles.illustration}>
           <BoulesIllustration height={Math.min(200, height * 0.23)} />
         </View>
@@ -31,6 +33,7 @@ export function SignInScene() {
         </Text>
       </View>
       <OfflineBanner message={t('signIn.offline')} />
+      {!isOnline && <Button icon="book" label={t('signIn.readRules')} onPress={openRules} />}
       {hasSessionExpired && <Banner icon="log-in" message={t('common.errors.unauthorized')} />}
       <TextField
         label={t('signIn.emailLabel')}
@@ -54,7 +57,7 @@ export function SignInScene() {
         {t('signIn.noPassword')}
       </Text>
       <View style={styles.rulesLink}>
-        <Button variant="text" label={t('signIn.readRules')} onPress={openRules} />
+        {isOnline && <Button variant="text" label={t('signIn.readRules')} onPress={openRules} />}
       </View>
     </Screen>
   );

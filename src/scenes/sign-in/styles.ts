@@ -1,12 +1,12 @@
 import {createStylesHook, spacing} from 'theme';
 
 export const useStyles = createStylesHook(() => ({
-  content: {paddingHorizontal: spacing.xl},
+  content: {paddingHorizontal: spacing.xl, paddingTop: spacing.md},
   illustration: {
     flexGrow: 3,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingVertical: spacing.lg,
+    paddingBottom: spacing.md,
   },
   introduction: {gap: spacing.xs, marginBottom: spacing.md},
   rulesLink: {flexGrow: 2, justifyContent: 'flex-end'},
