@@ -4,12 +4,13 @@ import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {ProfileButton} from 'components/ProfileButton';
 import {Text} from 'components/Text';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
 
 interface HeaderProps {
   title?: string;
-  /** Muted text after the title. */
+  /** Muted text after the title, or below it at large text sizes. */
   detail?: string;
   /** Icon buttons or a badge at the end. */
   actions?: ReactNode;
@@ -22,6 +23,7 @@ export function Header({title, detail, actions, onBack}: HeaderProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
       <IconButton
@@ -33,7 +35,14 @@ export function Header({title, detail, actions, onBack}: HeaderProps) {
         {title ? (
           <Text role="heading" variant="heading" numberOfLines={2}>
             {title}
-            {detail ? <Text variant="label" color="textMuted">{` · ${detail}`}</Text> : null}
+            {detail && !isLargeText ? (
+              <Text variant="label" color="textMuted">{` · ${detail}`}</Text>
+            ) : null}
+          </Text>
+        ) : null}
+        {detail && isLargeText ? (
+          <Text variant="label" color="textMuted" numberOfLines={1}>
+            {detail}
           </Text>
         ) : null}
       </View>

@@ -27,6 +27,9 @@ import {
   useLocationDetailViewModel,
 } from './useLocationDetailViewModel';
 
+/** A longer name is set smaller, so that its words do not break. */
+const MAX_TITLE_LENGTH = 20;
+
 const skeleton = (
   <Skeleton>
     <SkeletonBlock height={76} />
@@ -68,7 +71,9 @@ function LocationDetail({
       }}>
       <LocationMap location={location} />
       <View>
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={location.name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'}>
           {location.name}
         </Text>
         <Text selectable color="textMuted">
