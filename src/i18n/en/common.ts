@@ -60,7 +60,7 @@ export default {
     tooShort: 'Use at least {{limit}} characters.',
     tooLong: 'Use at most {{limit}} characters.',
     invalid: 'Check what you entered here.',
-    postcodeNL: 'A Dutch postcode has 4 digits and 2 letters, like 1073 CZ.',
+    postcodeNL: 'A Dutch postcode has 4 digits and 2 letters, like 1073\u00a0CZ.',
     postcodeBE: 'A Belgian postcode has 4 digits, like 9000.',
   },
   errors: {

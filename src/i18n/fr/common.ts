@@ -63,7 +63,7 @@ export default {
     tooShort: 'Utilisez au moins {{limit}} caractères.',
     tooLong: 'Utilisez au plus {{limit}} caractères.',
     invalid: 'Vérifiez votre saisie.',
-    postcodeNL: 'Un code postal néerlandais compte 4 chiffres et 2 lettres, comme 1073 CZ.',
+    postcodeNL: 'Un code postal néerlandais compte 4 chiffres et 2 lettres, comme 1073\u00a0CZ.',
     postcodeBE: 'Un code postal belge compte 4 chiffres, comme 4000.',
   },
   errors: {

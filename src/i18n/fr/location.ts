@@ -31,7 +31,7 @@ export default {
   nobodyHereHint: 'Signalez votre présence pour attirer d’autres joueurs.',
   since: 'Depuis {{time}}',
   source: 'Source : {{credit}}',
-  shareMessage: 'Pétanque à {{name}}, {{address}} : {{url}}',
+  shareMessage: 'Pour une pétanque\u00a0: {{name}}, {{address}}. {{url}}',
   edit: 'Modifier le lieu',
   checkIn: {
     action: 'Je suis là',
@@ -39,11 +39,12 @@ export default {
     checkedOut: 'Votre départ est enregistré',
     offline: 'Vous êtes hors ligne. Il faut du réseau pour signaler votre présence.',
     active: 'Vous êtes sur place · encore {{duration}}',
-    replaces: 'Cela remplace votre présence à {{name}}.',
+    replaces: 'Cela met fin à votre présence ailleurs ({{name}}).',
     locatingTitle: 'Recherche de votre position…',
     locatingMessage: 'C’est plus rapide à ciel ouvert.',
     successTitle: 'Vous êtes sur place',
-    successMessage: 'Vous apparaissez à {{name}} pendant {{duration}}, jusqu’à {{time}}.',
+    successMessage:
+      '{{name}}\u00a0: votre présence est affichée pendant {{duration}}, jusqu’à {{time}}.',
     distanceTitle: 'Vous êtes à {{distance}}',
     distanceMessage: 'Vous pourrez signaler votre présence à moins de {{range}} de {{name}}.',
     failedTitle: 'Présence non enregistrée',
@@ -117,7 +118,7 @@ export default {
     pinTitle: 'Placez le repère',
     pinHint: 'Touchez la carte, ou maintenez et faites glisser le repère jusqu’aux terrains.',
     pinTilesFailed:
-      'La carte n’a pas chargé. Réessayez, ou utilisez votre position sur le terrain.',
+      'La carte ne s’est pas chargée. Réessayez, ou utilisez votre position sur le terrain.',
     confirmPin: 'Le repère est sur les terrains',
     confirmPinHint: 'Les joueurs se signalent à moins de 200 m.',
     save: 'Enregistrer le lieu',

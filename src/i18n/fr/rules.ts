@@ -9,7 +9,7 @@ export default {
       other: '{{count}} résultats',
     },
     emptyTitle: 'Aucun résultat',
-    emptyMessage: 'Essayez un autre mot, ou l’un de ceux-ci.',
+    emptyMessage: 'Essayez un autre mot ou une de ces suggestions.',
   },
   continueReading: 'Reprendre la lecture',
   numberOfTotal: '{{number}} sur {{total}}',

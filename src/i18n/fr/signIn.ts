@@ -2,7 +2,7 @@ import type english from '../en/signIn';
 import type {Translation} from '../types';
 
 export default {
-  tagline: 'Trouvez un terrain de pétanque, comptez les points et devenez le patron de la place.',
+  tagline: 'Trouvez un terrain de pétanque, comptez les points et devenez le boss de la place.',
   emailLabel: 'Adresse e-mail',
   emailPlaceholder: 'vous@exemple.be',
   emailInvalid: 'Saisissez une adresse e-mail, comme vous@exemple.be.',
@@ -11,12 +11,12 @@ export default {
   readRules: 'Lire les règles',
   offline:
     'Vous êtes hors ligne. La connexion nécessite du réseau ; les règles restent disponibles.',
-  codeTitle: 'Consultez vos e-mails',
+  codeTitle: 'Consultez votre messagerie',
   codeMessage: 'Nous avons envoyé un code à six chiffres à {{email}}. Il est valable 10 minutes.',
   codeLabel: 'Code à six chiffres',
   submitCode: 'Se connecter',
   resend: 'Renvoyer un code',
-  resendIn: 'Nouveau code dans {{seconds}} s',
+  resendIn: 'Nouveau code dans {{seconds}}\u00a0s',
   resent: 'Un nouveau code est en route.',
   tooManyRequests: 'Vous avez déjà demandé plusieurs codes. Réessayez dans {{duration}}.',
   nameTitle: 'Comment vous appeler ?',

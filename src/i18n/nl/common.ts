@@ -63,7 +63,7 @@ export default {
     tooShort: 'Gebruik minstens {{limit}} tekens.',
     tooLong: 'Gebruik hoogstens {{limit}} tekens.',
     invalid: 'Controleer wat je hier hebt ingevuld.',
-    postcodeNL: 'Een Nederlandse postcode heeft 4 cijfers en 2 letters, zoals 1073 CZ.',
+    postcodeNL: 'Een Nederlandse postcode heeft 4 cijfers en 2 letters, zoals 1073\u00a0CZ.',
     postcodeBE: 'Een Belgische postcode heeft 4 cijfers, zoals 9000.',
   },
   errors: {

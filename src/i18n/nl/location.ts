@@ -11,10 +11,10 @@ export default {
   club: 'Club',
   reservationsAvailable: 'Reserveren mogelijk',
   reservations: 'Reserveren',
-  noReservations: 'Geen reserveringen',
+  noReservations: 'Niet te reserveren',
   startGame: 'Start partij',
   directions: 'Route',
-  openDirections: 'Open de route',
+  openDirections: 'Route openen',
   buzz: 'Buzz',
   reserve: 'Reserveren',
   leaderboard: 'Ranglijst',
@@ -41,10 +41,10 @@ export default {
     active: 'Je bent ingecheckt · nog {{duration}}',
     replaces: 'Dit vervangt je check-in bij {{name}}.',
     locatingTitle: 'Positie bepalen…',
-    locatingMessage: 'Onder de open lucht gaat dit het snelst.',
+    locatingMessage: 'In de open lucht gaat dit het snelst.',
     successTitle: 'Je bent ingecheckt',
-    successMessage: 'Je staat {{duration}} bij {{name}} vermeld, tot {{time}}.',
-    distanceTitle: 'Je bent {{distance}} verderop',
+    successMessage: 'Je check-in bij {{name}} duurt {{duration}}, tot {{time}}.',
+    distanceTitle: 'Je bent er {{distance}} vandaan',
     distanceMessage: 'Je kunt inchecken zodra je binnen {{range}} van {{name}} bent.',
     failedTitle: 'Je bent niet ingecheckt',
   },
@@ -65,7 +65,7 @@ export default {
     inaccurate: {
       title: 'Zet exacte locatie aan',
       message:
-        'Je telefoon geeft alleen een globale positie. Sta in Instellingen de exacte locatie toe voor Carreau, of ga naar buiten.',
+        'Je telefoon geeft alleen een geschatte positie. Sta in Instellingen de exacte locatie toe voor Carreau, of ga naar buiten.',
     },
     mocked: {
       title: 'Je positie wordt nagebootst',
@@ -74,12 +74,12 @@ export default {
     timeout: {
       title: 'Dat duurde te lang',
       message:
-        'We konden je positie niet vinden. Ga weg van bomen en gebouwen en probeer het opnieuw.',
+        'We konden je positie niet vinden. Neem afstand van bomen en gebouwen en probeer het opnieuw.',
     },
     unavailable: {
       title: 'Nog geen positie',
       message:
-        'Je telefoon heeft geen recente positie. Wacht even onder de open lucht en probeer het opnieuw.',
+        'Je telefoon heeft geen recente positie. Wacht even in de open lucht en probeer het opnieuw.',
     },
   },
   report: {
@@ -112,7 +112,7 @@ export default {
     courtCount: 'Aantal banen',
     surface: 'Ondergrond',
     isClub: 'Dit is een club',
-    isClubHint: 'Het bestuur kan reserveren apart aanvragen.',
+    isClubHint: 'Het bestuur kan het reserveringssysteem apart aanvragen.',
     next: 'Volgende: pin plaatsen',
     pinTitle: 'Plaats de pin',
     pinHint: 'Tik op de kaart, of houd de pin vast en sleep hem precies naar de banen.',

@@ -16,7 +16,7 @@ export default {
   codeLabel: 'Code van zes cijfers',
   submitCode: 'Inloggen',
   resend: 'Stuur een nieuwe code',
-  resendIn: 'Nieuwe code over {{seconds}} s',
+  resendIn: 'Nieuwe code over {{seconds}}\u00a0s',
   resent: 'Er is een nieuwe code onderweg.',
   tooManyRequests: 'Je hebt al een paar codes aangevraagd. Probeer het over {{duration}} opnieuw.',
   nameTitle: 'Hoe mogen we je noemen?',
