@@ -15,7 +15,7 @@ export function calculateDistanceMeters(from: Coordinates, to: Coordinates): num
 }
 
 /** Three decimals, about 100 m: the most that a request other than a check-in or a sticker link may reveal. */
-export function roundDegrees(degrees: number): number {
+function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1000) / 1000;
 }
 

@@ -11,7 +11,7 @@ import type {StackParamList} from './types';
 const URL_PREFIX = 'carreau://';
 const linkConfig = {screens: Object.assign({}, ...features.map(feature => feature.links))};
 
-export function parseDeepLink(url: string) {
+function parseDeepLink(url: string) {
   return url.startsWith(URL_PREFIX)
     ? getStateFromPath(url.slice(URL_PREFIX.length), linkConfig)?.routes[0]
     : undefined;

@@ -16,7 +16,7 @@ import {spacing} from 'theme';
 import {useStyles} from './styles';
 
 /** The height by which the Play button rises above the tab bar, plus a margin. */
-export const PLAY_BUTTON_CLEARANCE = spacing.xxl;
+const PLAY_BUTTON_CLEARANCE = spacing.xxl;
 
 interface ScreenProps {
   header?: ReactNode;

@@ -13,12 +13,10 @@ interface SearchFieldProps extends TextInputProps {
   onChangeText(text: string): void;
   /** Replaces the search icon. */
   leading?: ReactNode;
-  /** Shown at the end while the field is empty. */
-  trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({leading, trailing, ...inputProps}: SearchFieldProps) {
+export function SearchField({leading, ...inputProps}: SearchFieldProps) {
   const styles = useStyles();
   const {colors, colorScheme} = useTheme();
   const {t} = useTranslation();
@@ -50,9 +48,7 @@ export function SearchField({leading, trailing, ...inputProps}: SearchFieldProps
           label={t('common.clear')}
           onPress={() => inputProps.onChangeText('')}
         />
-      ) : (
-        trailing
-      )}
+      ) : null}
     </View>
   );
 }
