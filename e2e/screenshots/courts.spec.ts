@@ -65,6 +65,36 @@ test('map without position, tiles or network', async ({server, openPhone}) => {
   await captureScreen(phone, 'map-offline');
 });
 
+test('loading and failed requests', async ({server, openPhone}) => {
+  const location = await createLocation(server);
+  const phone = await openPhone({player: await createPlayer(server), settings: {isOnline: false}});
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
+  // Unlike a 5xx, a 429 is not retried, so the error stays while the screen is captured.
+  await phone.page.route(/\/api\/(locations|geocoding)\//, route =>
+    failure.then(() => route.fulfill({status: 429})),
+  );
+  await phone.updateSettings({isOnline: true});
+  await captureScreen(phone, 'map-loading');
+  await searchMap(phone, 'amstel');
+  await captureScreen(phone, 'map-search-loading');
+  await phone.press('Back');
+  await phone.openLink(`carreau://locations/${location.id}`);
+  await captureScreen(phone, 'location-loading');
+  await phone.press('Back');
+  failRequests();
+  await phone.expectText("That didn't load");
+  await captureScreen(phone, 'map-error');
+});
+
+test('map filter without a match', async ({server, openPhone}) => {
+  await createLocation(server);
+  const phone = await openPhone({player: await createPlayer(server)});
+  await phone.press('Clubs', 'checkbox');
+  await phone.expectText('No courts match');
+  await captureScreen(phone, 'map-no-match');
+});
+
 test('location detail', async ({server, openPhone}) => {
   const phone = await openDemoPhone(server, openPhone);
   await openNearbyLocation(phone, 'Sarphatipark');
