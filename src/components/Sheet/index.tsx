@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type PropsWithChildren, type ReactNode, useEffect, useState} from 'react';
 import {KeyboardAvoidingView, Modal, Platform, Pressable, View} from 'react-native';
 import {Gesture, GestureDetector, GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -106,5 +107,7 @@ function SheetModal(props: PropsWithChildren<Omit<SheetProps, 'isVisible'>>) {
 
 /** A modal bottom sheet. Its children mount when it opens. Show one sheet at a time. */
 export function Sheet({isVisible, ...props}: PropsWithChildren<SheetProps>) {
-  return isVisible ? <SheetModal {...props} /> : null;
+  // A link or a notification can push a screen, which the modal would cover.
+  const isFocused = useIsFocused();
+  return isVisible && isFocused ? <SheetModal {...props} /> : null;
 }

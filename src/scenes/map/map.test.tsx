@@ -1,6 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
-import {createDeviceAtCourt, sarphatiparkSummary} from '../../../test/fixtures/locations';
+import {
+  createDeviceAtCourt,
+  SARPHATIPARK_LINK,
+  sarphatiparkSummary,
+} from '../../../test/fixtures/locations';
 import {press, renderApp} from '../../../test/renderApp';
 
 const listNearbyQueries = device =>
@@ -99,4 +103,12 @@ test("Android's back button closes the pin preview", async () => {
   const [, handleBack] = addEventListener.mock.lastCall;
   act(() => void handleBack());
   expect(screen.queryByRole('button', {name: 'View location'})).toBeNull();
+});
+
+test('the search does not cover the screen that a link opens', async () => {
+  const device = await openMap();
+  await press('Place or postcode');
+  await screen.findByRole('searchbox');
+  await act(async () => device.openLink(SARPHATIPARK_LINK));
+  expect(screen.queryByRole('searchbox', {includeHiddenElements: true})).toBeNull();
 });

@@ -129,7 +129,7 @@ export function useMapViewModel() {
     openLocation,
     registerLocation: () => navigation.navigate('RegisterLocation'),
 
-    isSearching,
+    isSearching: isSearching && isFocused,
     setIsSearching,
     recentSearches,
     clearRecentSearches: () => setRecentSearches([]),
