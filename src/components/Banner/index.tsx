@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -57,6 +58,7 @@ export function ErrorBanner({message}: {message: string | undefined}) {
 /** Renders only while the phone is offline. */
 export function OfflineBanner({message}: {message: string}) {
   const isOnline = useIsOnline();
-  useAnnouncement(isOnline ? undefined : message);
+  const isFocused = useIsFocused();
+  useAnnouncement(!isOnline && isFocused ? message : undefined);
   return isOnline ? null : <Banner icon="cloud-offline" message={message} />;
 }

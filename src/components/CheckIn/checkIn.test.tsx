@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {
   createCheckIn,
   createDeviceAtCourt,
@@ -133,4 +134,11 @@ test('check-in is disabled offline, with a notice', async () => {
   act(() => device.setOnline(false));
   expect(screen.getByRole('button', {name: 'Check in'})).toBeDisabled();
   expect(screen.getByText("You're offline. Checking in needs a connection.")).toBeOnTheScreen();
+});
+
+test('only the screen on top announces that the phone went offline', async () => {
+  const device = await openLocation();
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  act(() => device.setOnline(false));
+  expect(announce.mock.calls).toEqual([["You're offline. Checking in needs a connection."]]);
 });
