@@ -41,7 +41,7 @@ export function useForm<Values extends FormikValues>({
   schema,
   onSubmit,
 }: FormOptions<Values>) {
-  const {t} = useTranslation();
+  const {t, language} = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [submitError, setSubmitError] = useState<unknown>();
   const validateValues = (values: Values) =>
@@ -84,6 +84,10 @@ export function useForm<Values extends FormikValues>({
       focusFirstInvalidField();
     }
   }, [formik.isSubmitting, formik.submitCount]);
+
+  // Formik holds the errors as text, so another language needs another validation.
+  const translateErrors = useEffectEvent(() => formik.isValid || formik.validateForm());
+  useEffect(() => void translateErrors(), [language]);
 
   function getFieldError(name: keyof Values & string): string | undefined {
     const {touched, error} = formik.getFieldMeta(name);

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {sanne} from '../../../test/fixtures/user';
 import {fill, press, renderApp} from '../../../test/renderApp';
@@ -83,6 +84,17 @@ test('an incomplete address gets an error at the field', async () => {
   await fill('E-mail address', 'sanne@example');
   await press('Send me a code');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
+});
+
+test("a field's error follows the phone's language", async () => {
+  const device = createDevice();
+  const addEventListener = jest.mocked(AppState.addEventListener).mockClear();
+  await renderApp(device);
+  await press('Send me a code');
+  await screen.findByText('Fill this in.');
+  device.services.locale.getLanguageTags.mockReturnValue(['nl-NL']);
+  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(await screen.findByText('Vul dit in.')).toBeOnTheScreen();
 });
 
 test('sign-in is disabled offline', async () => {
