@@ -54,14 +54,12 @@ export async function insertDemoClubs(
       ...[0, 6].map(weekday => ({clubId, weekday, start: '10:00', end: '13:00'})),
     ]);
   const tournamentDate = addLocalDays(today, 5);
-  await database
-    .insert(blockedDates)
-    .values({
-      clubId,
-      firstDate: tournamentDate,
-      lastDate: tournamentDate,
-      reason: 'Club championship',
-    });
+  await database.insert(blockedDates).values({
+    clubId,
+    firstDate: tournamentDate,
+    lastDate: tournamentDate,
+    reason: 'Club championship',
+  });
   await database.insert(reservations).values(
     BOOKINGS.flatMap(([playerKey, dayCount, hour, courtNumber]) => {
       const start = createInstantResolver(addLocalDays(today, dayCount), club.timeZone)(hour * 60);
@@ -83,13 +81,11 @@ export async function insertDemoClubs(
   await database
     .insert(clubs)
     .values({name: gent.name, locationId: gent.id, timeZone: 'Europe/Brussels'});
-  await database
-    .insert(accessRequests)
-    .values({
-      userId: players.anouk.id,
-      locationId: westerpark.id,
-      clubName: 'Les Amis du Westerpark',
-      role: 'Secretary',
-      createdAt,
-    });
+  await database.insert(accessRequests).values({
+    userId: players.anouk.id,
+    locationId: westerpark.id,
+    clubName: 'Les Amis du Westerpark',
+    role: 'Secretary',
+    createdAt,
+  });
 }

@@ -24,15 +24,13 @@ async function insertTextEverywhere(text: string): Promise<string[]> {
     clubName: text,
     role: text,
   });
-  await server.database
-    .insert(reports)
-    .values({
-      locationId: location.id,
-      userId: player.id,
-      reason: 'other',
-      comment: text,
-      createdAt: server.clock.now(),
-    });
+  await server.database.insert(reports).values({
+    locationId: location.id,
+    userId: player.id,
+    reason: 'other',
+    comment: text,
+    createdAt: server.clock.now(),
+  });
   return [
     '/',
     '/sticker-requests',

@@ -48,15 +48,13 @@ test('hiding a location cancels its future reservations', async () => {
   const {operator, location, player, path, getLocation} = await createScenario();
   await createClub(server, {locationId: location.id});
   const start = addHours(server.clock.now(), 24);
-  await server.database
-    .insert(reservations)
-    .values({
-      courtId: location.courts[0].id,
-      userId: player.id,
-      start,
-      end: addHours(start, 1),
-      createdAt: server.clock.now(),
-    });
+  await server.database.insert(reservations).values({
+    courtId: location.courts[0].id,
+    userId: player.id,
+    start,
+    end: addHours(start, 1),
+    createdAt: server.clock.now(),
+  });
   await operator.submit(`${path}/hide`);
   expect((await getLocation()).status).toBe('hidden');
   expect(await server.database.select().from(reservations)).toMatchObject([{status: 'cancelled'}]);

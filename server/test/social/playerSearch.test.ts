@@ -39,17 +39,15 @@ async function insertGame(players: TestPlayer[]) {
       endedAt: now,
     })
     .returning();
-  await server.database
-    .insert(gamePlayers)
-    .values(
-      players.map(({id}) => ({
-        gameId: game.id,
-        userId: id,
-        team: 'A' as const,
-        ratingBefore: 1000,
-        joinedAt: now,
-      })),
-    );
+  await server.database.insert(gamePlayers).values(
+    players.map(({id}) => ({
+      gameId: game.id,
+      userId: id,
+      team: 'A' as const,
+      ratingBefore: 1000,
+      joinedAt: now,
+    })),
+  );
 }
 
 test('a result has the name, rating and most-played location, and no e-mail address', async () => {
@@ -59,16 +57,14 @@ test('a result has the name, rating and most-played location, and no e-mail addr
     ['Oosterpark', 7],
   ] as const) {
     const {id: locationId} = await createLocation(server, {name});
-    await server.database
-      .insert(leaderboardEntries)
-      .values({
-        locationId,
-        userId: joris.id,
-        games: gameCount,
-        points: gameCount,
-        wins: 0,
-        reachedAt: new Date(),
-      });
+    await server.database.insert(leaderboardEntries).values({
+      locationId,
+      userId: joris.id,
+      games: gameCount,
+      points: gameCount,
+      wins: 0,
+      reachedAt: new Date(),
+    });
   }
   expect(await searchPlayers('joris')).toEqual([
     {

@@ -17,16 +17,14 @@ async function setUpEntries(entries: {points: number; wins?: number; reachedAt?:
   const players: TestPlayer[] = [];
   for (const [index, entry] of entries.entries()) {
     players.push(await createPlayer(server, {displayName: `Player ${index}`}));
-    await server.database
-      .insert(leaderboardEntries)
-      .values({
-        locationId: location.id,
-        userId: players[index].id,
-        wins: 0,
-        games: 1,
-        reachedAt: new Date(0),
-        ...entry,
-      });
+    await server.database.insert(leaderboardEntries).values({
+      locationId: location.id,
+      userId: players[index].id,
+      wins: 0,
+      games: 1,
+      reachedAt: new Date(0),
+      ...entry,
+    });
   }
   return {location, players};
 }

@@ -26,11 +26,9 @@ export const stickerSchema = z
 export const stickerLinkSchema = z
   .object({
     courtId: idSchema,
-    position: positionFixSchema
-      .optional()
-      .meta({
-        description: "Required unless the player is the location's registrar or on its board.",
-      }),
+    position: positionFixSchema.optional().meta({
+      description: "Required unless the player is the location's registrar or on its board.",
+    }),
   })
   .meta({id: 'StickerLink'});
 
@@ -68,11 +66,9 @@ export const stickerRequestSchema = requestFieldsSchema
 
 export const stickerRequestListSchema = createListSchema(stickerRequestSchema)
   .extend({
-    nextRequestAt: timestampSchema
-      .nullable()
-      .meta({
-        description: 'While the limit is reached, the time from which a request is possible again.',
-      }),
+    nextRequestAt: timestampSchema.nullable().meta({
+      description: 'While the limit is reached, the time from which a request is possible again.',
+    }),
   })
   .meta({id: 'StickerRequestList'});
 
