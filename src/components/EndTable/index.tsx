@@ -52,7 +52,7 @@ const EndColumn = memo(function EndColumnView({index, team, points, isPending}: 
   );
 });
 
-function EmptyColumn({index}: {index: number}) {
+const EmptyColumn = memo(function EmptyColumnView({index}: {index: number}) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.column}>
@@ -61,7 +61,7 @@ function EmptyColumn({index}: {index: number}) {
       </Text>
     </View>
   );
-}
+});
 
 /** Each end's points in its team's row. A long game scrolls to its latest end. */
 export function EndTable({ends}: {ends: TableEnd[]}) {

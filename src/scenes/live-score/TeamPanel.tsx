@@ -17,6 +17,10 @@ interface TeamPanelProps {
   size: 'small' | 'medium' | 'large';
 }
 
+const Segment = memo(function SegmentView({color}: {color: string | undefined}) {
+  return <View style={[useStyles().segment, color !== undefined && {backgroundColor: color}]} />;
+});
+
 export const TeamPanel = memo(function TeamPanelView({
   team,
   members,
@@ -63,10 +67,7 @@ export const TeamPanel = memo(function TeamPanelView({
       </Text>
       <View style={styles.progress}>
         {Array.from({length: WINNING_SCORE}, (_, index) => (
-          <View
-            key={index}
-            style={[styles.segment, index < points && {backgroundColor: colors[text]}]}
-          />
+          <Segment key={index} color={index < points ? colors[text] : undefined} />
         ))}
       </View>
     </View>
