@@ -8,13 +8,10 @@ const PATTERNS = {
   short: 'EEE d MMM',
   long: 'EEEE d MMMM',
 };
-/** Dutch abbreviates a weekday to two letters. */
-const DUTCH_PATTERNS = {...PATTERNS, weekday: 'EEEEEE', short: 'EEEEEE d MMM'};
 
 /** Returns a formatter for a `yyyy-MM-dd` date in a club's time zone. The phone's zone does not shift it. */
 export function useLocalDateFormat() {
-  const {formatDate, language} = useTranslation();
-  const patterns = language === 'nl' ? DUTCH_PATTERNS : PATTERNS;
+  const {formatDate} = useTranslation();
   return (date: string, style: keyof typeof PATTERNS) =>
-    formatDate(parseISO(date), patterns[style]);
+    formatDate(parseISO(date), PATTERNS[style]);
 }

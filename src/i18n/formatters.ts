@@ -15,7 +15,10 @@ type DateInput = Date | number | string;
 export function createFormatters(language: Language, t: Translate) {
   /** `pattern` is a date-fns format string. */
   const formatDate = (date: DateInput, pattern: string) =>
-    format(date, pattern, {locale: DATE_LOCALES[language]});
+    // Dutch abbreviates a weekday to two letters ("vr"), which date-fns calls EEEEEE.
+    format(date, language === 'nl' ? pattern.replace(/\bEEE\b/, 'EEEEEE') : pattern, {
+      locale: DATE_LOCALES[language],
+    });
   const formatTime = (date: DateInput) => formatDate(date, 'HH:mm');
 
   function formatDecimal(value: number, fractionDigitCount: number): string {

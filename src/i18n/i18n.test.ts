@@ -35,3 +35,7 @@ test.each([
 ])('in %s, %d metres is shown as %s', (language, meters, expectedText) => {
   expect(translators[language].formatDistance(meters).replace('\u00A0', ' ')).toBe(expectedText);
 });
+
+test('Dutch abbreviates a weekday to two letters', () => {
+  expect(translators.nl.formatDay(new Date(2027, 4, 14), new Date(2027, 4, 1))).toBe('vr 14 mei');
+});
