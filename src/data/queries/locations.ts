@@ -11,7 +11,8 @@ export type LocationFilters = Partial<Record<'isPlayingNow' | 'usesReservations'
 export const locationsKey = ['locations'];
 
 const NEARBY_LIMIT = 20;
-const PRESENCE_INTERVAL_MS = 60_000;
+/** How often a screen reloads who is checked in. */
+export const PRESENCE_INTERVAL_MS = 60_000;
 const DUPLICATE_RANGE_METERS = 50;
 export const MIN_SEARCH_LENGTH = 2;
 
@@ -29,16 +30,11 @@ function createNearbyOptions(api: ApiClient, origin: Coordinates, filters: Locat
   });
 }
 
-export function useNearbyLocations(
-  origin: Coordinates | undefined,
-  filters: LocationFilters = {},
-  isPolling = false,
-) {
+export function useNearbyLocations(origin: Coordinates | undefined, filters: LocationFilters = {}) {
   return useQuery({
     ...createNearbyOptions(useApi(), origin ?? {lat: 0, lon: 0}, filters),
     enabled: origin !== undefined,
     placeholderData: keepPreviousData,
-    refetchInterval: isPolling && PRESENCE_INTERVAL_MS,
   });
 }
 
@@ -104,14 +100,13 @@ export function useOwnLocations() {
 
 const getDetailKey = (id: string) => [...locationsKey, 'detail', id];
 
-export function useLocation(id: string, isPolling = false) {
+export function useLocation(id: string) {
   const api = useApi();
   return useQuery({
     ...persistedQueryOptions,
     queryKey: getDetailKey(id),
     queryFn: () => api.get('/locations/{id}', {path: {id}}),
     refetchOnMount: 'always',
-    refetchInterval: isPolling && PRESENCE_INTERVAL_MS,
   });
 }
 

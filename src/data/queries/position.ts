@@ -12,7 +12,6 @@ import {
 const POSITION_TIMEOUT_MS = 15_000;
 const MAX_FIX_AGE_MS = 60_000;
 const CACHED_FIX_AGE_MS = 10_000;
-const TRACKING_INTERVAL_MS = 15_000;
 export const MAX_ACCURACY_METERS = 100;
 
 // Held in memory only: this query is never persisted.
@@ -20,12 +19,12 @@ const positionKey = ['position'];
 
 export type PositionProblem = PositionFailure | 'permission_blocked' | 'inaccurate' | 'mocked';
 
-/** The latest position, for display. It never asks for permission. With `isTracking`, it follows the player. */
-export function usePosition({isTracking = false} = {}) {
+/** The latest position, for display. It never asks for permission. */
+export function usePosition() {
   const {geolocation} = useServices();
   const queryClient = useQueryClient();
   const isGranted = usePermission('location').status === 'granted';
-  const {data, isLoading, refetch} = useQuery({
+  const {data, refetch} = useQuery({
     queryKey: positionKey,
     async queryFn(): Promise<PositionResult> {
       const result = await geolocation.getCurrentPosition({
@@ -41,14 +40,12 @@ export function usePosition({isTracking = false} = {}) {
     enabled: isGranted,
     networkMode: 'always',
     refetchOnWindowFocus: 'always',
-    refetchInterval: isTracking && TRACKING_INTERVAL_MS,
   });
   const result = isGranted ? data : undefined;
   return {
     fix: result && 'fix' in result ? result.fix : undefined,
     failure: result && 'failure' in result ? result.failure : undefined,
-    isLoading,
-    refetch,
+    refetch: () => isGranted && refetch(),
   };
 }
 

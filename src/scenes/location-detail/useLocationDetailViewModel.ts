@@ -1,10 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useCheckInFlow} from 'components/CheckIn/useCheckInFlow';
 import {useOpenDirections} from 'components/CheckIn/useOpenDirections';
 import type {Schemas} from 'data/api';
-import {formatAddress, useLocation} from 'data/queries/locations';
+import {formatAddress, PRESENCE_INTERVAL_MS, useLocation} from 'data/queries/locations';
+import {useFocusInterval} from 'hooks/useFocusInterval';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
@@ -19,10 +19,12 @@ export function useLocationDetailViewModel() {
   const {t} = useTranslation();
   const {share, crashReporter} = useServices();
   const [visibleSheet, setVisibleSheet] = useState<'menu' | 'report' | 'players'>();
+  const query = useLocation(locationId);
+  useFocusInterval(query.refetch, PRESENCE_INTERVAL_MS);
 
   return {
     buzzId,
-    query: useLocation(locationId, useIsFocused()),
+    query,
     isOnline: useIsOnline(),
     checkInFlow: useCheckInFlow(),
     visibleSheet,

@@ -1,19 +1,21 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {BackHandler, Platform} from 'react-native';
+import {useStableCallback} from 'hooks/useStableCallback';
 
-/** While `isActive` on the focused screen, Android's back button runs `onBack` and does not navigate. */
+/** While `isActive` on the focused screen, Android's back button calls `onBack` instead of leaving the app. */
 export function useAndroidBack(isActive: boolean, onBack: () => void): void {
-  const isListening = useIsFocused() && isActive && Platform.OS === 'android';
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!isListening) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isListening]);
+  const handleBack = useStableCallback(onBack);
+  useFocusEffect(
+    useCallback(() => {
+      if (!isActive || Platform.OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        handleBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [handleBack, isActive]),
+  );
 }

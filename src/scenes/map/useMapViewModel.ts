@@ -1,16 +1,18 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
 import {useCheckInFlow} from 'components/CheckIn/useCheckInFlow';
 import {CHECK_IN_RANGE_METERS} from 'data/queries/checkIns';
 import {
   type LocationFilters,
   type LocationSummary,
+  PRESENCE_INTERVAL_MS,
   sortByDistance,
   useNearbyLocations,
   useViewport,
 } from 'data/queries/locations';
 import {MAX_ACCURACY_METERS, usePosition} from 'data/queries/position';
 import {useStoredState} from 'data/storage/useStoredState';
+import {useFocusInterval} from 'hooks/useFocusInterval';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useMapRetry} from 'hooks/useMapRetry';
 import {useStackNavigation} from 'navigation/hooks';
@@ -24,6 +26,7 @@ import {useMapCamera} from './useMapCamera';
 import {usePositionNotice} from './usePositionNotice';
 
 const MAX_RECENT_SEARCHES = 6;
+const TRACKING_INTERVAL_MS = 15_000;
 const LOCATION_ZOOM = 15;
 const NEARBY_RANGE_METERS = 10_000;
 const FITTED_LOCATION_COUNT = 3;
@@ -32,9 +35,8 @@ export type MapViewModel = ReturnType<typeof useMapViewModel>;
 
 export function useMapViewModel() {
   const navigation = useStackNavigation();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const position = usePosition({isTracking: isFocused});
+  const position = usePosition();
   const positionNotice = usePositionNotice();
   const checkInFlow = useCheckInFlow();
   const {value: recentSearches = [], setValue: setRecentSearches} =
@@ -53,12 +55,13 @@ export function useMapViewModel() {
   const hasFilters = Object.keys(filters).length > 0;
   const isAwaitingPosition =
     position.fix === undefined && positionNotice === undefined && origin.kind === 'area';
-  const nearbyQuery = useNearbyLocations(
-    isAwaitingPosition ? undefined : origin,
-    filters,
-    isFocused,
-  );
+  const nearbyQuery = useNearbyLocations(isAwaitingPosition ? undefined : origin, filters);
   const viewportQuery = useViewport(mapCamera.region, filters);
+
+  useFocusInterval(position.refetch, TRACKING_INTERVAL_MS);
+  useFocusInterval(() => isAwaitingPosition || nearbyQuery.refetch(), PRESENCE_INTERVAL_MS);
+  // The search is a modal, which would cover a screen that a link opens.
+  useFocusEffect(useCallback(() => () => setIsSearching(false), []));
 
   const freshResults = nearbyQuery.isPlaceholderData ? undefined : nearbyQuery.data;
   useEffect(() => {
@@ -129,7 +132,7 @@ export function useMapViewModel() {
     openLocation,
     registerLocation: () => navigation.navigate('RegisterLocation'),
 
-    isSearching: isSearching && isFocused,
+    isSearching,
     setIsSearching,
     recentSearches,
     clearRecentSearches: () => setRecentSearches([]),
