@@ -32,7 +32,7 @@ export function useLocationDetailViewModel() {
     closeSheet: () => setVisibleSheet(undefined),
     /** Reloads every query on the screen that names this location: details, lobbies and leaderboard. */
     refresh: () =>
-      queryClient.invalidateQueries({predicate: query => query.queryKey.includes(locationId)}),
+      queryClient.invalidateQueries({predicate: ({queryKey}) => queryKey.includes(locationId)}),
     openDirections: useOpenDirections(),
     startGame: () => navigation.navigate('ChooseCourt', {locationId}),
     reserve: () => navigation.navigate('Reserve', {locationId}),
