@@ -93,10 +93,11 @@ test('the map also zooms out to the courts that match a filter', async () => {
 });
 
 test("Android's back button closes the pin preview", async () => {
+  // Before rendering: the navigators mount their screens again when the platform changes.
+  jest.replaceProperty(Platform, 'OS', 'android');
   const device = await openMap();
   // Offline, the pins are those of the last results, which need no viewport.
   act(() => device.setOnline(false));
-  jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await press('Sarphatipark, 1 court');
   await screen.findByRole('button', {name: 'View location'});
