@@ -21,7 +21,7 @@ export function useSectionScrolling({initialSectionId, onSectionChange}: Section
   const [isTitleInView, setIsTitleInView] = useState(true);
 
   /** A section that has no layout yet is scrolled to as soon as it has one. */
-  const scrollToSection = useCallback((sectionId: string) => {
+  const scrollWhenMeasured = useCallback((sectionId: string) => {
     const offset = sectionOffsets.current.get(sectionId);
     pendingSectionId.current = offset === undefined ? sectionId : undefined;
     if (offset !== undefined) {
@@ -34,22 +34,30 @@ export function useSectionScrolling({initialSectionId, onSectionChange}: Section
     (sectionId: string, offset: number) => {
       sectionOffsets.current.set(sectionId, offset);
       if (sectionId === pendingSectionId.current) {
-        scrollToSection(sectionId);
+        scrollWhenMeasured(sectionId);
       }
     },
-    [scrollToSection],
+    [scrollWhenMeasured],
   );
 
+  function setCurrentSection(sectionId: string | undefined) {
+    if (sectionId !== currentSectionId.current) {
+      currentSectionId.current = sectionId;
+      onSectionChange(sectionId);
+    }
+  }
+
   function handleScroll({nativeEvent: {contentOffset}}: NativeSyntheticEvent<NativeScrollEvent>) {
+    // A throttled event can arrive after the chapter has closed, with offset 0.
+    if (!scrollViewRef.current) {
+      return;
+    }
     setIsTitleInView(contentOffset.y < TITLE_HEIGHT);
     const [sectionId] =
       [...sectionOffsets.current]
         .filter(([, offset]) => offset <= contentOffset.y + READING_LINE)
         .sort(([, left], [, right]) => right - left)[0] ?? [];
-    if (sectionId !== currentSectionId.current) {
-      currentSectionId.current = sectionId;
-      onSectionChange(sectionId);
-    }
+    setCurrentSection(sectionId);
   }
 
   return {
@@ -58,6 +66,10 @@ export function useSectionScrolling({initialSectionId, onSectionChange}: Section
     isPositioned,
     isTitleInView,
     recordSectionOffset,
-    scrollToSection,
+    scrollToSection(sectionId: string) {
+      // Scroll events are throttled, so the reader may leave before one reports this section.
+      setCurrentSection(sectionId);
+      scrollWhenMeasured(sectionId);
+    },
   };
 }
