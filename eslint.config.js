@@ -30,7 +30,7 @@ const restrictImports = (files, ...patterns) => ({
 });
 
 module.exports = [
-  {ignores: ['server/', 'android/', 'ios/', '**/dist/', 'src/data/api/schema.d.ts']},
+  {ignores: ['server/', 'android/', 'ios/', '**/build/', '**/dist/', 'src/data/api/schema.d.ts']},
   // The Flow plugin does not support ESLint 9, and the project has no Flow code.
   ...reactNativeConfig.filter(config => !config.plugins?.['ft-flow']),
   {
