@@ -87,9 +87,11 @@ function expectConsistentScore(game: Game) {
 function expectAcknowledgedEndsOnce(game: Game, phones: SimulatedPhone[]) {
   const commands = phones.flatMap(phone => phone.acknowledgedCommands);
   const undoneIds = commands.flatMap(command => command.endClientId ?? []);
-  const enteredIds = new Set(
-    commands.filter(({type}) => type === 'end_entered').map(({clientId}) => clientId),
-  );
+  const enteredIds = new Set([
+    ...commands.filter(({type}) => type === 'end_entered').map(({clientId}) => clientId),
+    // Only the undo of a stored end is refused, so the refusal replaces a lost acknowledgement.
+    ...phones.flatMap(phone => phone.refusedCommands).flatMap(({endClientId}) => endClientId ?? []),
+  ]);
   const expectedIds = [...enteredIds].filter(id => !undoneIds.includes(id));
   expect(game.ends.map(end => end.clientId).sort()).toEqual(expectedIds.sort());
 }

@@ -13,6 +13,7 @@ type QueuedCommand = {type: string; clientId: string; endClientId?: string} & Re
 /** A client that follows the protocol: a queue, one command in flight, the highest revision, a reload per connect. */
 export class SimulatedPhone {
   readonly acknowledgedCommands: QueuedCommand[] = [];
+  readonly refusedCommands: QueuedCommand[] = [];
   readonly refusalReasons: unknown[] = [];
   readonly receivedGames: Game[] = [];
   private readonly sentCommands: QueuedCommand[] = [];
@@ -99,6 +100,7 @@ export class SimulatedPhone {
     connection.send(command);
     const reply = await connection.waitForMessage({clientId: command.clientId});
     if (reply.type === 'refused') {
+      this.refusedCommands.push(command);
       this.refusalReasons.push(reply.reason);
     } else {
       this.acknowledgedCommands.push(command);
