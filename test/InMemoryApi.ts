@@ -23,6 +23,8 @@ type Handler<Body> = (request: RecordedRequest) => Body | Promise<Body>;
 /** Answers requests with typed fixtures. A route without one answers 404. */
 export class InMemoryApi {
   readonly requests: RecordedRequest[] = [];
+  /** The server's time minus the phone's. */
+  clockOffsetMs = 0;
   private readonly routes: {method: string; path: string; handle: Handler<unknown>}[] = [];
 
   /** A later fixture for the same route replaces the earlier one. */
@@ -78,7 +80,7 @@ export class InMemoryApi {
       return {
         status: 200,
         statusText: 'OK',
-        headers: {},
+        headers: {date: new Date(Date.now() + this.clockOffsetMs).toUTCString()},
         config,
         data: await route.handle(request),
       };

@@ -145,3 +145,14 @@ test('a link opened while signed out continues after sign-in', async ({server, o
   await signUp(phone, server, 'sanne@example.com', 'Sanne Evers');
   await phone.expectText('Sarphatipark 1, 1073 CZ Amsterdam');
 });
+
+test('at 200% Dutch text, the empty map shows its whole action above the tab bar', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({
+    player: await createPlayer(server),
+    settings: {languageTag: 'nl-NL', fontScale: 2},
+  });
+  await expect(phone.getControl('Locatie registreren')).toBeInViewport({ratio: 1});
+});

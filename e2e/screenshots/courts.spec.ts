@@ -128,8 +128,8 @@ test('location with a long name, and a hidden one', async ({server, openPhone}) 
   await phone.expectText('no longer on the map');
   await captureScreen(phone, 'location-hidden');
   await phone.openLink(`carreau://locations/${crypto.randomUUID()}`);
-  await phone.expectText("That didn't load");
-  await captureScreen(phone, 'location-error');
+  await phone.expectText("This can't be opened");
+  await captureScreen(phone, 'location-missing');
 });
 
 test('check-in', async ({server, openPhone}) => {

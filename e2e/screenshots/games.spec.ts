@@ -80,6 +80,8 @@ test('lobby', async ({server, openPhone}) => {
   await captureScreen(phone, 'lobby-offline');
   await phone.updateSettings({isOnline: true});
   await phone.expectText('Anouk Visser');
+  // The app corrects the phone's clock by any response, so none may arrive after the jump.
+  await phone.page.route('**/api/**', () => {});
   await phone.page.clock.setFixedTime(Date.now() + HOUR_MS);
   await phone.expectText('Time is up');
   await captureScreen(phone, 'lobby-expired');

@@ -9,7 +9,7 @@ import type {SocialParamList} from './features/social';
 import type {StickersParamList} from './features/stickers';
 
 export type TabParamList = {
-  Map: undefined;
+  Map: {filter?: 'usesReservations'} | undefined;
   History: {segment?: 'games' | 'stats'} | undefined;
   Play: undefined;
   Buzz: {segment?: 'inbox' | 'friends' | 'groups'} | undefined;

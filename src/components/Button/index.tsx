@@ -5,6 +5,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {radius, useTheme} from 'theme';
 import {useStyles} from './styles';
+import {useLabelWrap} from './useLabelWrap';
 
 const CONTENT_COLORS = {
   primary: 'onFill',
@@ -44,6 +45,9 @@ export function Button({
   const {colors} = useTheme();
   const color = isDisabled ? 'textMuted' : CONTENT_COLORS[variant];
   const appearance = isDisabled && variant !== 'text' ? 'secondary' : variant;
+  const textVariant = isCompact || variant === 'text' ? 'bodyStrong' : 'button';
+  // A wrapped label fills the button, which would leave the icon alone at the edge.
+  const labelWrap = useLabelWrap(label, textVariant);
   return (
     <Touchable
       aria-label={accessibilityLabel}
@@ -61,12 +65,13 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && !labelWrap.hasWrapped && <Icon name={icon} size={20} color={color} />
       )}
       <Text
-        variant={isCompact || variant === 'text' ? 'bodyStrong' : 'button'}
+        variant={textVariant}
         color={color}
         align="center"
+        onLayout={icon && labelWrap.onLayout}
         style={styles.label}>
         {label}
       </Text>

@@ -5,9 +5,9 @@ import {ThrowIllustration} from 'components/Illustration';
 import {Text} from 'components/Text';
 import {useStyles} from './styles';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   title: string;
-  message: string;
+  message?: string;
   icon?: IconName;
   action?: ButtonProps;
   /** A smaller form, for use inside a card or sheet. */
@@ -37,9 +37,11 @@ export function EmptyState({
         style={styles.text}>
         {title}
       </Text>
-      <Text color="textMuted" align="center" style={styles.text}>
-        {message}
-      </Text>
+      {message !== undefined && (
+        <Text color="textMuted" align="center" style={styles.text}>
+          {message}
+        </Text>
+      )}
       {action && <Button isCompact={isCompact} style={styles.action} {...action} />}
     </View>
   );

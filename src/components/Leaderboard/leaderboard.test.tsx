@@ -74,6 +74,7 @@ test('a location without games has no boss yet', async () => {
 
 test('a failed load can be retried', async () => {
   const device = createDeviceAtCourt();
+  device.api.refuse('get', '/locations/{id}/leaderboard', 429, 'too_many_requests');
   await renderApp(device, SARPHATIPARK_LINK);
   await screen.findByText("That didn't load");
   device.api.respond('get', '/locations/{id}/leaderboard', {

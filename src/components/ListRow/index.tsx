@@ -7,7 +7,10 @@ import {useIsLargeText} from 'hooks/useIsLargeText';
 import type {ColorName} from 'theme';
 import {useStyles} from './styles';
 
-export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface ListRowProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'aria-label'
+> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;

@@ -2,9 +2,11 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {ListSkeleton} from 'components/Skeleton';
+import {isUnavailableError} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
+import {UnavailableState} from './UnavailableState';
 
 interface QueryStateProps<Data> {
   query: Pick<UseQueryResult<Data>, 'error' | 'isFetching'> & {
@@ -39,6 +41,15 @@ export function QueryState<Data>({
         icon="cloud-offline"
         title={t('common.offlineTitle')}
         message={t('common.offlineMessage')}
+      />
+    );
+  }
+  if (isUnavailableError(query.error)) {
+    return (
+      <UnavailableState
+        error={query.error}
+        isCompact={isCompact}
+        hasIllustration={hasIllustration}
       />
     );
   }

@@ -1,5 +1,6 @@
 import axios, {type AxiosAdapter} from 'axios';
 import {convertToApiError} from './apiError';
+import {calculateClockOffsetMs} from './clockOffset';
 import type {Method, PathWith, RequestOptions, ResponseBody} from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -36,6 +37,7 @@ export function createApiClient({baseUrl, adapter, token, onUnauthorized}: ApiCl
     timeout: REQUEST_TIMEOUT_MS,
     headers: {Authorization: token && `Bearer ${token}`},
   });
+  let clockOffsetMs = 0;
 
   function createRequestFunction<M extends Method>(method: M) {
     async function sendRequest(
@@ -47,7 +49,18 @@ export function createApiClient({baseUrl, adapter, token, onUnauthorized}: ApiCl
       );
       try {
         const headers = {'Idempotency-Key': idempotencyKey};
-        return (await http.request({method, url, params: query, data: body, headers, signal})).data;
+        const requestTime = Date.now();
+        const response = await http.request({
+          method,
+          url,
+          params: query,
+          data: body,
+          headers,
+          signal,
+        });
+        clockOffsetMs =
+          calculateClockOffsetMs(response.headers.date, requestTime, Date.now()) ?? clockOffsetMs;
+        return response.data;
       } catch (error) {
         const apiError = convertToApiError(error);
         if (apiError.status === 401) {
@@ -62,6 +75,8 @@ export function createApiClient({baseUrl, adapter, token, onUnauthorized}: ApiCl
   return {
     /** The underlying axios instance, for a request that needs response headers. */
     http,
+    /** The server's time minus the phone's, as of the last response. */
+    getClockOffsetMs: () => clockOffsetMs,
     get: createRequestFunction('get'),
     post: createRequestFunction('post'),
     put: createRequestFunction('put'),

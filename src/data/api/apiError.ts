@@ -31,6 +31,17 @@ export function convertToApiError(error: unknown): ApiError {
     : new ApiError(response.status, 'service_unavailable');
 }
 
+const UNAVAILABLE_STATUSES = [400, 403, 404];
+const UNAVAILABLE_CODES = ['not_found', 'location_hidden', 'invalid_request'];
+
+/** True when the requested resource is malformed, forbidden or gone, so that a retry cannot succeed. */
+export function isUnavailableError(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (UNAVAILABLE_STATUSES.includes(error.status) || UNAVAILABLE_CODES.includes(error.code))
+  );
+}
+
 export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }

@@ -2,7 +2,7 @@ import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {type Schemas, useApi} from 'data/api';
 import {useCreateMutation} from 'data/api/useCreateMutation';
-import {useNow} from 'hooks/useNow';
+import {useServerNow} from 'data/api/useServerNow';
 import type {PositionFix} from 'services';
 import {locationsKey} from './locations';
 import {persistedQueryOptions} from './queryClient';
@@ -15,7 +15,7 @@ const checkInKey = ['checkIn'];
 /** The player's check-in until it expires, also offline. */
 export function useActiveCheckIn() {
   const api = useApi();
-  const now = useNow(20_000);
+  const now = useServerNow(20_000);
   const {data} = useQuery({
     ...persistedQueryOptions,
     queryKey: checkInKey,

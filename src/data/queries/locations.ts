@@ -117,7 +117,11 @@ export function useSaveLocation(id?: string) {
   return useCreateMutation({
     create: (body: Schemas['LocationInput'], idempotencyKey) =>
       id
-        ? api.patch('/locations/{id}', {path: {id}, body})
+        ? // An imported location may have no postcode, and the API refuses an empty one.
+          api.patch('/locations/{id}', {
+            path: {id},
+            body: {...body, postcode: body.postcode || undefined},
+          })
         : api.post('/locations', {body, idempotencyKey}),
     onSuccess(location) {
       queryClient.setQueryData(getDetailKey(location.id), location);

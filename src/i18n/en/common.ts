@@ -44,6 +44,9 @@ export default {
   offlineTitle: "You're offline",
   offlineMessage: "This loads as soon as you're connected again.",
   errorTitle: "That didn't load",
+  unavailableTitle: "This can't be opened",
+  invalidLink: 'The link is incomplete. Ask for a new one.',
+  goBack: 'Go back',
   discard: {
     title: 'Discard your changes?',
     message: "What you entered hasn't been saved.",

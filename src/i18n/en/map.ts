@@ -48,7 +48,7 @@ export default {
     noResultsMessage: 'Check the spelling, or try a nearby town or a postcode.',
   },
   picker: {
-    placeholder: 'Court or club name',
+    placeholder: 'Court or club',
     own: 'Your locations',
     nearby: 'Nearby',
     hint: 'Type the name of a court or club.',

@@ -47,6 +47,9 @@ export default {
   offlineTitle: 'Vous êtes hors ligne',
   offlineMessage: 'Le contenu s’affichera dès le retour de la connexion.',
   errorTitle: 'Le chargement a échoué',
+  unavailableTitle: 'Impossible d’ouvrir cette page',
+  invalidLink: 'Le lien est incomplet. Demandez-en un nouveau.',
+  goBack: 'Revenir en arrière',
   discard: {
     title: 'Abandonner vos modifications ?',
     message: 'Votre saisie n’a pas été enregistrée.',

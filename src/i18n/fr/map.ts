@@ -51,7 +51,7 @@ export default {
     noResultsMessage: 'Vérifiez l’orthographe, ou essayez une commune voisine ou un code postal.',
   },
   picker: {
-    placeholder: 'Nom du terrain ou du club',
+    placeholder: 'Terrain ou club',
     own: 'Vos lieux',
     nearby: 'À proximité',
     hint: 'Saisissez le nom d’un terrain ou d’un club.',

@@ -47,6 +47,9 @@ export default {
   offlineTitle: 'Je bent offline',
   offlineMessage: 'Dit laadt zodra je weer verbinding hebt.',
   errorTitle: 'Laden is niet gelukt',
+  unavailableTitle: 'Dit kun je niet openen',
+  invalidLink: 'De link is niet compleet. Vraag om een nieuwe.',
+  goBack: 'Ga terug',
   discard: {
     title: 'Wijzigingen weggooien?',
     message: 'Wat je hebt ingevuld, is nog niet opgeslagen.',

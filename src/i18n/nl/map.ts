@@ -51,7 +51,7 @@ export default {
     noResultsMessage: 'Controleer de spelling, of probeer een plaats in de buurt of een postcode.',
   },
   picker: {
-    placeholder: 'Naam van baan of club',
+    placeholder: 'Baan of club',
     own: 'Jouw locaties',
     nearby: 'In de buurt',
     hint: 'Typ de naam van een baan of club.',

@@ -110,7 +110,7 @@ test('a Buzz in the inbox opens offline', async () => {
 
 test('a failed inbox loads on retry', async () => {
   const device = createSocialDevice();
-  device.api.refuse('get', '/inbox', 403, 'forbidden');
+  device.api.refuse('get', '/inbox', 429, 'too_many_requests');
   await openBuzzTab(device);
   await screen.findByText("That didn't load");
   device.api.respond('get', '/inbox', {items: [createReceivedBuzz()]});

@@ -66,7 +66,7 @@ describe('games', () => {
 
   test('a failed load can be retried', async () => {
     const device = createDeviceWithGames();
-    device.api.refuse('get', '/games', 400, 'invalid_request');
+    device.api.refuse('get', '/games', 429, 'too_many_requests');
     await openHistory(device);
     await screen.findByText("That didn't load");
     device.api.respond('get', '/games', {items: [createPastGame()]});

@@ -1,6 +1,7 @@
 import {Banner} from 'components/Banner';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
+import {UnavailableState} from 'components/QueryState/UnavailableState';
 import {Screen} from 'components/Screen';
 import {Skeleton, SkeletonBlock} from 'components/Skeleton';
 import {useTranslation} from 'i18n';
@@ -40,6 +41,7 @@ export function LobbyScene() {
           message={t('games.lobby.offline')}
         />
       )}
+      {status === 'unavailable' && <UnavailableState error={viewModel.joinError} />}
       {status === 'failed' && (
         <EmptyState
           icon="alert"

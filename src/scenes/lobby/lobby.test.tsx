@@ -103,6 +103,20 @@ test('an expired lobby offers a new one', async () => {
   expect(await screen.findByText('Court 2')).toBeOnTheScreen();
 });
 
+test("the countdown follows the server's clock when the phone's is an hour ahead", async () => {
+  const device = createSignedInDevice();
+  device.api.clockOffsetMs = -3_600_000;
+  const lobbyExpiresAt = new Date(Date.now() + device.api.clockOffsetMs + 290_000).toISOString();
+  await joinLobby({lobbyExpiresAt}, device);
+  expect(screen.getByText(/^4:\d\d left$/)).toBeOnTheScreen();
+});
+
+test('a court that no longer exists offers no retry', async () => {
+  await openLobby({type: 'refused', reason: 'not_found'});
+  await screen.findByText('This is no longer available.');
+  expect(screen.queryByRole('button', {name: 'Try again'})).toBeNull();
+});
+
 test('a full lobby is explained', async () => {
   await openLobby({type: 'refused', reason: 'lobby_full'});
   expect(await screen.findByText('This game already has six players.')).toBeOnTheScreen();

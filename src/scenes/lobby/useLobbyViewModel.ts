@@ -2,8 +2,9 @@ import {useIsFocused} from '@react-navigation/native';
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {useToast} from 'components/Toast';
-import {hasErrorCode} from 'data/api';
+import {hasErrorCode, isUnavailableError} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
+import {useServerNow} from 'data/api/useServerNow';
 import {useCurrentUser} from 'data/queries/currentUser';
 import {recordEndedGame, useCurrentReservation} from 'data/queries/games';
 import {useLiveGameState} from 'data/realtime/liveGame';
@@ -13,7 +14,6 @@ import type {Game} from 'data/realtime/liveGame/score';
 import {type LobbyCommand, sendLobbyCommand} from 'data/realtime/sendLobbyCommand';
 import {useIsSocketOpen, useSocket} from 'data/realtime/socket';
 import {useIsOnline} from 'hooks/useIsOnline';
-import {useNow} from 'hooks/useNow';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import type {Format, LobbyPlayer, Teams} from './teams';
 import {useLobbyMembership} from './useLobbyMembership';
@@ -32,7 +32,7 @@ export function useLobbyViewModel() {
   const isOnline = useIsOnline();
   const isSocketOpen = useIsSocketOpen();
   const isFocused = useIsFocused();
-  const now = useNow(1000);
+  const now = useServerNow(1000);
   const userId = useCurrentUser().id;
   const liveState = useLiveGameState();
   const activeGameId = getActiveGameId(liveState);
@@ -82,6 +82,9 @@ export function useLobbyViewModel() {
     if (!game && !isOnline) {
       return 'offline';
     }
+    if (!game && isUnavailableError(joinError)) {
+      return 'unavailable';
+    }
     if (!game) {
       return joinError ? 'failed' : 'joining';
     }
@@ -99,6 +102,7 @@ export function useLobbyViewModel() {
     isCreator: game?.createdBy === userId,
     isStarting: command.isPending && command.variables.type === 'start',
     reservation: useCurrentReservation(courtId).data,
+    joinError,
     joinErrorMessage: getErrorMessage(joinError),
     joinAgain,
     isAbandoning: hasQueuedAbandonment(liveState.queue) && !liveState.queue.hasConflict,

@@ -111,12 +111,37 @@ test('leaving a filled form asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('leaving after moving only the pin asks first', async () => {
+async function openEditForm(postcode = sarphatipark.postcode) {
   const device = createDeviceAtCourt();
-  device.api.respond('get', '/locations/{id}', {...sarphatipark, canEdit: true});
+  device.api.respond('get', '/locations/{id}', {...sarphatipark, postcode, canEdit: true});
+  device.api.respond('patch', '/locations/{id}', sarphatipark);
   await renderApp(device, SARPHATIPARK_LINK);
   await press('More options');
   await press('Edit location');
+  return device;
+}
+
+test.each([
+  ['1073', '1073'],
+  ['', undefined],
+])('the imported postcode "%s" does not block a correction', async (postcode, expectedPostcode) => {
+  const device = await openEditForm(postcode);
+  await press('Next: place the pin');
+  await press('Save location');
+  await screen.findByText('Changes saved');
+  const [{body}] = device.api.listRequests('patch', `/locations/${sarphatipark.id}`);
+  expect(body.postcode).toBe(expectedPostcode);
+});
+
+test('a changed postcode of an imported location needs its letters', async () => {
+  await openEditForm('1073');
+  await fill('Postcode', '1074');
+  await press('Next: place the pin');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/4 digits and 2 letters/);
+});
+
+test('leaving after moving only the pin asks first', async () => {
+  await openEditForm();
   await press('Next: place the pin');
   await placePin(FREE_POSITION);
   await press('Back');

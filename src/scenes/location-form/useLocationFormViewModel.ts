@@ -31,12 +31,18 @@ const EMPTY_DETAILS: Details = {
   isClub: false,
 };
 
-const schema = Joi.object({
-  name: createTextField(LOCATION_LIMITS.name),
-  address: createTextField(LOCATION_LIMITS.address),
-  postcode: postcodeField,
-  city: createTextField(LOCATION_LIMITS.city),
-});
+function createSchema(existing: Details | undefined) {
+  // An imported postcode may lack its letters or be empty, which must not block other corrections.
+  const unchangedPostcode =
+    existing &&
+    Joi.when('countryCode', {is: existing.countryCode, then: Joi.allow(existing.postcode)});
+  return Joi.object({
+    name: createTextField(LOCATION_LIMITS.name),
+    address: createTextField(LOCATION_LIMITS.address),
+    postcode: unchangedPostcode ? postcodeField.concat(unchangedPostcode) : postcodeField,
+    city: createTextField(LOCATION_LIMITS.city),
+  });
+}
 
 function pickDetails({
   name,
@@ -67,6 +73,7 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
   const pin = usePin(existing);
   const [step, setStep] = useState<'details' | 'pin'>('details');
   const [initialValues] = useState(() => pickDetails(existing ?? EMPTY_DETAILS));
+  const [schema] = useState(() => createSchema(existing));
 
   const form = useForm<Details>({
     initialValues,

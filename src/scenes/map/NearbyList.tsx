@@ -17,7 +17,9 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
   const styles = useStyles();
   const {t} = useTranslation();
   const {height} = useWindowDimensions();
-  const hasIllustration = !useIsLargeText() && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  // The resting sheet must show an empty state's action above the tab bar.
+  const isLargeText = useIsLargeText();
+  const hasIllustration = !isLargeText && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const {
     origin,
     nearbyQuery,
@@ -63,7 +65,7 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
                   isCompact
                   hasIllustration={hasIllustration}
                   title={t('map.emptyTitle')}
-                  message={t('map.emptyMessage')}
+                  message={isLargeText ? undefined : t('map.emptyMessage')}
                   action={{
                     label: t('map.register'),
                     icon: 'add',
@@ -82,7 +84,7 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
                   isCompact
                   hasIllustration={hasIllustration}
                   title={t('map.noMatchTitle')}
-                  message={t('map.noMatchMessage')}
+                  message={isLargeText ? undefined : t('map.noMatchMessage')}
                   action={{
                     label: t('map.clearFilters'),
                     variant: 'secondary',

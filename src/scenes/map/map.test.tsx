@@ -33,6 +33,16 @@ test('a filter narrows the request', async () => {
   await waitFor(() => expect(listNearbyQueries(device).at(-1)).toMatchObject({isClub: true}));
 });
 
+test('"Find a club" opens the map with the reservations filter', async () => {
+  const device = createDeviceAtCourt();
+  device.api.respond('get', '/reservations', {items: []});
+  await renderApp(device, 'carreau://reservations');
+  await press('Find a club');
+  expect(
+    await screen.findByRole('checkbox', {name: 'Reservations', checked: true}),
+  ).toBeOnTheScreen();
+});
+
 test('moving the map away lists the courts of that area', async () => {
   const device = await openMap();
   fireEvent(screen.getByTestId('map'), 'regionChange', {

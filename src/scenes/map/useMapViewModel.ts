@@ -3,7 +3,6 @@ import {useCallback, useEffect, useState} from 'react';
 import {useCheckInFlow} from 'components/CheckIn/useCheckInFlow';
 import {CHECK_IN_RANGE_METERS} from 'data/queries/checkIns';
 import {
-  type LocationFilters,
   type LocationSummary,
   PRESENCE_INTERVAL_MS,
   sortByDistance,
@@ -23,6 +22,7 @@ import {
   storedRecentSearches,
 } from './storedMapState';
 import {useMapCamera} from './useMapCamera';
+import {useMapFilters} from './useMapFilters';
 import {usePositionNotice} from './usePositionNotice';
 
 const MAX_RECENT_SEARCHES = 6;
@@ -42,7 +42,7 @@ export function useMapViewModel() {
   const {value: recentSearches = [], setValue: setRecentSearches} =
     useStoredState(storedRecentSearches);
   const {value: lastResults, setValue: setLastResults} = useStoredState(storedLastResults);
-  const [filters, setFilters] = useState<LocationFilters>({});
+  const mapFilters = useMapFilters();
   const [selectedLocation, setSelectedLocation] = useState<LocationSummary>();
   const [isSearching, setIsSearching] = useState(false);
   const mapCamera = useMapCamera({
@@ -52,7 +52,7 @@ export function useMapViewModel() {
   });
 
   const {origin} = mapCamera;
-  const hasFilters = Object.keys(filters).length > 0;
+  const {filters, hasFilters} = mapFilters;
   const isAwaitingPosition =
     position.fix === undefined && positionNotice === undefined && origin.kind === 'area';
   const nearbyQuery = useNearbyLocations(isAwaitingPosition ? undefined : origin, filters);
@@ -89,6 +89,7 @@ export function useMapViewModel() {
 
   return {
     ...mapCamera,
+    ...mapFilters,
     isOnline,
     tiles: useMapRetry(),
     position: position.fix,
@@ -114,14 +115,6 @@ export function useMapViewModel() {
       (origin.kind === 'area' ? locations : closeLocations)?.length === 0,
     checkInFlow,
     locationInRange: isAtNearestLocation ? nearestLocation : undefined,
-
-    filters,
-    hasFilters,
-    clearFilters: () => setFilters({}),
-    toggleFilter(name: keyof LocationFilters) {
-      const {[name]: isSet, ...otherFilters} = filters;
-      setFilters(isSet ? otherFilters : {...otherFilters, [name]: true});
-    },
 
     selectedLocation,
     selectPin: (location: LocationSummary) =>

@@ -62,7 +62,8 @@ export function MyReservationsScene() {
                 action={{
                   label: t('reservations.list.findClub'),
                   icon: 'map-outline',
-                  onPress: () => navigation.popTo('Tabs', {screen: 'Map'}),
+                  onPress: () =>
+                    navigation.popTo('Tabs', {screen: 'Map', params: {filter: 'usesReservations'}}),
                 }}
               />
             }

@@ -97,7 +97,7 @@ export function useReserveViewModel() {
     },
     closeSheet: () => setSheet(undefined),
     reserveSlot,
-    openMap: () => navigation.popTo('Tabs', {screen: 'Map'}),
+    openMap: () => navigation.popTo('Tabs', {screen: 'Map', params: {filter: 'usesReservations'}}),
     openOwnReservations: () => navigation.navigate('MyReservations'),
   };
 }

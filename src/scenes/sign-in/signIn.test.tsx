@@ -79,9 +79,15 @@ test('the hourly limit says how long to wait', async () => {
   expect(await screen.findByText(/Try again in 25 min/)).toBeOnTheScreen();
 });
 
-test('an incomplete address gets an error at the field', async () => {
+test.each([
+  'sanne@example',
+  'a..b@x.nl',
+  'sanne.@example.com',
+  'sanne@example..com',
+  'renée@example.be',
+])('the malformed address %s gets an error at the field', async email => {
   await renderApp(createDevice());
-  await fill('E-mail address', 'sanne@example');
+  await fill('E-mail address', email);
   await press('Send me a code');
   expect(await screen.findByRole('alert')).toHaveTextContent(/Enter an e-mail address/);
 });

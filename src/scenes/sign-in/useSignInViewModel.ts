@@ -11,11 +11,17 @@ import {useForm} from 'forms/useForm';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useStackNavigation} from 'navigation/hooks';
 
+/** The server's rule: the mailbox syntax of RFC 5321 without quoting or IP addresses. */
+const EMAIL_PATTERN =
+  /^(?=[^@]{1,64}@)[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d]([a-z\d-]{0,61}[a-z\d])?\.)+[a-z][a-z\d-]{0,61}[a-z\d]$/;
+const MAX_EMAIL_LENGTH = 254;
+
 const schema = Joi.object({
   email: Joi.string()
     .trim()
     .lowercase()
-    .pattern(/^[^\s@,;]+@[^\s@,;]+\.[^\s@,;.]{2,}$/, 'signIn.emailInvalid'),
+    .max(MAX_EMAIL_LENGTH)
+    .pattern(EMAIL_PATTERN, 'signIn.emailInvalid'),
 });
 
 export function useSignInViewModel() {
