@@ -1,4 +1,3 @@
-import {fileURLToPath} from 'node:url';
 import {AxeBuilder} from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 import {insertDemoData} from '../../server/dev/demo/index.ts';
@@ -11,9 +10,9 @@ import {
   pressButton,
   requestOperatorCode,
 } from '../support/backoffice.ts';
+import {OUTPUT_DIRECTORY} from '../support/captureScreen.ts';
 import {expect, test} from '../support/fixtures.ts';
 
-const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const VARIANTS = [
   {name: 'narrow', colorScheme: 'light', viewport: {width: 360, height: 740}},
   {name: 'wide', colorScheme: 'dark', viewport: {width: 1280, height: 800}},

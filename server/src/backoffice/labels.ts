@@ -1,22 +1,36 @@
 import type {RowOutcome} from '../modules/locationImport/service.ts';
 import type {AuditAction} from '../modules/operators/auditService.ts';
 
-/** `label` is both the audit log's text and the confirmation after the change. `subjectPath` precedes the subject's id. */
-export const AUDIT_ACTIONS: Record<AuditAction, {label: string; subjectPath?: string}> = {
-  sticker_request_shipped: {label: 'Sticker request shipped', subjectPath: '/sticker-requests/'},
-  sticker_request_delivered: {
-    label: 'Sticker request delivered',
-    subjectPath: '/sticker-requests/',
-  },
-  sticker_unlinked: {label: 'Sticker unlinked', subjectPath: '/stickers?search='},
-  location_edited: {label: 'Location edited', subjectPath: '/locations/'},
-  location_hidden: {label: 'Location hidden', subjectPath: '/locations/'},
-  location_restored: {label: 'Location restored', subjectPath: '/locations/'},
-  report_resolved: {label: 'Report resolved', subjectPath: '/reports?status=resolved&search='},
-  locations_imported: {label: 'Locations imported'},
-  club_access_granted: {label: 'Club access granted'},
-  club_access_refused: {label: 'Club access refused'},
-  club_access_revoked: {label: 'Club access revoked'},
+/** Each label is both the audit log's text and the confirmation after the change. */
+export const AUDIT_ACTIONS: Record<AuditAction, string> = {
+  sticker_request_shipped: 'Sticker request shipped',
+  sticker_request_delivered: 'Sticker request delivered',
+  sticker_unlinked: 'Sticker unlinked',
+  location_edited: 'Location edited',
+  location_hidden: 'Location hidden',
+  location_restored: 'Location restored',
+  report_resolved: 'Report resolved',
+  locations_imported: 'Locations imported',
+  club_access_granted: 'Club access granted',
+  club_access_refused: 'Club access refused',
+  club_access_revoked: 'Club access revoked',
+};
+
+/** The location fields whose names are not plain words. */
+export const LOCATION_FIELDS: Record<string, string> = {
+  countryCode: 'country',
+  lat: 'latitude',
+  lon: 'longitude',
+  courtCount: 'courts',
+  isClub: 'club',
+};
+
+/** The error page's text by problem code, where the problem's own message is written for developers. */
+export const REFUSALS: Record<string, string> = {
+  not_found: 'This page or item does not exist, or was removed a moment ago',
+  request_status_changed: 'This request is at another step now. Open it again to see its status',
+  access_request_closed: 'This request has already been answered',
+  location_hidden: 'This location is hidden. Restore it first, under Locations',
 };
 
 export const REPORT_REASONS = {
@@ -50,3 +64,7 @@ export const SECTIONS = {
   import: 'Import',
   'audit-log': 'Audit log',
 };
+
+export function formatCount(count: number, noun: string): string {
+  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+}

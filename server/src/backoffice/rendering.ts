@@ -4,6 +4,7 @@ import {inLocalTime} from '../clock.ts';
 import {formatCourtName} from '../modules/locations/courtName.ts';
 import {formatCode} from '../modules/stickers/code.ts';
 import {renderTemplate} from '../templates.ts';
+import {describeAuditEntry} from './describeAuditEntry.ts';
 import * as labels from './labels.ts';
 
 export const BASE_PATH = '/backoffice';
@@ -14,8 +15,8 @@ const helpers = {
   formatDate: (date: Date | string) => format(date, 'EEE d MMM yyyy', {in: inLocalTime}),
   formatTime: (time: Date | string) => format(time, 'd MMM yyyy, HH:mm', {in: inLocalTime}),
   formatCourt: (label: string) => formatCourtName(label, 'Court'),
-  formatCount: (count: number, noun: string) =>
-    `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`,
+  formatCount: labels.formatCount,
+  describeAuditEntry,
 };
 
 /** Renders templates/backoffice/`name`.eta with `data`, the response's locals and the helpers. */
@@ -43,7 +44,7 @@ export function renderPage(response: Response, name: string, data: object = {}):
       section: url.pathname.split('/')[2] ?? '',
       confirmation: Object.entries(labels.AUDIT_ACTIONS).find(
         ([action]) => action === completedAction,
-      )?.[1].label,
+      )?.[1],
       values: {},
       errors: {},
       ...data,

@@ -10,12 +10,13 @@ const server = await useTestServer();
 
 async function createScenario() {
   const player = await createPlayer(server);
-  const {id} = await insertAccessRequest(server, {
+  const {id, locationId} = await insertAccessRequest(server, {
     userId: player.id,
     locationId: (await createLocation(server)).id,
   });
   return {
     player,
+    locationId,
     operator: await signInOperator(server),
     requestPath: `/club-access/requests/${id}`,
   };
@@ -48,4 +49,20 @@ test('the audit entry holds the id of the player, and not their name or address'
   await operator.submit(`${requestPath}/grant`);
   const [{detail}] = await server.database.select().from(auditEntries);
   expect(detail).toMatch(new RegExp(`^Player ${player.id}, club [\\da-f-]{36}$`));
+});
+
+test('a request names the board that the player would join', async () => {
+  const {operator, requestPath, locationId} = await createScenario();
+  await operator.submit(`${requestPath}/grant`);
+  const applicant = await createPlayer(server, {displayName: 'Piet Jansen'});
+  await insertAccessRequest(server, {userId: applicant.id, locationId});
+  expect((await operator.get('/club-access')).text).toContain('Has a board</span> Sanne Evers');
+});
+
+test('a second grant says that the request was answered', async () => {
+  const {operator, requestPath} = await createScenario();
+  await operator.submit(`${requestPath}/grant`);
+  expect((await operator.submit(`${requestPath}/grant`)).text).toContain(
+    'This request has already been answered.',
+  );
 });

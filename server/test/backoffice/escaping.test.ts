@@ -1,9 +1,11 @@
 import {expect, test} from 'vitest';
+import {auditEntries} from '../../src/modules/operators/tables.ts';
 import {reports} from '../../src/modules/reports/tables.ts';
 import {signInOperator} from '../support/backofficeClient.ts';
 import {createLocation, createPlayer} from '../support/factories.ts';
 import {insertAccessRequest} from '../support/reservationFactories.ts';
 import {createSticker, createStickerRequest} from '../support/stickerFactories.ts';
+import {OPERATOR_EMAIL} from '../support/testServer.ts';
 import {useTestServer} from '../support/useTestServer.ts';
 
 const server = await useTestServer();
@@ -31,6 +33,12 @@ async function insertTextEverywhere(text: string): Promise<string[]> {
     comment: text,
     createdAt: server.clock.now(),
   });
+  await server.database.insert(auditEntries).values({
+    operatorEmail: OPERATOR_EMAIL,
+    action: 'location_restored',
+    subjectId: location.id,
+    createdAt: server.clock.now(),
+  });
   return [
     '/',
     '/sticker-requests',
@@ -40,6 +48,7 @@ async function insertTextEverywhere(text: string): Promise<string[]> {
     `/locations/${location.id}`,
     '/reports',
     '/club-access',
+    '/audit-log',
     `/audit-log?search=${encodeURIComponent(text)}`,
   ];
 }

@@ -23,7 +23,7 @@ async function uploadFile(content: Buffer | string, fields: Record<string, strin
     content,
   );
   const confirmPath = /\/import\/[\w-]+\/confirm/.exec(response.text)?.[0];
-  return {response, confirmImport: () => operator.submit(confirmPath)};
+  return {operator, response, confirmImport: () => operator.submit(confirmPath)};
 }
 
 test("the preview shows each row's outcome and saves nothing", async () => {
@@ -46,7 +46,7 @@ test('confirming saves the locations with their credit, and an audit entry', asy
     Array(2).fill({sourceCredit: 'City of Ghent'}),
   );
   expect(await server.database.select().from(auditEntries)).toMatchObject([
-    {detail: '2 created, 1 merged, 0 duplicate, 0 skipped, 1 invalid'},
+    {subjectId: 'courts.csv', detail: '2 created, 1 merged, 0 duplicate, 0 skipped, 1 invalid'},
   ]);
 });
 
@@ -83,4 +83,17 @@ test('an unconfirmed upload is deleted after two hours', async () => {
   server.clock.advance({hours: 2});
   await deleteExpiredUploads(server.context);
   expect(await server.database.$count(importUploads)).toBe(0);
+});
+
+test('a second confirmation returns to the form with the cause', async () => {
+  const {confirmImport} = await uploadFile(CSV);
+  await confirmImport();
+  expect((await confirmImport()).text).toMatch(/type="file".*This upload was already imported/s);
+});
+
+test('Overview offers the import until the map has a location', async () => {
+  const {operator, confirmImport} = await uploadFile(CSV);
+  expect((await operator.get('/')).text).toContain('The map is still empty');
+  await confirmImport();
+  expect((await operator.get('/')).text).not.toContain('The map is still empty');
 });

@@ -23,7 +23,19 @@ interface AccessRow {
   city: string;
 }
 
+/** A grant adds the player to the location's existing board, so each request lists that board. */
+async function listOpenRequests(executor: Executor) {
+  const members = await listBoardMembers(executor);
+  return (await listAccessRequests(executor, {status: 'open'})).map(request => ({
+    ...request,
+    boardMembers: members.filter(({locationId}) => locationId === request.locationId),
+  }));
+}
+
 function listTabRows(executor: Executor, status: (typeof TABS)[number]): Promise<AccessRow[]> {
+  if (status === 'open') {
+    return listOpenRequests(executor);
+  }
   return status === 'granted' ? listBoardMembers(executor) : listAccessRequests(executor, {status});
 }
 

@@ -1,4 +1,4 @@
-import {type RequestHandler, type Response, Router} from 'express';
+import {type ErrorRequestHandler, type RequestHandler, type Response, Router} from 'express';
 import multer from 'multer';
 import type {Context} from '../../context.ts';
 import {filterListing} from '../../db/listing.ts';
@@ -42,6 +42,15 @@ export const parseImportForm: RequestHandler = (request, response, next) => {
       renderFormErrors(response, 400, {file: 'The upload failed. Choose the file again.'});
     }
   });
+};
+
+/** An upload that was imported or has expired leads back to the form. */
+const showExpiredUpload: ErrorRequestHandler = (error, _request, response, next) => {
+  if (error instanceof ProblemError && error.code === 'not_found') {
+    renderFormErrors(response, 404, {file: error.message});
+  } else {
+    next(error);
+  }
 };
 
 export function createImportRouter(context: Context): Router {
@@ -101,17 +110,20 @@ export function createImportRouter(context: Context): Router {
     }
   });
 
-  router.post('/import/:id/confirm', (request, response) => {
+  router.post('/import/:id/confirm', async (request, response) => {
     const id = parseId(request.params.id);
-    return commitChange(context, response, {
+    const {fileName} = await getUpload(context, id);
+    await commitChange(context, response, {
       action: 'locations_imported',
-      subjectId: id,
+      subjectId: fileName,
       apply: async transaction =>
         importLocations(transaction, await consumeUpload(context, transaction, id), clock.now()),
       describe: formatImportCounts,
       nextPath: '/locations',
     });
   });
+
+  router.use('/import/:id', showExpiredUpload);
 
   return router;
 }

@@ -2,7 +2,7 @@ import type {Context} from '../../context.ts';
 import type {Transaction} from '../../db/database.ts';
 import {insertEntry} from './auditQueries.ts';
 
-export {searchEntries as searchAuditEntries} from './auditQueries.ts';
+export {type NamedAuditEntry, searchEntries as searchAuditEntries} from './auditQueries.ts';
 
 export type AuditAction =
   | 'sticker_request_shipped'
