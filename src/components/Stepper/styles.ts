@@ -11,6 +11,6 @@ export const useStyles = createStylesHook(() => ({
     paddingVertical: spacing.md,
   },
   label: {flexShrink: 1},
-  controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
-  value: {minWidth: 44},
+  controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  value: {minWidth: 32},
 }));

@@ -16,6 +16,7 @@ export default {
       detail: 'You only do this once',
     },
   },
+  alreadyHaveOne: 'I already have a sticker',
   scanSticker: 'Scan a sticker',
   scanHint: 'Link it to its court',
   ownRequests: 'Your requests',

@@ -19,6 +19,7 @@ export default {
       detail: 'Une seule fois suffit',
     },
   },
+  alreadyHaveOne: 'J’ai déjà un autocollant',
   scanSticker: 'Scanner un autocollant',
   scanHint: 'Associez-le à son terrain',
   ownRequests: 'Vos demandes',

@@ -19,6 +19,7 @@ export default {
       detail: 'Dat hoeft maar één keer',
     },
   },
+  alreadyHaveOne: 'Ik heb al een sticker',
   scanSticker: 'Scan een sticker',
   scanHint: 'Koppel hem aan een baan',
   ownRequests: 'Je aanvragen',

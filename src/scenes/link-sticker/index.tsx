@@ -45,6 +45,13 @@ export function LinkStickerScene() {
     <Screen
       header={
         <Header title={t('stickers.link.title')} detail={t('location.form.step', {step: 1})} />
+      }
+      footer={
+        <Button
+          variant="text"
+          label={t('stickers.link.register')}
+          onPress={viewModel.registerLocation}
+        />
       }>
       <View style={styles.question}>
         <Badge icon="qr-code" label={viewModel.printedCode} />
@@ -53,11 +60,6 @@ export function LinkStickerScene() {
         </Text>
       </View>
       <LocationPicker onSelect={viewModel.selectLocation} />
-      <Button
-        variant="text"
-        label={t('stickers.link.register')}
-        onPress={viewModel.registerLocation}
-      />
     </Screen>
   );
 }

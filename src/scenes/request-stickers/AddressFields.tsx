@@ -6,6 +6,7 @@ import type {Schemas} from 'data/api';
 import type {Form} from 'forms/useForm';
 import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
+import {splitAddressLine} from './splitAddressLine';
 import {useStyles} from './styles';
 
 function createNextKeyProps(nextInput: RefObject<TextInput | null>) {
@@ -27,6 +28,13 @@ export function AddressFields({form}: {form: Form<Schemas['NewStickerRequest']>}
   const cityInput = useRef<TextInput>(null);
   const isDutch = form.values.countryCode === 'NL';
   const isStacked = isLargeText || (['houseNumber', 'postcode'] as const).some(form.getFieldError);
+
+  /** Autofill and pasting put the street and the house number into the empty street field at once. */
+  function changeStreet(street: string) {
+    const isEmpty = form.values.street === '' && form.values.houseNumber === '';
+    form.setValues((isEmpty && splitAddressLine(street)) || {street});
+  }
+
   return (
     <>
       <SegmentedControl
@@ -52,6 +60,7 @@ export function AddressFields({form}: {form: Form<Schemas['NewStickerRequest']>}
         autoCapitalize="words"
         {...createNextKeyProps(houseNumberInput)}
         {...form.getFieldProps('street')}
+        onChangeText={changeStreet}
       />
       <View style={isStacked ? styles.stackedFields : styles.adjacentFields}>
         <TextField

@@ -58,3 +58,12 @@ test('leaving with typed text asks first', async () => {
   await press('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('an autofilled address line fills the street and the house number', async () => {
+  await openForm();
+  await fill('Street', '');
+  await fill('House number', '');
+  await fill('Street', 'Amsteldijk 7-B');
+  expect(screen.getByLabelText('Street')).toHaveDisplayValue('Amsteldijk');
+  expect(screen.getByLabelText('House number')).toHaveDisplayValue('7-B');
+});

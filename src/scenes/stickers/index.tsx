@@ -57,11 +57,16 @@ export function StickersScene() {
       onRefresh={query.refetch}
       footer={
         query.data && (
-          <Button
-            label={t('stickers.request.title')}
-            isDisabled={nextRequestAt !== undefined}
-            onPress={requestStickers}
-          />
+          <>
+            <Button
+              label={t('stickers.request.title')}
+              isDisabled={nextRequestAt !== undefined}
+              onPress={requestStickers}
+            />
+            {query.data.items.length === 0 && (
+              <Button variant="text" label={t('stickers.alreadyHaveOne')} onPress={openScanner} />
+            )}
+          </>
         )
       }>
       <StickerLimitBanner nextRequestAt={nextRequestAt} />

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import type {Schemas} from 'data/api';
 import {stickerRequest} from '../../../test/fixtures/stickers';
-import {createSignedInDevice, renderApp} from '../../../test/renderApp';
+import {createSignedInDevice, press, renderApp} from '../../../test/renderApp';
 
 async function openStickers(list: Partial<Schemas['StickerRequestList']>) {
   const device = createSignedInDevice();
@@ -25,4 +25,10 @@ test('at the limit, the screen says when the next request is possible', async ()
   await openStickers({items: [stickerRequest], nextRequestAt: '2100-06-11T10:00:00.000Z'});
   expect(await screen.findByText(/request again from 11 June/)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Request stickers'})).toBeDisabled();
+});
+
+test('a player without requests can go and scan a sticker', async () => {
+  await openStickers({items: []});
+  await press('I already have a sticker');
+  expect(await screen.findByRole('heading', {name: 'Play'})).toBeOnTheScreen();
 });
