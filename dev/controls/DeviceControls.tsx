@@ -2,6 +2,7 @@ import {useEffect, useReducer} from 'react';
 import type {Device, DeviceSettings} from '../device';
 
 const PERMISSION_SETTINGS = ['granted', 'askThenGrant', 'askThenDeny', 'denied', 'blocked'];
+const LANGUAGE_TAGS = ['en-GB', 'nl-NL', 'nl-BE', 'fr-BE'];
 
 type SettingName = keyof DeviceSettings;
 
@@ -72,6 +73,9 @@ export function DeviceControls({device}: {device: Device}) {
         {renderSelect('Location permission', 'locationPermission', PERMISSION_SETTINGS)}
         {renderSelect('Camera permission', 'cameraPermission', PERMISSION_SETTINGS)}
         {renderSelect('Notifications', 'notificationsPermission', PERMISSION_SETTINGS)}
+        {renderSelect('Language', 'languageTag', [
+          ...new Set([navigator.language, ...LANGUAGE_TAGS]),
+        ])}
         {renderNumber('Text size', 'fontScale', 0.25)}
         {renderEventForm('Scan a code', 'scan', 'QR content')}
         {renderEventForm('Open a link', 'url', 'carreau://…')}
