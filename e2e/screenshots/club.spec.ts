@@ -63,6 +63,7 @@ test('club set-up', async ({server, openPhone}) => {
   await captureScreen(phone, 'club-setup-courts');
   await phone.press('Next');
   await phone.press('Add hours');
+  await phone.press('More: Slot length');
   await captureScreen(phone, 'club-setup-hours');
   await phone.press('Next');
   await captureScreen(phone, 'club-setup-review');
@@ -85,6 +86,9 @@ test('club day view', async ({server, openPhone}) => {
   await phone.press('Day view');
   await phone.expectText('Anouk Visser');
   await captureScreen(phone, 'club-day');
+  await phone.press('By time', 'tab');
+  await captureScreen(phone, 'club-day-list');
+  await phone.press('By court', 'tab');
   await phone.updateSettings({isOnline: false});
   await captureScreen(phone, 'club-day-offline');
   await phone.updateSettings({isOnline: true});

@@ -18,6 +18,7 @@ export default {
     clubs: 'Your clubs',
     requests: 'Your requests',
     needsSetup: 'Ready to set up',
+    reviewHint: "We'll e-mail you our answer. You don't need to do anything else.",
     status: {
       open: 'Being reviewed',
       granted: 'Granted',
@@ -45,6 +46,7 @@ export default {
     stillToPlay: 'Still to play',
     manage: 'Manage',
     courts: '{{reservable}} of {{total}} reservable',
+    noOpenDays: 'No hours yet',
     openDays: {
       one: 'Open {{count}} day a week',
       other: 'Open {{count}} days a week',
@@ -62,6 +64,9 @@ export default {
     title: 'Day view',
     blocked: 'Blocked',
     offline: "You're offline. New reservations may be missing.",
+    layouts: {grid: 'By court', list: 'By time'},
+    emptyTitle: 'No reservations',
+    emptyMessage: 'Nobody has reserved a court on this day.',
     closedMessage: 'There are no opening hours and no reservations on this day.',
   },
   courts: {
@@ -87,6 +92,11 @@ export default {
     copyTitle: 'Copy {{day}} to',
     copyConfirm: 'Copy',
     allDays: 'All days',
+    slotCount: {
+      one: '{{count}} slot',
+      other: '{{count}} slots',
+    },
+    remainder: '{{range}} is too short for another',
     problems: {
       reversed: 'Closing time must be after opening time.',
       overlap: 'These hours overlap.',

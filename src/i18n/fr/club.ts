@@ -21,6 +21,7 @@ export default {
     clubs: 'Vos clubs',
     requests: 'Vos demandes',
     needsSetup: 'Prêt à configurer',
+    reviewHint: 'Vous recevrez notre réponse par e-mail. Vous n’avez rien d’autre à faire.',
     status: {
       open: 'En cours d’examen',
       granted: 'Accordée',
@@ -48,6 +49,7 @@ export default {
     stillToPlay: 'Encore à jouer',
     manage: 'Gérer',
     courts: 'Réservables : {{reservable}} sur {{total}}',
+    noOpenDays: 'Pas encore d’horaires',
     openDays: {
       one: 'Ouvert {{count}} jour par semaine',
       other: 'Ouvert {{count}} jours par semaine',
@@ -65,6 +67,9 @@ export default {
     title: 'Planning du jour',
     blocked: 'Bloqué',
     offline: 'Vous êtes hors ligne. Des réservations peuvent manquer.',
+    layouts: {grid: 'Par terrain', list: 'Par heure'},
+    emptyTitle: 'Aucune réservation',
+    emptyMessage: 'Personne n’a réservé de terrain ce jour-là.',
     closedMessage: 'Il n’y a ni horaires ni réservations ce jour-là.',
   },
   courts: {
@@ -90,6 +95,11 @@ export default {
     copyTitle: 'Copier le {{day}} vers',
     copyConfirm: 'Copier',
     allDays: 'Tous les jours',
+    slotCount: {
+      one: '{{count}} créneau',
+      other: '{{count}} créneaux',
+    },
+    remainder: '{{range}} reste inutilisé',
     problems: {
       reversed: 'La fermeture doit suivre l’ouverture.',
       overlap: 'Ces plages se chevauchent.',

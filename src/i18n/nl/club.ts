@@ -21,6 +21,7 @@ export default {
     clubs: 'Jouw clubs',
     requests: 'Jouw aanvragen',
     needsSetup: 'Klaar om in te stellen',
+    reviewHint: 'We mailen je het antwoord. Je hoeft verder niets te doen.',
     status: {
       open: 'In behandeling',
       granted: 'Toegekend',
@@ -48,6 +49,7 @@ export default {
     stillToPlay: 'Nog te spelen',
     manage: 'Beheer',
     courts: '{{reservable}} van {{total}} te reserveren',
+    noOpenDays: 'Nog geen tijden',
     openDays: {
       one: '{{count}} dag per week open',
       other: '{{count}} dagen per week open',
@@ -65,6 +67,9 @@ export default {
     title: 'Dagoverzicht',
     blocked: 'Geblokkeerd',
     offline: 'Je bent offline. Nieuwe reserveringen kunnen ontbreken.',
+    layouts: {grid: 'Per baan', list: 'Per tijdstip'},
+    emptyTitle: 'Geen reserveringen',
+    emptyMessage: 'Op deze dag heeft niemand een baan gereserveerd.',
     closedMessage: 'Op deze dag zijn er geen openingstijden en geen reserveringen.',
   },
   courts: {
@@ -72,7 +77,7 @@ export default {
     add: 'Baan toevoegen',
     label: 'Nummer of naam',
     reservable: 'Te reserveren',
-    reservableHint: 'Zet uit om de baan vrij te houden.',
+    reservableHint: 'Zet dit uit als iedereen hier zonder reservering mag spelen.',
     freePlay: 'Vrij spelen',
     archived: 'Gearchiveerd',
     archive: 'Deze baan archiveren',
@@ -90,6 +95,11 @@ export default {
     copyTitle: 'Kopieer {{day}} naar',
     copyConfirm: 'Kopiëren',
     allDays: 'Alle dagen',
+    slotCount: {
+      one: '{{count}} tijdvak',
+      other: '{{count}} tijdvakken',
+    },
+    remainder: '{{range}} blijft ongebruikt',
     problems: {
       reversed: 'De sluitingstijd moet na de openingstijd liggen.',
       overlap: 'Deze tijden overlappen.',
@@ -137,7 +147,7 @@ export default {
     },
     next: 'Volgende',
     switchOn: 'Reserveren aanzetten',
-    later: 'Alleen opslaan',
+    later: 'Opslaan, nog niet aanzetten',
   },
   affected: {
     title: {

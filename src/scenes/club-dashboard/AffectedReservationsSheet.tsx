@@ -1,10 +1,8 @@
 import Joi from 'joi';
-import {Avatar} from 'components/Avatar';
 import {ErrorBanner} from 'components/Banner';
 import {ListCard} from 'components/Card';
 import {ChoiceRow} from 'components/ChoiceRow';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
 import {TextField} from 'components/TextField';
 import {type AffectedReservations, CANCELLATION_REASON_LIMITS} from 'data/queries/clubs';
@@ -12,6 +10,7 @@ import {createTextField} from 'forms/fields';
 import {useForm} from 'forms/useForm';
 import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
 import {useTranslation} from 'i18n';
+import {ReservationRow} from './ReservationRow';
 import type {ScheduleChangeState} from './useScheduleChange';
 
 const ACTIONS = ['keep', 'cancel'] as const;
@@ -28,7 +27,7 @@ export function AffectedReservationsSheet({
   affected: {fingerprint, reservationCount, reservations},
   change,
 }: AffectedReservationsSheetProps) {
-  const {t, formatCourtLabel} = useTranslation();
+  const {t} = useTranslation();
   const formatLocalDate = useLocalDateFormat();
   const form = useForm<{action: (typeof ACTIONS)[number]; reason: string}>({
     initialValues: {action: 'keep', reason: ''},
@@ -70,12 +69,11 @@ export function AffectedReservationsSheet({
         />
       )}
       <ListCard>
-        {reservations.map(({id, displayName, date, startTime, courtLabel}) => (
-          <ListRow
-            key={id}
-            leading={<Avatar name={displayName} />}
-            title={displayName ?? t('common.formerPlayer')}
-            subtitle={`${formatLocalDate(date, 'short')} ${startTime} · ${formatCourtLabel(courtLabel)}`}
+        {reservations.map(reservation => (
+          <ReservationRow
+            key={reservation.id}
+            reservation={reservation}
+            timeText={`${formatLocalDate(reservation.date, 'short')} ${reservation.startTime}`}
           />
         ))}
       </ListCard>

@@ -7,7 +7,11 @@ import {useClubDay} from 'data/queries/clubs';
 import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
+import {sortByStartTime} from './clubFigures';
+import {ReservationRow} from './ReservationRow';
 import {useStyles} from './styles';
+
+const LISTED_RESERVATION_COUNT = 3;
 
 export function TodayCard({club}: {club: Schemas['Club']}) {
   const styles = useStyles();
@@ -15,12 +19,11 @@ export function TodayCard({club}: {club: Schemas['Club']}) {
   const navigation = useStackNavigation();
   const formatLocalDate = useLocalDateFormat();
   const reservations = useClubDay(club.id, club.today).data?.reservations;
+  const remaining = reservations?.filter(({hasEnded}) => !hasEnded);
+  const nextReservations = sortByStartTime(remaining ?? []).slice(0, LISTED_RESERVATION_COUNT);
   const figures = [
     {label: t('club.overview.bookedToday'), value: reservations?.length},
-    {
-      label: t('club.overview.stillToPlay'),
-      value: reservations?.filter(({hasEnded}) => !hasEnded).length,
-    },
+    {label: t('club.overview.stillToPlay'), value: remaining?.length},
   ];
   return (
     <Card>
@@ -37,6 +40,9 @@ export function TodayCard({club}: {club: Schemas['Club']}) {
           </View>
         ))}
       </View>
+      {nextReservations.map(reservation => (
+        <ReservationRow key={reservation.id} reservation={reservation} style={styles.nextRow} />
+      ))}
       <Button
         icon="calendar"
         label={t('club.day.title')}

@@ -1,6 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
-import {club, clubReservation, openClubPage, WEDNESDAY} from '../../../test/fixtures/reservations';
+import {
+  club,
+  clubReservation,
+  openClubPage,
+  slot,
+  WEDNESDAY,
+} from '../../../test/fixtures/reservations';
 import {fill, press} from '../../../test/renderApp';
 
 const CLUB_URL = `/clubs/${club.id}`;
@@ -103,4 +109,61 @@ test('leaving the set-up asks before changed hours are discarded', async () => {
   await screen.findByText('Step 1 of 3');
   await press('Back');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test("the dashboard names today's next players", async () => {
+  await openClubPage(/Settings/);
+  await press('Back');
+  expect(await screen.findByText('Anouk Visser')).toBeOnTheScreen();
+});
+
+test('the day view lists the reservations of all courts by time', async () => {
+  const device = await openClubPage('Day view');
+  const earlier = {...clubReservation, id: 'earlier', courtLabel: '9', startTime: '18:00'};
+  device.api.respond('get', '/clubs/{id}/day', {
+    date: '2027-05-13',
+    slots: [],
+    courts: [],
+    reservations: [clubReservation, earlier],
+  });
+  await press('By time', 'tab');
+  await press(/^Thursday 13 May/, 'tab');
+  await screen.findByText(/Court 9/);
+  const [firstRow] = screen.getAllByRole('button', {name: /Anouk Visser/});
+  expect(firstRow).toHaveTextContent(/18:00–20:00 · Court 9/);
+});
+
+test('opening hours say which part is too short for a slot', async () => {
+  await openClubPage(/Opening hours/);
+  await press('More: Slot length');
+  expect(
+    await screen.findByText('6 slots · 20:30–21:00 is too short for another'),
+  ).toBeOnTheScreen();
+});
+
+test('the set-up review says when no hours are set', async () => {
+  await openClubPage('Set up your club', {needsSetup: true, openingSlots: []});
+  await press('Next');
+  await screen.findByText('Step 2 of 3');
+  await press('Next');
+  expect(await screen.findByText('No hours yet')).toBeOnTheScreen();
+});
+
+test('a court typed as "Baan 5" is saved as its number', async () => {
+  const device = await openClubPage(/^Courts/);
+  device.api.respond('post', '/clubs/{id}/courts', club);
+  await press('Add a court');
+  await fill('Number or name', 'Baan 5 ');
+  await press('Save');
+  await screen.findByText('Saved');
+  expect(device.api.listRequests('post', `${CLUB_URL}/courts`)[0].body).toMatchObject({label: '5'});
+});
+
+test('an open day without reservations says so in the list', async () => {
+  const device = await openClubPage('Day view');
+  const day = {date: '2027-05-13', slots: [slot], courts: [], reservations: []};
+  device.api.respond('get', '/clubs/{id}/day', day);
+  await press('By time', 'tab');
+  await press(/^Thursday 13 May/, 'tab');
+  expect(await screen.findByText('No reservations')).toBeOnTheScreen();
 });

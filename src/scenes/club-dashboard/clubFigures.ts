@@ -1,4 +1,5 @@
 import type {Schemas} from 'data/api';
+import {parseTime} from './timeOfDay';
 
 export function listActiveCourts(club: Schemas['Club']): Schemas['ClubCourt'][] {
   return club.courts.filter(court => !court.isArchived);
@@ -9,6 +10,8 @@ export function countCourts(club: Schemas['Club']) {
   return {total: courts.length, reservable: courts.filter(court => court.reservable).length};
 }
 
-export function countOpenDays(openingSlots: Schemas['OpeningSlot'][]): number {
-  return new Set(openingSlots.map(range => range.weekday)).size;
+export function sortByStartTime(reservations: Schemas['ClubReservation'][]) {
+  return [...reservations].sort(
+    (first, second) => parseTime(first.startTime) - parseTime(second.startTime),
+  );
 }

@@ -10,15 +10,17 @@ import {SectionHeader} from 'components/SectionHeader';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
-import {countCourts, countOpenDays} from './clubFigures';
+import {countCourts} from './clubFigures';
 import {type ClubPageProps, createClubScene} from './createClubScene';
 import {useStyles} from './styles';
 import {TodayCard} from './TodayCard';
+import {useOpenDaysText} from './useOpenDaysText';
 
 function OverviewPage({club, refreshClub}: ClubPageProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useStackNavigation();
+  const openDaysText = useOpenDaysText(club.openingSlots);
   const params = {clubId: club.id};
   const header = <Header title={t('club.title')} />;
 
@@ -65,7 +67,7 @@ function OverviewPage({club, refreshClub}: ClubPageProps) {
         <ListRow
           icon="time"
           title={t('club.hours.title')}
-          subtitle={t('club.overview.openDays', {count: countOpenDays(club.openingSlots)})}
+          subtitle={openDaysText}
           onPress={() => navigation.navigate('ClubHours', params)}
         />
         <ListRow

@@ -5,5 +5,6 @@ export const useStyles = createStylesHook(() => ({
   name: {alignSelf: 'stretch'},
   figures: {flexDirection: 'row', gap: spacing.md, marginTop: -spacing.sm},
   figure: {flex: 1},
+  nextRow: {minHeight: 0, paddingHorizontal: 0, paddingVertical: 0},
   chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 }));

@@ -48,6 +48,7 @@ function RequestCard({request}: {request: Schemas['AccessRequest']}) {
         </Text>
       </View>
       <Badge {...STATUS_BADGES[request.status]} label={t(`club.access.status.${request.status}`)} />
+      {request.status === 'open' && <Text>{t('club.access.reviewHint')}</Text>}
     </Card>
   );
 }
@@ -56,6 +57,10 @@ export function ClubsScene() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const query = useClubMemberships();
+  const hasClubOrOpenRequest =
+    Boolean(query.data?.clubs.length) || query.data?.requests.some(({status}) => status === 'open');
+  // A granted request shows as its club.
+  const requests = query.data?.requests.filter(({status}) => status !== 'granted') ?? [];
   return (
     <Screen
       header={<Header title={t('club.title')} />}
@@ -63,7 +68,7 @@ export function ClubsScene() {
       footer={
         query.data && (
           <Button
-            variant={query.data.clubs.length > 0 ? 'secondary' : 'primary'}
+            variant={hasClubOrOpenRequest ? 'secondary' : 'primary'}
             icon="add"
             label={t('club.access.request')}
             onPress={() => navigation.navigate('RequestClubAccess')}
@@ -71,7 +76,7 @@ export function ClubsScene() {
         )
       }>
       <QueryState query={query}>
-        {({clubs, requests}) => (
+        {({clubs}) => (
           <>
             {clubs.length + requests.length === 0 && (
               <EmptyState

@@ -10,6 +10,7 @@ import {useForm} from 'forms/useForm';
 import {useTranslation} from 'i18n';
 import {AffectedReservationsSheet} from '../AffectedReservationsSheet';
 import {useScheduleChange} from '../useScheduleChange';
+import {normalizeCourtLabel, suggestCourtLabel} from './courtLabel';
 
 const schema = Joi.object({label: createTextField(COURT_LABEL_LIMITS)});
 
@@ -25,14 +26,15 @@ export function CourtSheet({club, court, onClose}: CourtSheetProps) {
   const change = useScheduleChange(useSaveCourt(club.id), onClose);
   const {id: courtId, ...initialValues} = court ?? {
     id: undefined,
-    label: String(club.courts.length + 1),
+    label: suggestCourtLabel(club.courts),
     reservable: true,
     isArchived: false,
   };
   const form = useForm({
     initialValues,
     schema,
-    onSubmit: async values => change.save({...values, courtId}),
+    onSubmit: async values =>
+      change.save({...values, label: normalizeCourtLabel(values.label), courtId}),
   });
   if (change.affected) {
     return <AffectedReservationsSheet affected={change.affected} change={change} />;

@@ -3,10 +3,10 @@ import {RefreshControl, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedScrollHandler, useSharedValue} from 'react-native-reanimated';
 import {useBottomPadding} from 'components/Screen';
 import {Text} from 'components/Text';
-import type {Schemas} from 'data/api';
 import {usePullToRefresh} from 'hooks/usePullToRefresh';
 import {useServices} from 'services';
 import {CourtColumn} from './CourtColumn';
+import type {DayLayoutProps} from './DayList';
 import {AXIS_WIDTH, useStyles} from './styles';
 import {createTimeline} from './timeline';
 
@@ -14,14 +14,8 @@ const MIN_COLUMN_WIDTH = 118;
 const HEADER_HEIGHT = 44;
 const MAX_GRID_SCALE = 1.6;
 
-interface DayGridProps {
-  day: Schemas['ClubDay'];
-  onRefresh(): Promise<unknown>;
-  onSelect(reservation: Schemas['ClubReservation']): void;
-}
-
 /** Time runs down and courts run across. The slots are drawn once, behind the virtualized columns. */
-export function DayGrid({day, onRefresh, onSelect}: DayGridProps) {
+export function DayGrid({day, onRefresh, onSelect}: DayLayoutProps) {
   const styles = useStyles();
   const scale = Math.min(MAX_GRID_SCALE, Math.max(1, useServices().useFontScale()));
   const availableWidth = useWindowDimensions().width - AXIS_WIDTH;

@@ -7,6 +7,7 @@ import {IconButton} from 'components/IconButton';
 import {LocalDatePicker} from 'components/LocalDatePicker';
 import {QueryState} from 'components/QueryState';
 import {Screen} from 'components/Screen';
+import {SegmentedControl} from 'components/SegmentedControl';
 import {Skeleton, SkeletonBlock} from 'components/Skeleton';
 import {Text} from 'components/Text';
 import {useIsOnline} from 'hooks/useIsOnline';
@@ -14,9 +15,24 @@ import {useLocalDateFormat} from 'hooks/useLocalDateFormat';
 import {useTranslation} from 'i18n';
 import {type ClubPageProps, createClubScene} from '../createClubScene';
 import {DayGrid} from './DayGrid';
+import {DayList} from './DayList';
 import {ReservationSheet} from './ReservationSheet';
 import {useStyles} from './styles';
-import {useClubDayViewModel} from './useClubDayViewModel';
+import {LAYOUTS, useClubDayViewModel} from './useClubDayViewModel';
+
+function EmptyDay({isClosed}: {isClosed: boolean}) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.padded}>
+      <EmptyState
+        icon={isClosed ? 'moon' : 'calendar'}
+        title={t(isClosed ? 'reservations.reserve.status.closed' : 'club.day.emptyTitle')}
+        message={t(isClosed ? 'club.day.closedMessage' : 'club.day.emptyMessage')}
+      />
+    </View>
+  );
+}
 
 function DayPage(props: ClubPageProps) {
   const styles = useStyles();
@@ -27,12 +43,15 @@ function DayPage(props: ClubPageProps) {
     date,
     setDate,
     days,
+    layout,
+    selectLayout,
     query,
     isPickerVisible,
     setIsPickerVisible,
     selectedReservation,
     selectReservation,
   } = useClubDayViewModel(props);
+  const DayLayout = layout === 'grid' ? DayGrid : DayList;
   return (
     <Screen
       isScrollable={false}
@@ -54,6 +73,13 @@ function DayPage(props: ClubPageProps) {
         {query.data && ` · ${t('club.reservationCount', {count: query.data.reservations.length})}`}
       </Text>
       <DayStrip days={days} value={date} onChange={setDate} />
+      <View style={styles.layoutSelector}>
+        <SegmentedControl
+          options={LAYOUTS.map(value => ({value, label: t(`club.day.layouts.${value}`)}))}
+          value={layout}
+          onChange={selectLayout}
+        />
+      </View>
       <QueryState
         query={query}
         skeleton={
@@ -64,16 +90,10 @@ function DayPage(props: ClubPageProps) {
           </View>
         }>
         {day =>
-          day.slots.length + day.reservations.length > 0 ? (
-            <DayGrid day={day} onRefresh={query.refetch} onSelect={selectReservation} />
+          day.reservations.length > 0 || (layout === 'grid' && day.slots.length > 0) ? (
+            <DayLayout day={day} onRefresh={query.refetch} onSelect={selectReservation} />
           ) : (
-            <View style={styles.padded}>
-              <EmptyState
-                icon="moon"
-                title={t('reservations.reserve.status.closed')}
-                message={t('club.day.closedMessage')}
-              />
-            </View>
+            <EmptyDay isClosed={day.slots.length === 0} />
           )
         }
       </QueryState>

@@ -5,6 +5,7 @@ export const AXIS_WIDTH = 60;
 export const useStyles = createStylesHook(colors => ({
   subtitle: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
   padded: {flex: 1, paddingHorizontal: spacing.lg},
+  layoutSelector: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
   grid: {flexDirection: 'row'},
   axis: {width: AXIS_WIDTH, paddingLeft: spacing.lg},
   columns: {flex: 1},

@@ -9,6 +9,9 @@ import type {ClubPageProps} from '../createClubScene';
 
 const STRIP_DAY_COUNT = 15;
 
+export const LAYOUTS = ['grid', 'list'] as const;
+type Layout = (typeof LAYOUTS)[number];
+
 /** The bookable days, or the days from `date` when it lies outside them. */
 function listStripDays(club: Schemas['Club'], date: string) {
   const offset = differenceInCalendarDays(parseISO(date), parseISO(club.today));
@@ -21,6 +24,7 @@ function listStripDays(club: Schemas['Club'], date: string) {
 
 export function useClubDayViewModel({club, refreshClub}: ClubPageProps) {
   const [date, setDate] = useState(club.today);
+  const [layout, setLayout] = useState<Layout>('grid');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [selectedReservation, selectReservation] = useState<Schemas['ClubReservation']>();
   const query = useClubDay(club.id, date);
@@ -34,6 +38,8 @@ export function useClubDayViewModel({club, refreshClub}: ClubPageProps) {
     date,
     setDate,
     days: listStripDays(club, date),
+    layout,
+    selectLayout: (value: Layout) => setLayout(value),
     query,
     isPickerVisible,
     setIsPickerVisible,

@@ -41,6 +41,7 @@ function DayEditor({hours, weekday, onChange}: HoursEditorProps & {weekday: numb
         <RangeRow
           key={index}
           range={range}
+          slotMinutes={hours.slotMinutes}
           onChange={changed => setRanges(ranges.map(other => (other === range ? changed : other)))}
           onRemove={() => setRanges(ranges.filter(other => other !== range))}
         />

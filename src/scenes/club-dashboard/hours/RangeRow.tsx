@@ -6,18 +6,20 @@ import {LocalTimePicker} from 'components/LocalDatePicker';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
-import {formatRange, type TimeRange} from './weeklyHours';
+import {divideRange, formatRange, type TimeRange} from './weeklyHours';
 
 interface RangeRowProps {
   range: TimeRange;
+  slotMinutes: number;
   onChange(range: TimeRange): void;
   onRemove(): void;
 }
 
-export function RangeRow({range, onChange, onRemove}: RangeRowProps) {
+export function RangeRow({range, slotMinutes, onChange, onRemove}: RangeRowProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const [editedEdge, setEditedEdge] = useState<keyof TimeRange>();
+  const {slotCount, remainder} = divideRange(range, slotMinutes);
   const renderTimeButton = (edge: keyof TimeRange) => (
     <Button
       isCompact
@@ -29,18 +31,26 @@ export function RangeRow({range, onChange, onRemove}: RangeRowProps) {
     />
   );
   return (
-    <View style={styles.row}>
-      {renderTimeButton('start')}
-      <Text aria-hidden color="textMuted">
-        –
-      </Text>
-      {renderTimeButton('end')}
-      <IconButton
-        icon="trash-outline"
-        color="textMuted"
-        label={t('club.hours.remove', {range: formatRange(range)})}
-        onPress={onRemove}
-      />
+    <>
+      <View style={styles.row}>
+        {renderTimeButton('start')}
+        <Text aria-hidden color="textMuted">
+          –
+        </Text>
+        {renderTimeButton('end')}
+        <IconButton
+          icon="trash-outline"
+          color="textMuted"
+          label={t('club.hours.remove', {range: formatRange(range)})}
+          onPress={onRemove}
+        />
+      </View>
+      {slotCount > 0 && (
+        <Text variant="caption" color={remainder ? 'highlightText' : 'textMuted'}>
+          {t('club.hours.slotCount', {count: slotCount})}
+          {remainder && ` · ${t('club.hours.remainder', {range: formatRange(remainder)})}`}
+        </Text>
+      )}
       {editedEdge && (
         <LocalTimePicker
           value={range[editedEdge]}
@@ -53,6 +63,6 @@ export function RangeRow({range, onChange, onRemove}: RangeRowProps) {
           onClose={() => setEditedEdge(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -69,3 +69,16 @@ export function hasProblem(hours: WeeklyHours): boolean {
 export function formatRange({start, end}: TimeRange): string {
   return `${start}–${end}`;
 }
+
+/** The number of whole slots in `range`, and the remainder that cannot be reserved. */
+export function divideRange({start, end}: TimeRange, slotMinutes: number) {
+  const minutes = Math.max(0, parseTime(end) - parseTime(start));
+  const remainingMinutes = minutes % slotMinutes;
+  return {
+    slotCount: Math.floor(minutes / slotMinutes),
+    remainder:
+      remainingMinutes > 0
+        ? {start: formatTime(parseTime(end) - remainingMinutes), end}
+        : undefined,
+  };
+}

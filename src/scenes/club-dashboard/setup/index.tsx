@@ -9,13 +9,14 @@ import {Text} from 'components/Text';
 import type {Schemas} from 'data/api';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useTranslation} from 'i18n';
-import {countCourts, countOpenDays, listActiveCourts} from '../clubFigures';
+import {countCourts, listActiveCourts} from '../clubFigures';
 import {CourtRows} from '../courts/CourtRows';
 import {CourtSheet} from '../courts/CourtSheet';
 import {type ClubPageProps, createClubScene} from '../createClubScene';
 import {HoursEditor} from '../hours/HoursEditor';
 import type {WeeklyHours} from '../hours/weeklyHours';
 import {ScheduleFormScreen} from '../ScheduleFormScreen';
+import {useOpenDaysText} from '../useOpenDaysText';
 import {useStyles} from './styles';
 import {STEPS, useClubSetupViewModel} from './useClubSetupViewModel';
 
@@ -38,6 +39,7 @@ function CourtsStep({club}: {club: Schemas['Club']}) {
 
 function ReviewStep({club, hours}: {club: Schemas['Club']; hours: WeeklyHours}) {
   const {t} = useTranslation();
+  const openDaysText = useOpenDaysText(hours.openingSlots);
   return (
     <>
       <ListCard>
@@ -46,11 +48,7 @@ function ReviewStep({club, hours}: {club: Schemas['Club']; hours: WeeklyHours}) 
           title={t('club.courts.title')}
           subtitle={t('club.overview.courts', countCourts(club))}
         />
-        <ListRow
-          icon="time"
-          title={t('club.hours.title')}
-          subtitle={t('club.overview.openDays', {count: countOpenDays(hours.openingSlots)})}
-        />
+        <ListRow icon="time" title={t('club.hours.title')} subtitle={openDaysText} />
         <ListRow
           icon="hourglass"
           title={t('club.hours.slotLength')}
