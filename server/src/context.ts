@@ -11,6 +11,7 @@ import type {SocketRegistry} from './realtime/socketRegistry.ts';
 
 /** The dependencies of one server instance; the first parameter of a service function. */
 export interface Context {
+  instanceId: string;
   config: Config;
   clock: Clock;
   logger: Logger;

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
@@ -41,6 +42,7 @@ export async function startServer({
 }: ServerOptions): Promise<RunningServer> {
   const database = createDatabase(config.databaseUrl, logger);
   const context: Context = {
+    instanceId: randomUUID(),
     config,
     clock,
     logger,

@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {type Placeholder, sql} from 'drizzle-orm';
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type {Logger} from '../logger.ts';
@@ -7,8 +7,14 @@ import {isDeadlockError} from './errors.ts';
 const CASING = 'snake_case';
 const MAX_TRANSACTION_ATTEMPTS = 3;
 
-export type Database = NodePgDatabase & {$client: pg.Pool};
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+type QueryBuilder = Omit<NodePgDatabase, 'transaction'>;
+type TransactionRunner = <Result>(
+  callback: (transaction: Transaction) => Promise<Result>,
+) => Promise<Result>;
+
+export type Database = QueryBuilder & {$client: pg.Pool; transaction: TransactionRunner};
+/** One connection of the pool, between its BEGIN and its COMMIT. */
+export type Transaction = QueryBuilder & {$client: pg.PoolClient};
 /** Inside a transaction, pass that transaction to every query: waiting for a second connection can exhaust the pool. */
 export type Executor = Database | Transaction;
 
@@ -22,20 +28,29 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   // a checked-out client emits its own, and its pending query reports the failure.
   pool.on('error', error => logger.warn({error}, 'Idle database connection failed'));
   pool.on('connect', client => client.on('error', () => {}));
-  const database = drizzle({client: pool, casing: CASING});
-  database.transaction = retryOnDeadlock(createTransactionRunner(pool), logger);
-  return database;
+  return Object.assign(drizzle({client: pool, casing: CASING}), {
+    transaction: retryOnDeadlock(createTransactionRunner(pool), logger),
+  });
 }
 
-/** Drizzle's own `transaction` never releases its connection when BEGIN fails, so each outage would shrink the pool. */
-function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
-  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
-  return async (callback, config) => {
+/**
+ * Replaces Drizzle's `transaction`, which never releases its connection when BEGIN fails.
+ * A connection always gets the same `Transaction` object, so its prepared queries are built once.
+ */
+function createTransactionRunner(pool: pg.Pool): TransactionRunner {
+  const transactionsByClient = new WeakMap<pg.PoolClient, Transaction>();
+  return async callback => {
     const client = await pool.connect();
+    const transaction = transactionsByClient.get(client) ?? drizzle({client, casing: CASING});
+    transactionsByClient.set(client, transaction);
     try {
-      const clientDatabase = databasesByClient.get(client) ?? drizzle({client, casing: CASING});
-      databasesByClient.set(client, clientDatabase);
-      return await clientDatabase.transaction(callback, config);
+      await client.query('BEGIN');
+      const result = await callback(transaction);
+      await client.query('COMMIT');
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK');
+      throw error;
     } finally {
       client.release();
     }
@@ -46,14 +61,11 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
  * Services lock in a fixed order, but the cascade of an account deletion cannot follow it.
  * A transaction's callback may therefore run again, and must have no effect outside the database.
  */
-function retryOnDeadlock(
-  runTransaction: Database['transaction'],
-  logger: Logger,
-): Database['transaction'] {
-  return async (callback, config) => {
+function retryOnDeadlock(runTransaction: TransactionRunner, logger: Logger): TransactionRunner {
+  return async callback => {
     for (let attempt = 1; ; attempt++) {
       try {
-        return await runTransaction(callback, config);
+        return await runTransaction(callback);
       } catch (error) {
         if (attempt === MAX_TRANSACTION_ATTEMPTS || !isDeadlockError(error)) {
           throw error;
@@ -64,16 +76,22 @@ function retryOnDeadlock(
   };
 }
 
-/** Returns a getter that builds a prepared statement once per database or transaction. */
-export function definePreparedQuery<Query, Target extends Executor = Database>(
-  prepare: (executor: Target) => Query,
-): (executor: Target) => Query {
-  const queries = new WeakMap<Target, Query>();
+/** Returns a getter that builds a prepared statement once for the pool and once per connection. */
+export function definePreparedQuery<Query>(
+  prepare: (executor: Executor) => Query,
+): (executor: Executor) => Query {
+  const queries = new WeakMap<Executor, Query>();
   return executor => {
     const query = queries.get(executor) ?? prepare(executor);
     queries.set(executor, query);
     return query;
   };
+}
+
+/** The values of a prepared insert: for each of `names`, the placeholder of that name. */
+export function createPlaceholders<Name extends string>(...names: Name[]) {
+  const entries = names.map(name => [name, sql.placeholder(name)]);
+  return Object.fromEntries(entries) as Record<Name, Placeholder>;
 }
 
 /** For statements that always return a row, such as an unconditional `INSERT … RETURNING`. */

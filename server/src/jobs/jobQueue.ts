@@ -1,5 +1,4 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {sql} from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type {Context} from '../context.ts';
 import type {Database, Executor} from '../db/database.ts';
@@ -16,20 +15,6 @@ export interface Job<Data extends object = object> {
   schedule?: string;
   /** Runs at least once. `data` holds ids only, so that a deleted account leaves nothing in the queue. */
   run(context: Context, data: Data): Promise<void>;
-}
-
-/** Lets pg-boss run its positional-parameter SQL inside a Drizzle transaction. */
-function adaptExecutor(executor: Executor): PgBoss.Db {
-  return {
-    executeSql(text, values) {
-      const chunks = text
-        .split(/\$(\d+)/)
-        .map((part, index) =>
-          index % 2 === 0 ? sql.raw(part) : sql.param(values[Number(part) - 1] ?? null),
-        );
-      return executor.execute(sql.join(chunks));
-    },
-  };
 }
 
 export class JobQueue {
@@ -67,9 +52,12 @@ export class JobQueue {
     data: Data,
     delaySeconds = 0,
   ): Promise<void> {
-    // Unlike send(), insert() uses each SQL parameter once, which adaptExecutor requires.
     const startAfter = delaySeconds > 0 ? new Date(Date.now() + delaySeconds * 1000) : undefined;
-    await this.boss.insert([{name: job.name, data, startAfter}], {db: adaptExecutor(executor)});
+    const db: PgBoss.Db = {
+      // insert() runs one constant statement, which takes longer to plan than to execute.
+      executeSql: (text, values) => executor.$client.query({name: 'insert_jobs', text, values}),
+    };
+    await this.boss.insert([{name: job.name, data, startAfter}], {db});
   }
 
   /** Runs jobs until none is due. */

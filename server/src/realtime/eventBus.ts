@@ -1,5 +1,4 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {sql} from 'drizzle-orm';
 import pg from 'pg';
 import type {Executor} from '../db/database.ts';
 import type {Logger} from '../logger.ts';
@@ -22,9 +21,11 @@ export async function publishEvent<Payload>(
   topic: Topic<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await executor.execute(
-    sql`SELECT pg_notify(${CHANNEL}, ${JSON.stringify({topic: topic.name, payload})})`,
-  );
+  await executor.$client.query({
+    name: 'publish_event',
+    text: 'SELECT pg_notify($1, $2)',
+    values: [CHANNEL, JSON.stringify({topic: topic.name, payload})],
+  });
 }
 
 type Listener<Payload> = (payload: Payload) => void | Promise<void>;

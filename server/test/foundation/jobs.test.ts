@@ -21,7 +21,7 @@ test('a job from a committed transaction runs', async () => {
 test('a job from a rolled-back transaction does not exist', async () => {
   const result = server.database.transaction(async transaction => {
     await server.context.jobQueue.enqueue(transaction, cleanupJob, {isRolledBack: true}, 60);
-    transaction.rollback();
+    throw new Error('Rollback');
   });
   await expect(result).rejects.toThrow('Rollback');
   expect(

@@ -1,5 +1,10 @@
 import {and, eq, gt, lte, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
+import {
+  createPlaceholders,
+  type Database,
+  definePreparedQuery,
+  type Executor,
+} from '../../db/database.ts';
 import {locations} from '../locations/tables.ts';
 import {checkIns} from './tables.ts';
 
@@ -28,14 +33,27 @@ export async function findCurrentCheckIn(database: Database, userId: string, now
   return checkIn;
 }
 
+const getUpsertQuery = definePreparedQuery(executor =>
+  executor
+    .insert(checkIns)
+    .values(createPlaceholders('id', 'userId', 'locationId', 'at', 'expiresAt'))
+    .onConflictDoUpdate({
+      target: checkIns.userId,
+      set: {
+        id: sql`excluded.id`,
+        locationId: sql`excluded.location_id`,
+        at: sql`excluded.at`,
+        expiresAt: sql`excluded.expires_at`,
+      },
+    })
+    .prepare('upsert_check_in'),
+);
+
 export async function upsertCheckIn(
   executor: Executor,
   checkIn: typeof checkIns.$inferSelect,
 ): Promise<void> {
-  await executor
-    .insert(checkIns)
-    .values(checkIn)
-    .onConflictDoUpdate({target: checkIns.userId, set: checkIn});
+  await getUpsertQuery(executor).execute(checkIn);
 }
 
 export async function deleteCheckIn(executor: Executor, userId: string): Promise<void> {

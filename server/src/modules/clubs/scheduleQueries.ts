@@ -1,6 +1,5 @@
 import {and, eq, lt, sql} from 'drizzle-orm';
 import {
-  type Database,
   definePreparedQuery,
   type Executor,
   getFirstRow,
@@ -49,26 +48,31 @@ function prepareClubQuery(executor: Executor) {
 
 const getClubQuery = definePreparedQuery(prepareClubQuery);
 
-export async function findClub(database: Database, locationId: string) {
-  const [club] = await getClubQuery(database).execute({locationId});
+export async function findClub(executor: Executor, locationId: string) {
+  const [club] = await getClubQuery(executor).execute({locationId});
   return club;
 }
 
-export async function findClubInTransaction(transaction: Transaction, locationId: string) {
-  const [club] = await prepareClubQuery(transaction).execute({locationId});
-  return club;
+function defineLockQuery(name: string, strength: 'share' | 'no key update') {
+  return definePreparedQuery(executor =>
+    executor
+      .select({id: locations.id})
+      .from(locations)
+      .where(eq(locations.id, sql.placeholder('locationId')))
+      .for(strength)
+      .prepare(name),
+  );
 }
 
-export async function lockLocation(
-  transaction: Transaction,
-  locationId: string,
-  strength: 'share' | 'no key update',
-) {
-  await transaction
-    .select({id: locations.id})
-    .from(locations)
-    .where(eq(locations.id, locationId))
-    .for(strength);
+const LOCK_QUERIES = {
+  shared: defineLockQuery('share_location', 'share'),
+  exclusive: defineLockQuery('lock_location', 'no key update'),
+};
+
+export type LockMode = keyof typeof LOCK_QUERIES;
+
+export async function lockLocation(transaction: Transaction, locationId: string, mode: LockMode) {
+  await LOCK_QUERIES[mode](transaction).execute({locationId});
 }
 
 export async function findLocationName(executor: Executor, locationId: string) {

@@ -27,13 +27,9 @@ export async function getClubAtLocation(
 export function lockSchedule(
   transaction: Transaction,
   locationId: string,
-  mode: 'shared' | 'exclusive',
+  mode: queries.LockMode,
 ): Promise<void> {
-  return queries.lockLocation(
-    transaction,
-    locationId,
-    mode === 'shared' ? 'share' : 'no key update',
-  );
+  return queries.lockLocation(transaction, locationId, mode);
 }
 
 /** Call it after `lockSchedule`. */
@@ -42,7 +38,7 @@ export async function getLockedClub(
   transaction: Transaction,
   locationId: string,
 ): Promise<Club> {
-  return completeClub(await queries.findClubInTransaction(transaction, locationId), clock.now());
+  return completeClub(await queries.findClub(transaction, locationId), clock.now());
 }
 
 export function deleteExpiredBlockedDates({database, clock}: Context): Promise<void> {

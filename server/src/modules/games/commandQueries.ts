@@ -1,6 +1,8 @@
 import {and, eq, inArray, isNull, lt, type SQL, sql} from 'drizzle-orm';
 import {
   acquireAdvisoryLock,
+  createPlaceholders,
+  definePreparedQuery,
   type Executor,
   getFirstRow,
   type Transaction,
@@ -12,22 +14,31 @@ import {ends, gameCommands, gamePlayers, type GameRow, games} from './tables.ts'
 
 // Lock order, which prevents deadlocks: users by id, the court, games by id, then any other row.
 
+export type Scores = Pick<GameRow, 'scoreA' | 'scoreB'>;
+
+const {placeholder} = sql;
+const nextRevision = sql`${games.revision} + 1`;
+
+const getUsersLockQuery = definePreparedQuery(executor =>
+  executor
+    .select({id: users.id})
+    .from(users)
+    .where(
+      sql`${users.id} = ANY(
+        ARRAY(SELECT user_id FROM game_players WHERE game_id = ${placeholder('gameId')}) || ${placeholder('userId')}::uuid)`,
+    )
+    .orderBy(users.id)
+    .for('no key update')
+    .prepare('lock_game_users'),
+);
+
 /** Locks `userId` and the players of `gameId`, whose ratings a winning end changes. */
 export async function lockUsers(
   transaction: Transaction,
   gameId: string,
   userId: string,
 ): Promise<void> {
-  await transaction
-    .select({id: users.id})
-    .from(users)
-    .where(
-      sql`${users.id} = ANY(ARRAY(SELECT user_id FROM game_players WHERE game_id = ${gameId}) || ${userId}::uuid)`,
-    )
-    .orderBy(users.id)
-    .for('no key update')
-    .prepare('lock_game_users')
-    .execute();
+  await getUsersLockQuery(transaction).execute({gameId, userId});
 }
 
 /** Serializes the joins of one court, which has no lobby row to lock before the first. */
@@ -35,12 +46,16 @@ export function lockCourt(transaction: Transaction, courtId: string): Promise<vo
   return acquireAdvisoryLock(transaction, `lobby:${courtId}`);
 }
 
-function lockGames(transaction: Transaction, condition: SQL) {
-  return transaction.select().from(games).where(condition).orderBy(games.id).for('no key update');
+function lockGames(executor: Executor, condition: SQL) {
+  return executor.select().from(games).where(condition).orderBy(games.id).for('no key update');
 }
 
+const getGameLockQuery = definePreparedQuery(executor =>
+  lockGames(executor, eq(games.id, placeholder('gameId'))).prepare('lock_game'),
+);
+
 export async function lockGame(transaction: Transaction, gameId: string): Promise<void> {
-  await lockGames(transaction, eq(games.id, gameId)).prepare('lock_game').execute();
+  await getGameLockQuery(transaction).execute({gameId});
 }
 
 export async function lockActiveGame(transaction: Transaction, userId: string): Promise<void> {
@@ -61,13 +76,21 @@ export async function lockGamesForJoin(
   return rows.find(row => row.isOpenLobby && row.courtId === courtId);
 }
 
-export async function findCommand(executor: Executor, gameId: string, clientId: string) {
-  const [command] = await executor
+const getCommandQuery = definePreparedQuery(executor =>
+  executor
     .select()
     .from(gameCommands)
-    .where(and(eq(gameCommands.gameId, gameId), eq(gameCommands.clientId, clientId)))
-    .prepare('find_game_command')
-    .execute();
+    .where(
+      and(
+        eq(gameCommands.gameId, placeholder('gameId')),
+        eq(gameCommands.clientId, placeholder('clientId')),
+      ),
+    )
+    .prepare('find_game_command'),
+);
+
+export async function findCommand(executor: Executor, gameId: string, clientId: string) {
+  const [command] = await getCommandQuery(executor).execute({gameId, clientId});
   return command;
 }
 
@@ -79,11 +102,19 @@ export async function findUserCommand(executor: Executor, userId: string, client
   return command;
 }
 
+const getInsertCommandQuery = definePreparedQuery(executor =>
+  executor
+    .insert(gameCommands)
+    .values(createPlaceholders('gameId', 'clientId', 'userId'))
+    .onConflictDoNothing()
+    .prepare('insert_game_command'),
+);
+
 export async function insertCommand(
   executor: Executor,
-  command: typeof gameCommands.$inferInsert,
+  command: typeof gameCommands.$inferSelect,
 ): Promise<void> {
-  await executor.insert(gameCommands).values(command).onConflictDoNothing();
+  await getInsertCommandQuery(executor).execute(command);
 }
 
 export async function insertGame(
@@ -107,8 +138,29 @@ export async function updateGame(
 ): Promise<void> {
   await executor
     .update(games)
-    .set({...values, revision: sql`${games.revision} + 1`})
+    .set({...values, revision: nextRevision})
     .where(eq(games.id, gameId));
+}
+
+const getScoresQuery = definePreparedQuery(executor =>
+  executor
+    .update(games)
+    .set({
+      scoreA: sql`${placeholder('scoreA')}`,
+      scoreB: sql`${placeholder('scoreB')}`,
+      revision: nextRevision,
+    })
+    .where(eq(games.id, placeholder('gameId')))
+    .prepare('update_game_scores'),
+);
+
+/** Also increments the revision. */
+export async function updateScores(
+  executor: Executor,
+  gameId: string,
+  scores: Scores,
+): Promise<void> {
+  await getScoresQuery(executor).execute({gameId, ...scores});
 }
 
 /** Skips locked rows, so that it never waits for a command. */
@@ -156,8 +208,15 @@ export async function deletePlayersWithoutTeam(executor: Executor, gameId: strin
     .where(and(eq(gamePlayers.gameId, gameId), isNull(gamePlayers.team)));
 }
 
-export async function insertEnd(executor: Executor, end: typeof ends.$inferInsert): Promise<void> {
-  await executor.insert(ends).values(end);
+const getInsertEndQuery = definePreparedQuery(executor =>
+  executor
+    .insert(ends)
+    .values(createPlaceholders('gameId', 'index', 'clientId', 'team', 'points', 'enteredBy', 'at'))
+    .prepare('insert_end'),
+);
+
+export async function insertEnd(executor: Executor, end: typeof ends.$inferSelect): Promise<void> {
+  await getInsertEndQuery(executor).execute(end);
 }
 
 export async function deleteEnd(executor: Executor, gameId: string, index: number): Promise<void> {

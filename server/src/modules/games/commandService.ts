@@ -2,13 +2,7 @@ import type {Context} from '../../context.ts';
 import type {Executor, Transaction} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {findCommand, insertCommand, lockGame, lockUsers} from './commandQueries.ts';
-import {
-  type GameEvent,
-  getInstanceId,
-  listUserIds,
-  publishGameEvent,
-  sendGameMessages,
-} from './gameEvents.ts';
+import {type GameEvent, listUserIds, publishGameEvent, sendGameMessages} from './gameEvents.ts';
 import {findGame} from './queries.ts';
 import type {Game, GameMessage, RefusalReason} from './schemas.ts';
 
@@ -60,7 +54,7 @@ export async function completeCommand(
     clientId,
     messageTypes: game.status === 'finished' ? [type, 'game_finished'] : [type],
     userIds: [...new Set([...listUserIds(previousGame), ...listUserIds(game)])],
-    sourceInstanceId: getInstanceId(context),
+    sourceInstanceId: context.instanceId,
   };
   await publishGameEvent(transaction, event);
   return {game, event};

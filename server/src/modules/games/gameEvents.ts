@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {Context} from '../../context.ts';
 import type {Transaction} from '../../db/database.ts';
 import {publishEvent, type Topic} from '../../realtime/eventBus.ts';
@@ -16,13 +15,6 @@ export interface GameEvent {
 }
 
 const gameTopic: Topic<GameEvent> = {name: 'game'};
-const instanceIds = new WeakMap<Context, string>();
-
-export function getInstanceId(context: Context): string {
-  const instanceId = instanceIds.get(context) ?? randomUUID();
-  instanceIds.set(context, instanceId);
-  return instanceId;
-}
 
 export function listUserIds(game: Game): string[] {
   return game.players.flatMap(player => player.userId ?? []);
@@ -45,7 +37,7 @@ export function sendGameMessages(
 export function subscribeToGameEvents(context: Context): void {
   context.eventBus.subscribe(gameTopic, async event => {
     const hasRecipient = event.userIds.some(userId => context.sockets.hasUser(userId));
-    if (!hasRecipient || event.sourceInstanceId === getInstanceId(context)) {
+    if (!hasRecipient || event.sourceInstanceId === context.instanceId) {
       return;
     }
     const game = await findGame(context.database, event.gameId);

@@ -1,4 +1,4 @@
-import {and, desc, eq, gt, inArray, type SQL, sql} from 'drizzle-orm';
+import {and, desc, eq, gt, inArray, type Placeholder, type SQL, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
 import type {Cursor} from '../../http/pagination.ts';
 import {courts} from '../locations/tables.ts';
@@ -52,30 +52,36 @@ function selectGames(executor: Executor) {
   return executor.select({game: sql<Game>`${gameJson}`}).from(games);
 }
 
+const getGameQuery = definePreparedQuery(executor =>
+  selectGames(executor)
+    .where(eq(games.id, sql.placeholder('gameId')))
+    .prepare('find_game'),
+);
+
 export async function findGame(executor: Executor, gameId: string): Promise<Game | undefined> {
-  const [row] = await selectGames(executor)
-    .where(eq(games.id, gameId))
-    .prepare('find_game')
-    .execute();
+  const [row] = await getGameQuery(executor).execute({gameId});
   return row?.game;
 }
 
-export function selectActiveGameId(executor: Executor, userId: string) {
+export function selectActiveGameId(executor: Executor, userId: string | Placeholder) {
   return executor
     .select({id: gamePlayers.gameId})
     .from(gamePlayers)
     .where(and(eq(gamePlayers.userId, userId), sql`${gamePlayers.isActive}`));
 }
 
+const getActiveGameQuery = definePreparedQuery(executor =>
+  selectGames(executor)
+    .where(eq(games.id, selectActiveGameId(executor, sql.placeholder('userId'))))
+    .prepare('find_active_game'),
+);
+
 /** The player's live game or lobby. The lobby may have expired. */
 export async function findActiveGame(
   executor: Executor,
   userId: string,
 ): Promise<Game | undefined> {
-  const [row] = await selectGames(executor)
-    .where(eq(games.id, selectActiveGameId(executor, userId)))
-    .prepare('find_active_game')
-    .execute();
+  const [row] = await getActiveGameQuery(executor).execute({userId});
   return row?.game;
 }
 

@@ -15,6 +15,10 @@ const LEADERBOARD_POINTS_PER_WIN = 3;
 
 const SCORE_KEYS = {A: 'scoreA', B: 'scoreB'} as const;
 
+function addPoints({scoreA, scoreB}: Game, team: Team, points: number): queries.Scores {
+  return team === 'A' ? {scoreA: scoreA + points, scoreB} : {scoreA, scoreB: scoreB + points};
+}
+
 function assertLive(game: Game): void {
   if (game.status !== 'live') {
     throw createRefusal('game_not_live', `Expected status live, received ${game.status}`, game);
@@ -25,12 +29,8 @@ function assertLive(game: Game): void {
 async function finishGame(
   {transaction, game, now}: CommandScope,
   winningTeam: Team,
+  scores: queries.Scores,
 ): Promise<void> {
-  const scores = {
-    scoreA: game.scoreA,
-    scoreB: game.scoreB,
-    [SCORE_KEYS[winningTeam]]: WINNING_SCORE,
-  };
   const ratingChange = calculateRatingChange(game.players, winningTeam);
   const leaderboardIncrements = game.players.flatMap(({userId, team}) => {
     if (!userId || !team) {
@@ -72,7 +72,8 @@ export async function enterEnd(scope: CommandScope, command: EndEnteredCommand):
       game,
     );
   }
-  const score = game[SCORE_KEYS[team]] + points;
+  const scores = addPoints(game, team, points);
+  const score = scores[SCORE_KEYS[team]];
   if (score > WINNING_SCORE) {
     throw createRefusal('score_limit_exceeded', `Score ${score} exceeds ${WINNING_SCORE}`, game);
   }
@@ -87,9 +88,9 @@ export async function enterEnd(scope: CommandScope, command: EndEnteredCommand):
     at: now,
   });
   if (score === WINNING_SCORE) {
-    await finishGame(scope, team);
+    await finishGame(scope, team, scores);
   } else {
-    await queries.updateGame(transaction, game.id, {[SCORE_KEYS[team]]: score});
+    await queries.updateScores(transaction, game.id, scores);
   }
 }
 
@@ -118,9 +119,8 @@ export async function undoEnd(
       game,
     );
   }
-  const scoreKey = SCORE_KEYS[end.team];
   await queries.deleteEnd(transaction, game.id, end.index);
-  await queries.updateGame(transaction, game.id, {[scoreKey]: game[scoreKey] - end.points});
+  await queries.updateScores(transaction, game.id, addPoints(game, end.team, -end.points));
 }
 
 export async function abandonGame({transaction, game, now}: CommandScope): Promise<void> {

@@ -1,5 +1,5 @@
 import {and, eq, inArray, isNull, sql} from 'drizzle-orm';
-import {type Executor, getFirstRow} from '../../db/database.ts';
+import {definePreparedQuery, type Executor, getFirstRow} from '../../db/database.ts';
 import {findRetryTime, type RateLimit} from '../../db/rateLimit.ts';
 import {buildCanEditCondition} from './summaryQueries.ts';
 import {type CourtRow, courts, type LocationRow, locations} from './tables.ts';
@@ -7,11 +7,19 @@ import {type CourtRow, courts, type LocationRow, locations} from './tables.ts';
 type LocationValues = typeof locations.$inferInsert;
 type CourtValues = typeof courts.$inferInsert;
 
+const getLocationQuery = definePreparedQuery(executor =>
+  executor
+    .select()
+    .from(locations)
+    .where(eq(locations.id, sql.placeholder('id')))
+    .prepare('find_location'),
+);
+
 export async function findLocation(
   executor: Executor,
   id: string,
 ): Promise<LocationRow | undefined> {
-  const [location] = await executor.select().from(locations).where(eq(locations.id, id));
+  const [location] = await getLocationQuery(executor).execute({id});
   return location;
 }
 
@@ -65,12 +73,17 @@ export async function updateLocationRow(
   );
 }
 
-export async function findCourtWithLocation(executor: Executor, courtId: string) {
-  const [row] = await executor
+const getCourtQuery = definePreparedQuery(executor =>
+  executor
     .select({court: courts, location: locations})
     .from(courts)
     .innerJoin(locations, eq(locations.id, courts.locationId))
-    .where(eq(courts.id, courtId));
+    .where(eq(courts.id, sql.placeholder('courtId')))
+    .prepare('find_court_with_location'),
+);
+
+export async function findCourtWithLocation(executor: Executor, courtId: string) {
+  const [row] = await getCourtQuery(executor).execute({courtId});
   return row;
 }
 

@@ -1,5 +1,5 @@
 import {type SQL, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery} from '../../db/database.ts';
+import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
 import type {LocationSummary} from './schemas.ts';
 import {createOpaqueParameter, readSummaries, summaryJson} from './summaryQueries.ts';
 import {locations} from './tables.ts';
@@ -12,7 +12,7 @@ const {placeholder} = sql;
  * Reads the first `candidateCount` terms of each prefix, which bounds the work whatever the number of locations.
  * A whole term ranks above a partial one, and the start of a name above a later word.
  */
-function buildSearchQuery(database: Database, condition?: SQL) {
+function buildSearchQuery(executor: Executor, condition?: SQL) {
   const matches = sql`(
     SELECT location_id, min((term <> prefix)::int * 2 + (word_index > 1)::int) AS rank
     FROM unnest(${createOpaqueParameter('prefixes', 'text[]')}) AS prefix, LATERAL (
@@ -23,7 +23,7 @@ function buildSearchQuery(database: Database, condition?: SQL) {
     ) AS candidate
     GROUP BY location_id
   ) AS matches`;
-  return database
+  return executor
     .select(summaryJson)
     .from(matches)
     .innerJoin(locations, sql`${locations.id} = matches.location_id`)

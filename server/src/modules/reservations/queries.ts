@@ -1,5 +1,11 @@
 import {and, asc, count, desc, eq, gt, gte, lt, lte, not, type SQL, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery, type Executor, getFirstRow} from '../../db/database.ts';
+import {
+  createPlaceholders,
+  type Database,
+  definePreparedQuery,
+  type Executor,
+  getFirstRow,
+} from '../../db/database.ts';
 import type {Cursor} from '../../http/pagination.ts';
 import {clubs} from '../clubs/tables.ts';
 import {courts, locations} from '../locations/tables.ts';
@@ -80,16 +86,22 @@ export function listUserReservations(
     .limit(limit);
 }
 
-/** Returns undefined on an overlap. A plain insert can deadlock on the exclusion constraint; ON CONFLICT cannot. */
+// A plain insert can deadlock on the exclusion constraint; ON CONFLICT cannot.
+const getInsertQuery = definePreparedQuery(executor =>
+  executor
+    .insert(reservations)
+    .values(createPlaceholders('courtId', 'userId', 'start', 'end', 'createdAt'))
+    .onConflictDoNothing()
+    .returning({id: reservations.id})
+    .prepare('insert_reservation'),
+);
+
+/** Returns undefined on an overlap. */
 export async function insertReservation(
   executor: Executor,
-  values: typeof reservations.$inferInsert,
+  values: {courtId: string; userId: string; start: Date; end: Date; createdAt: Date},
 ) {
-  const [row] = await executor
-    .insert(reservations)
-    .values(values)
-    .onConflictDoNothing()
-    .returning({id: reservations.id});
+  const [row] = await getInsertQuery(executor).execute(values);
   return row?.id;
 }
 

@@ -8,31 +8,29 @@ import {
 import type {UserUpdate} from './schemas.ts';
 import {type UserRow, users} from './tables.ts';
 
-function prepareUserQuery(executor: Executor) {
+function selectUser(executor: Executor) {
   return executor
     .select()
     .from(users)
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare('find_user');
+    .where(eq(users.id, sql.placeholder('userId')));
 }
 
-const getUserQuery = definePreparedQuery(prepareUserQuery);
+const getUserQuery = definePreparedQuery(executor => selectUser(executor).prepare('find_user'));
 
 export async function findUser(executor: Executor, userId: string): Promise<UserRow | undefined> {
-  const query = getUserQuery(executor);
-  const [user] = await query.execute({userId});
+  const [user] = await getUserQuery(executor).execute({userId});
   return user;
 }
 
+const getLockQuery = definePreparedQuery(executor =>
+  selectUser(executor).for('no key update').prepare('lock_user'),
+);
+
 export async function findAndLockUser(
-  executor: Executor,
+  transaction: Transaction,
   userId: string,
 ): Promise<UserRow | undefined> {
-  const [user] = await executor
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+  const [user] = await getLockQuery(transaction).execute({userId});
   return user;
 }
 
