@@ -9,7 +9,8 @@ export async function useTestServer(options?: TestServerOptions): Promise<TestSe
   );
   beforeEach(async () => {
     await server.database.$client.query('DELETE FROM pgboss.job');
-    await server.database.$client.query(`TRUNCATE ${rows[0].names}`);
+    // A transaction is retried when it deadlocks with an event listener of the previous test.
+    await server.database.transaction(({$client}) => $client.query(`TRUNCATE ${rows[0].names}`));
     server.clock.reset();
     server.smtp.mails.length = 0;
     server.smtp.isAvailable = true;
