@@ -9,7 +9,3 @@ CREATE FUNCTION split_search_words(input text) RETURNS text[] LANGUAGE sql IMMUT
 RETURN array_remove(regexp_split_to_array(
   lower(regexp_replace(regexp_replace(normalize(input, NFKD), '[\u0300-\u036f]', '', 'g'), '[Œœ]', 'oe', 'g') COLLATE "C"),
   '[^a-z0-9]+'), '');
---> statement-breakpoint
--- array_to_string is immutable for text, which a generated column needs declared.
-CREATE FUNCTION join_search_words(input text) RETURNS text LANGUAGE sql IMMUTABLE
-RETURN array_to_string(split_search_words(input), '');

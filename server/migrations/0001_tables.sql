@@ -218,7 +218,8 @@ CREATE TABLE "location_search_terms" (
 	"term" "binary_text" NOT NULL,
 	"word_index" smallint NOT NULL,
 	"location_id" uuid NOT NULL,
-	CONSTRAINT "location_search_terms_term_word_index_location_id_pk" PRIMARY KEY("term","word_index","location_id")
+	"search_text" "binary_text" NOT NULL,
+	CONSTRAINT "location_search_terms_pkey" PRIMARY KEY("term","word_index","location_id","search_text")
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -239,7 +240,6 @@ CREATE TABLE "locations" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"club_name" text,
 	"uses_reservations" boolean DEFAULT false NOT NULL,
-	"search_text" text GENERATED ALWAYS AS (join_search_words(name || coalesce(club_name, '') || city)) STORED,
 	"unit_vector" "cube" GENERATED ALWAYS AS (cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])) STORED,
 	"grid_x" integer GENERATED ALWAYS AS (floor((0.5 + lon / 360) * 2 ^ 24)) STORED,
 	"grid_y" integer GENERATED ALWAYS AS (floor((0.5 - asinh(tan(radians(lat))) / (2 * pi())) * 2 ^ 24)) STORED
@@ -439,4 +439,5 @@ CREATE INDEX "sticker_requests_status_created_at_index" ON "sticker_requests" US
 CREATE INDEX "stickers_request_id_index" ON "stickers" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "stickers_court_id_index" ON "stickers" USING btree ("court_id");--> statement-breakpoint
 CREATE INDEX "users_search_name_prefix_index" ON "users" USING btree (search_name COLLATE "C");--> statement-breakpoint
+CREATE INDEX "users_surname_index" ON "users" USING btree (split_part(search_name, ' ', -1) COLLATE "C");--> statement-breakpoint
 CREATE INDEX "users_search_name_trigram_index" ON "users" USING gin (search_name gin_trgm_ops);

@@ -4,11 +4,12 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_no_overlap"
 CREATE FUNCTION list_search_terms(location_rows locations[]) RETURNS SETOF location_search_terms
 LANGUAGE sql STABLE AS $$
   WITH names AS MATERIALIZED (
-    SELECT location.id, split_search_words(searched_name) AS words
+    SELECT location.id, split_search_words(searched_name) AS words,
+      array_to_string(split_search_words(concat(location.name, location.club_name, location.city)), '') AS search_text
     FROM unnest(location_rows) AS location, unnest(ARRAY[location.name, location.club_name]) AS searched_name
     WHERE location.status = 'active' AND searched_name IS NOT NULL
   )
-  SELECT DISTINCT array_to_string(words[word_index:], '')::binary_text, word_index::smallint, id
+  SELECT DISTINCT array_to_string(words[word_index:], '')::binary_text, word_index::smallint, id, search_text::binary_text
   FROM names, generate_subscripts(words, 1) AS word_index
 $$;
 --> statement-breakpoint
@@ -26,7 +27,7 @@ BEGIN
   END IF;
 
   DELETE FROM location_search_terms
-  WHERE (term, word_index, location_id) IN (SELECT * FROM list_search_terms(removed_rows));
+  WHERE (term, word_index, location_id, search_text) IN (SELECT * FROM list_search_terms(removed_rows));
   INSERT INTO location_search_terms SELECT * FROM list_search_terms(added_rows);
 
   -- The zoom range and the cell size must agree with src/modules/locations/grid.ts.

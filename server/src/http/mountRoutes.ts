@@ -4,6 +4,7 @@ import {authenticate} from '../modules/auth/sessionService.ts';
 import {parseInput} from './problem.ts';
 import {getSuccessStatus, type Route} from './route.ts';
 import {idempotencyHeadersSchema} from './schemas.ts';
+import {SerializedJson} from './serializedJson.ts';
 
 const parseJsonBody = express.json({limit: 64 * 1024});
 
@@ -26,7 +27,12 @@ function createHandler(context: Context, route: Route): RequestHandler {
       request,
       response,
     });
-    response.status(getSuccessStatus(route)).json(result);
+    response.status(getSuccessStatus(route));
+    if (result instanceof SerializedJson) {
+      response.type('json').send(result.text);
+    } else {
+      response.json(result);
+    }
   };
 }
 

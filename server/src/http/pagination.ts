@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {parseInput} from './problem.ts';
 import {createListSchema, createQueryNumberSchema, idSchema, MAX_PAGE_SIZE} from './schemas.ts';
+import {SerializedJson} from './serializedJson.ts';
 
 /** The position of a row in a list that is ordered by a timestamp and then by id. */
 export interface Cursor {
@@ -36,4 +37,10 @@ export function createPage<Row>(rows: Row[], limit: number, getCursor: (row: Row
   const lastItem = rows.length > limit ? items.at(-1) : undefined;
   const cursor = lastItem && getCursor(lastItem);
   return {items, nextCursor: cursor && `${cursor.time.getTime()}_${cursor.id}`};
+}
+
+/** A page whose items are JSON text. */
+export function serializePage(items: string[], nextCursor: string | undefined): SerializedJson {
+  const cursorMember = nextCursor ? `,"nextCursor":${JSON.stringify(nextCursor)}` : '';
+  return new SerializedJson(`{"items":[${items.join(',')}]${cursorMember}}`);
 }

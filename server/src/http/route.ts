@@ -2,6 +2,7 @@ import type {Request, Response} from 'express';
 import type {z} from 'zod';
 import type {Context} from '../context.ts';
 import type {Session} from '../modules/auth/sessionCache.ts';
+import type {SerializedJson} from './serializedJson.ts';
 
 /**
  * Every level but `anonymous` requires a session. The service checks the narrower ones:
@@ -44,7 +45,9 @@ interface RouteDefinition<
     idempotencyKey: string | undefined;
     request: Request;
     response: Response;
-  }): Result extends z.ZodType ? z.output<Result> | Promise<z.output<Result>> : Promise<void>;
+  }): Result extends z.ZodType
+    ? z.output<Result> | Promise<z.output<Result> | SerializedJson>
+    : Promise<void>;
 }
 
 export type Route = RouteDefinition<

@@ -96,6 +96,17 @@ test('names that start with the query come first', async () => {
   expect(await searchNames('jan')).toEqual(['Jan de Wit', 'Anouk Jansen']);
 });
 
+test('a surname that starts with the query precedes a match inside a word', async () => {
+  await createPlayer(server, {displayName: 'Marjan de Wit'});
+  await createPlayer(server, {displayName: 'Anouk Jansen'});
+  expect(await searchNames('jan')).toEqual(['Anouk Jansen', 'Marjan de Wit']);
+});
+
+test('a player whose first name and surname both match is listed once', async () => {
+  await createPlayer(server, {displayName: 'Jan Jansen'});
+  expect(await searchNames('jan')).toEqual(['Jan Jansen']);
+});
+
 test.each(['%%%', '___', 'a\\'])('"%s" is text and not a pattern', async query => {
   await createPlayer(server, {displayName: 'Joris Bakker'});
   expect(await searchNames(query)).toEqual([]);

@@ -3,45 +3,56 @@ import {type AnyPgColumn, type PgTable, unionAll} from 'drizzle-orm/pg-core';
 import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
 import type {Cursor} from '../../http/pagination.ts';
 import {notices} from '../notices/tables.ts';
+import {buzzJson, isViewerRecipient} from './detailQueries.ts';
 import {buzzes, buzzRecipients} from './tables.ts';
 
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
+const newestFirst = sql`entry_time DESC, entry_id DESC`;
+
 const getEntriesQuery = definePreparedQuery(database => {
   const limit = sql.placeholder('limit');
   const selectPage = (
-    type: 'buzz' | 'notice',
     table: PgTable & {createdAt: AnyPgColumn},
     userIdColumn: AnyPgColumn,
     idColumn: AnyPgColumn,
   ) =>
     database
       .select({
-        type: sql<typeof type>`${type}::text`,
-        id: sql<string>`${idColumn}`.as('id'),
-        time: sql`${table.createdAt}`.mapWith(buzzes.createdAt).as('time'),
+        id: sql<string>`${idColumn}`.as('entry_id'),
+        time: sql`${table.createdAt}`.mapWith(buzzes.createdAt).as('entry_time'),
       })
       .from(table)
       .where(
         and(
-          eq(userIdColumn, sql.placeholder('userId')),
+          eq(userIdColumn, sql.placeholder('viewerId')),
           sql`(${table.createdAt}, ${idColumn}) < (${sql.placeholder('time')}, ${sql.placeholder('id')})`,
         ),
       )
       .orderBy(desc(table.createdAt), desc(idColumn))
       .limit(limit);
   const entries = unionAll(
-    selectPage('buzz', buzzes, buzzes.senderId, buzzes.id),
-    selectPage('buzz', buzzRecipients, buzzRecipients.userId, buzzRecipients.buzzId),
-    selectPage('notice', notices, notices.userId, notices.id),
-  );
-  return entries
-    .orderBy(sql`time DESC, id DESC`)
+    selectPage(buzzes, buzzes.senderId, buzzes.id),
+    selectPage(buzzRecipients, buzzRecipients.userId, buzzRecipients.buzzId),
+    selectPage(notices, notices.userId, notices.id),
+  )
+    .orderBy(newestFirst)
     .limit(limit)
+    .as('entries');
+  return database
+    .select({
+      id: entries.id,
+      time: entries.time,
+      buzzJson: sql<string | null>`CASE WHEN ${buzzes.id} IS NOT NULL THEN ${buzzJson}::text END`,
+    })
+    .from(entries)
+    .leftJoin(buzzes, eq(buzzes.id, entries.id))
+    .leftJoin(buzzRecipients, isViewerRecipient)
+    .orderBy(newestFirst)
     .prepare('list_inbox_entries');
 });
 
-/** The ids of the sent Buzzes, received Buzzes and notices that follow `cursor`, newest first. */
+/** The sent Buzzes, received Buzzes and notices that follow `cursor`, newest first. A notice has no `buzzJson`. */
 export function listInboxEntries(
   database: Database,
   userId: string,
@@ -49,7 +60,7 @@ export function listInboxEntries(
   cursor: Cursor | undefined,
 ) {
   return getEntriesQuery(database).execute({
-    userId,
+    viewerId: userId,
     limit,
     ...(cursor ?? {time: 'infinity', id: MAX_UUID}),
   });

@@ -1,24 +1,16 @@
 import type {Context} from '../../context.ts';
-import {createPage, type PageQuery, parseCursor} from '../../http/pagination.ts';
+import {createPage, type PageQuery, parseCursor, serializePage} from '../../http/pagination.ts';
 import {countUnreadNotices, listNotices, markNoticesRead} from '../notices/service.ts';
-import {listBuzzes} from './buzzService.ts';
 import * as queries from './inboxQueries.ts';
-import type {InboxPage} from './schemas.ts';
 
-export async function listInbox(
-  {database}: Context,
-  userId: string,
-  {limit, cursor}: PageQuery,
-): Promise<InboxPage> {
+export async function listInbox({database}: Context, userId: string, {limit, cursor}: PageQuery) {
   const rows = await queries.listInboxEntries(database, userId, limit + 1, parseCursor(cursor));
   const {items: entries, nextCursor} = createPage(rows, limit, entry => entry);
-  const getIds = (type: string) =>
-    entries.filter(entry => entry.type === type).map(entry => entry.id);
-  const items = [
-    ...(await listBuzzes(database, userId, getIds('buzz'))),
-    ...(await listNotices(database, getIds('notice'))),
-  ];
-  return {items: entries.flatMap(({id}) => items.find(item => item.id === id) ?? []), nextCursor};
+  const noticeIds = entries.filter(entry => entry.buzzJson === null).map(entry => entry.id);
+  const notices = await listNotices(database, noticeIds);
+  const noticeJsonById = new Map(notices.map(notice => [notice.id, JSON.stringify(notice)]));
+  const items = entries.flatMap(({id, buzzJson}) => buzzJson ?? noticeJsonById.get(id) ?? []);
+  return serializePage(items, nextCursor);
 }
 
 export async function countUnreadItems({database}: Context, userId: string): Promise<number> {

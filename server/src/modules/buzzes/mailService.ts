@@ -6,7 +6,8 @@ import {listBlockRelationIds} from '../friends/service.ts';
 import type {User} from '../users/schemas.ts';
 import {findUser} from '../users/service.ts';
 import {createBuzzMail} from './buzzMail.ts';
-import {isExpired, listBuzzes, markBuzzDelivered} from './buzzService.ts';
+import {isExpired, markBuzzDelivered} from './buzzService.ts';
+import {findBuzz} from './detailQueries.ts';
 import {listMailRecipients} from './queries.ts';
 
 function calculateSignature(config: Config, userId: string): string {
@@ -31,7 +32,7 @@ export const buzzMailJob: Job<{buzzId: string; userId: string}> = {
   async run(context, {buzzId, userId}) {
     const {config, clock, database, mailer} = context;
     const recipient = (await listMailRecipients(database, buzzId)).find(({id}) => id === userId);
-    const [buzz] = await listBuzzes(database, userId, [buzzId]);
+    const buzz = await findBuzz(database, userId, buzzId);
     const blockedIds = await listBlockRelationIds(database, userId);
     if (
       !recipient ||

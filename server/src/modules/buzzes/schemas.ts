@@ -61,4 +61,3 @@ export const acknowledgementSchema = z.object({
 export type Buzz = z.infer<typeof buzzSchema>;
 export type NewBuzz = z.infer<typeof newBuzzSchema>;
 export type Reply = z.infer<typeof replySchema>;
-export type InboxPage = z.infer<typeof inboxPageSchema>;

@@ -21,12 +21,11 @@ function prepareClubQuery(executor: Executor) {
       slotMinutes: clubs.slotMinutes,
       timeZone: clubs.timeZone,
       isLocationHidden: sql<boolean>`${locations.status} = 'hidden'`,
-      courts: sql<ClubCourt[]>`(
-        SELECT coalesce(json_agg(json_build_object(
-          'id', ${courts.id}, 'label', ${courts.label}, 'reservable', ${courts.reservable},
-          'isArchived', ${courts.archivedAt} IS NOT NULL
-        ) ORDER BY ${courts.number}), '[]')
-        FROM ${courts} WHERE ${courts.locationId} = ${clubs.locationId})`,
+      courts: sql<ClubCourt[]>`to_json(ARRAY(
+        SELECT court FROM (
+          SELECT id, label, reservable, archived_at IS NOT NULL AS "isArchived"
+          FROM ${courts} WHERE location_id = ${clubs.locationId} ORDER BY number
+        ) court))`,
       openingSlots: sql<OpeningSlot[]>`(
         SELECT coalesce(json_agg(json_build_object(
           'weekday', ${openingSlots.weekday},

@@ -8,21 +8,25 @@ import {
   ne,
   not,
   type Placeholder,
+  type SQL,
   sql,
 } from 'drizzle-orm';
-import {alias} from 'drizzle-orm/pg-core';
+import {alias, unionAll} from 'drizzle-orm/pg-core';
 import {
   type Database,
   definePreparedQuery,
   escapeLikePattern,
   type Executor,
 } from '../../db/database.ts';
+import {appendLimit} from '../../db/planning.ts';
 import {gamePlayers, leaderboardEntries} from '../games/tables.ts';
 import {locations} from '../locations/tables.ts';
-import {createSearchName, users} from '../users/tables.ts';
+import {createSearchName, searchSurname, users} from '../users/tables.ts';
 import {matchPair} from './queries.ts';
 import type {Player} from './schemas.ts';
 import {blocks, friendships} from './tables.ts';
+
+export const MAX_SEARCH_RESULT_COUNT = 20;
 
 const RECENT_GAME_COUNT = 20;
 const MAX_SUGGESTION_COUNT = 10;
@@ -70,27 +74,31 @@ function isSearchableBy(viewerId: ViewerId) {
 }
 
 /** A range, because a prepared statement cannot use the index for a LIKE pattern. */
-function hasNamePrefix(query: string | Placeholder) {
-  const prefix = createSearchName(sql`${query}::text`);
-  return sql`(${sortableSearchName} BETWEEN ${prefix} AND ${prefix} || chr(1114111))`;
+function startsWithQuery(text: SQL) {
+  const prefix = createSearchName(sql`${sql.placeholder('query')}::text`);
+  return sql`(${text} BETWEEN (SELECT ${prefix}) AND (SELECT ${prefix} || chr(1114111)))`;
 }
+
+const isNameMatch = startsWithQuery(sortableSearchName);
+const isSurnameMatch = startsWithQuery(searchSurname);
 
 const getPrefixQuery = definePreparedQuery(database => {
   const viewerId = sql.placeholder('viewerId');
-  return selectPlayers(database, viewerId)
-    .where(and(hasNamePrefix(sql.placeholder('query')), isSearchableBy(viewerId)))
-    .orderBy(sortableSearchName)
-    .limit(sql.placeholder('limit'))
+  const selectMatches = (sortKey: SQL, ...conditions: SQL[]) =>
+    selectPlayers(database, viewerId)
+      .where(and(...conditions, isSearchableBy(viewerId)))
+      .orderBy(appendLimit(sortKey, MAX_SEARCH_RESULT_COUNT));
+  return unionAll(
+    selectMatches(sortableSearchName, isNameMatch),
+    selectMatches(searchSurname, isSurnameMatch, not(isNameMatch)),
+  )
+    .limit(MAX_SEARCH_RESULT_COUNT)
     .prepare('list_players_by_prefix');
 });
 
-export function listPlayersByPrefix(
-  database: Database,
-  viewerId: string,
-  query: string,
-  limit: number,
-) {
-  return getPrefixQuery(database).execute({viewerId, query, limit});
+/** The players whose name starts with `query`, then those whose last word does. */
+export function listPlayersByPrefix(database: Database, viewerId: string, query: string) {
+  return getPrefixQuery(database).execute({viewerId, query});
 }
 
 const getSubstringQuery = definePreparedQuery(database => {
@@ -101,7 +109,8 @@ const getSubstringQuery = definePreparedQuery(database => {
       .where(
         and(
           sql`${users.searchName} LIKE ${pattern}`,
-          not(hasNamePrefix(sql.placeholder('query'))),
+          not(isNameMatch),
+          not(isSurnameMatch),
           isSearchableBy(viewerId),
         ),
       )

@@ -9,26 +9,20 @@ import type {Player} from './schemas.ts';
 export {listBlockedPlayers, listRelatedPlayers, listSuggestedPlayers} from './playerQueries.ts';
 export {listBlockRelationIds, listFriendIds} from './queries.ts';
 
-const MAX_SEARCH_RESULT_COUNT = 20;
 const MAX_FRIEND_COUNT = 500;
 
 function createNotFoundError(playerId: string): ProblemError {
   return new ProblemError(404, 'not_found', `No player has id ${playerId}`);
 }
 
-/** Names that start with `query` come first. */
+/** Names that start with `query` come first, then surnames that do, then names that contain it. */
 export async function searchPlayers(
   {database}: Context,
   userId: string,
   query: string,
 ): Promise<Player[]> {
-  const players = await playerQueries.listPlayersByPrefix(
-    database,
-    userId,
-    query,
-    MAX_SEARCH_RESULT_COUNT,
-  );
-  const remainingCount = MAX_SEARCH_RESULT_COUNT - players.length;
+  const players = await playerQueries.listPlayersByPrefix(database, userId, query);
+  const remainingCount = playerQueries.MAX_SEARCH_RESULT_COUNT - players.length;
   return remainingCount === 0
     ? players
     : [

@@ -10,14 +10,12 @@ import {
 import {users} from '../users/tables.ts';
 import {selectActiveGameId} from './queries.ts';
 import type {Team} from './schemas.ts';
-import {ends, gameCommands, gamePlayers, type GameRow, games} from './tables.ts';
+import {gameCommands, gamePlayers, type GameRow, games} from './tables.ts';
 
 // Lock order, which prevents deadlocks: users by id, the court, games by id, then any other row.
 
-export type Scores = Pick<GameRow, 'scoreA' | 'scoreB'>;
-
 const {placeholder} = sql;
-const nextRevision = sql`${games.revision} + 1`;
+export const nextRevision = sql`${games.revision} + 1`;
 
 const getUsersLockQuery = definePreparedQuery(executor =>
   executor
@@ -142,27 +140,6 @@ export async function updateGame(
     .where(eq(games.id, gameId));
 }
 
-const getScoresQuery = definePreparedQuery(executor =>
-  executor
-    .update(games)
-    .set({
-      scoreA: sql`${placeholder('scoreA')}`,
-      scoreB: sql`${placeholder('scoreB')}`,
-      revision: nextRevision,
-    })
-    .where(eq(games.id, placeholder('gameId')))
-    .prepare('update_game_scores'),
-);
-
-/** Also increments the revision. */
-export async function updateScores(
-  executor: Executor,
-  gameId: string,
-  scores: Scores,
-): Promise<void> {
-  await getScoresQuery(executor).execute({gameId, ...scores});
-}
-
 /** Skips locked rows, so that it never waits for a command. */
 export async function deleteLobbiesCreatedBefore(executor: Executor, time: Date): Promise<void> {
   const lobbyIds = executor
@@ -188,10 +165,6 @@ export async function updatePlayerTeam(
   await executor.update(gamePlayers).set({team}).where(eq(gamePlayers.id, playerId));
 }
 
-export async function deactivatePlayers(executor: Executor, gameId: string): Promise<void> {
-  await executor.update(gamePlayers).set({isActive: false}).where(eq(gamePlayers.gameId, gameId));
-}
-
 export async function deletePlayer(
   executor: Executor,
   gameId: string,
@@ -206,19 +179,4 @@ export async function deletePlayersWithoutTeam(executor: Executor, gameId: strin
   await executor
     .delete(gamePlayers)
     .where(and(eq(gamePlayers.gameId, gameId), isNull(gamePlayers.team)));
-}
-
-const getInsertEndQuery = definePreparedQuery(executor =>
-  executor
-    .insert(ends)
-    .values(createPlaceholders('gameId', 'index', 'clientId', 'team', 'points', 'enteredBy', 'at'))
-    .prepare('insert_end'),
-);
-
-export async function insertEnd(executor: Executor, end: typeof ends.$inferSelect): Promise<void> {
-  await getInsertEndQuery(executor).execute(end);
-}
-
-export async function deleteEnd(executor: Executor, gameId: string, index: number): Promise<void> {
-  await executor.delete(ends).where(and(eq(ends.gameId, gameId), eq(ends.index, index)));
 }

@@ -1,22 +1,19 @@
 import {and, desc, eq, gt, inArray, type Placeholder, type SQL, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
+import {formatTimestamp} from '../../db/json.ts';
 import type {Cursor} from '../../http/pagination.ts';
 import {courts} from '../locations/tables.ts';
 import {LOBBY_DURATION_MINUTES} from './lobbyRules.ts';
 import type {Game} from './schemas.ts';
-import {gamePlayers, games} from './tables.ts';
+import {ends, gamePlayers, games} from './tables.ts';
 
 const FIRST_PAGE_CURSOR: Cursor = {
   time: new Date('9999-12-31'),
   id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
 };
 
-function formatTimestamp(expression: string): string {
-  return `to_char((${expression}) AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
-
 /** One expression reads the game, its players and its ends from the same snapshot. */
-const gameJson = sql.raw(`(
+const gameJson = sql`(
   SELECT row_to_json(game) FROM (
     SELECT games.id, games.revision, games.status, games.format,
       games.court_id AS "courtId",
@@ -24,10 +21,10 @@ const gameJson = sql.raw(`(
       games.location_id AS "locationId",
       (SELECT name FROM locations WHERE id = games.location_id) AS "locationName",
       games.created_by AS "createdBy",
-      ${formatTimestamp('games.created_at')} AS "createdAt",
-      ${formatTimestamp(`games.created_at + interval '${LOBBY_DURATION_MINUTES} minutes'`)} AS "lobbyExpiresAt",
-      ${formatTimestamp('games.started_at')} AS "startedAt",
-      ${formatTimestamp('games.ended_at')} AS "endedAt",
+      ${formatTimestamp(games.createdAt)} AS "createdAt",
+      ${formatTimestamp(sql.raw(`games.created_at + interval '${LOBBY_DURATION_MINUTES} minutes'`))} AS "lobbyExpiresAt",
+      ${formatTimestamp(games.startedAt)} AS "startedAt",
+      ${formatTimestamp(games.endedAt)} AS "endedAt",
       games.score_a AS "scoreA",
       games.score_b AS "scoreB",
       ARRAY(
@@ -41,12 +38,12 @@ const gameJson = sql.raw(`(
       ARRAY(
         SELECT game_end FROM (
           SELECT client_id AS "clientId", index, team, points, entered_by AS "enteredBy",
-            ${formatTimestamp('at')} AS at
+            ${formatTimestamp(ends.at)} AS at
           FROM ends WHERE game_id = games.id ORDER BY index
         ) game_end
       ) AS ends
   ) game
-)`);
+)`;
 
 function selectGames(executor: Executor) {
   return executor.select({game: sql<Game>`${gameJson}`}).from(games);
@@ -107,7 +104,7 @@ export async function listOpenLobbies(
 /** A player is in one game at a time, so the order of joining is also the order of ending. */
 function selectPastGames(executor: Executor, condition: SQL | undefined) {
   return executor
-    .select({game: sql<Game>`${gameJson}`, joinedAt: gamePlayers.joinedAt})
+    .select({json: sql<string>`${gameJson}::text`, time: gamePlayers.joinedAt, id: games.id})
     .from(gamePlayers)
     .innerJoin(games, eq(games.id, gamePlayers.gameId))
     .where(and(inArray(games.status, ['finished', 'abandoned']), condition))

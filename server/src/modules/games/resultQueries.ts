@@ -1,37 +1,55 @@
-import {and, eq, sql} from 'drizzle-orm';
-import type {Executor} from '../../db/database.ts';
+import {eq, sql} from 'drizzle-orm';
+import {createPlaceholders, definePreparedQuery, type Executor} from '../../db/database.ts';
 import {users} from '../users/tables.ts';
 import type {Team} from './schemas.ts';
 import {gamePlayers, leaderboardEntries} from './tables.ts';
 
+const {placeholder} = sql;
+
+const getRatingsQuery = definePreparedQuery(executor => {
+  const sign = sql`CASE WHEN ${gamePlayers.team} = ${placeholder('winningTeam')} THEN 1 ELSE -1 END`;
+  const ratedPlayers = executor.$with('rated_players').as(
+    executor
+      .update(gamePlayers)
+      .set({
+        ratingAfter: sql`${gamePlayers.ratingBefore} + ${placeholder('ratingChange')} * ${sign}`,
+        ratedAt: sql`${placeholder('ratedAt')}`,
+      })
+      .where(eq(gamePlayers.gameId, placeholder('gameId')))
+      .returning({userId: gamePlayers.userId, ratingAfter: gamePlayers.ratingAfter}),
+  );
+  return executor
+    .with(ratedPlayers)
+    .update(users)
+    .set({rating: sql`${ratedPlayers.ratingAfter}`})
+    .from(ratedPlayers)
+    .where(eq(ratedPlayers.userId, users.id))
+    .prepare('update_ratings');
+});
+
 /** Adds `ratingChange` to each winner's rating and subtracts it from each loser's. */
 export async function updateRatings(
   executor: Executor,
-  gameId: string,
-  winningTeam: Team,
-  ratingChange: number,
-  ratedAt: Date,
+  result: {gameId: string; winningTeam: Team; ratingChange: number; ratedAt: Date},
 ): Promise<void> {
-  const sign = sql`CASE WHEN ${gamePlayers.team} = ${winningTeam} THEN 1 ELSE -1 END`;
-  await executor
-    .update(gamePlayers)
-    .set({ratingAfter: sql`${gamePlayers.ratingBefore} + ${ratingChange} * ${sign}`, ratedAt})
-    .where(eq(gamePlayers.gameId, gameId));
-  await executor
-    .update(users)
-    .set({rating: sql`${gamePlayers.ratingAfter}`})
-    .from(gamePlayers)
-    .where(and(eq(gamePlayers.gameId, gameId), eq(gamePlayers.userId, users.id)));
+  await getRatingsQuery(executor).execute(result);
 }
 
-/** Adds the counts in `increments` to the players' entries. */
-export async function incrementLeaderboardEntries(
-  executor: Executor,
-  increments: (typeof leaderboardEntries.$inferInsert)[],
-): Promise<void> {
-  await executor
+const getIncrementQuery = definePreparedQuery(executor =>
+  executor
     .insert(leaderboardEntries)
-    .values(increments)
+    .values(
+      createPlaceholders(
+        'locationId',
+        'userId',
+        'points',
+        'wins',
+        'games',
+        'scoreTotal',
+        'endCount',
+        'reachedAt',
+      ),
+    )
     .onConflictDoUpdate({
       target: [leaderboardEntries.locationId, leaderboardEntries.userId],
       set: {
@@ -42,5 +60,14 @@ export async function incrementLeaderboardEntries(
         endCount: sql`${leaderboardEntries.endCount} + excluded.end_count`,
         reachedAt: sql`excluded.reached_at`,
       },
-    });
+    })
+    .prepare('increment_leaderboard_entry'),
+);
+
+/** Adds the counts in `increment` to the player's entry. */
+export async function incrementLeaderboardEntry(
+  executor: Executor,
+  increment: typeof leaderboardEntries.$inferSelect,
+): Promise<void> {
+  await getIncrementQuery(executor).execute(increment);
 }

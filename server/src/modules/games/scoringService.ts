@@ -1,7 +1,7 @@
-import * as queries from './commandQueries.ts';
+import {insertCommand} from './commandQueries.ts';
 import {type CommandScope, createRefusal} from './commandService.ts';
 import {calculateRatingChange} from './rating.ts';
-import {incrementLeaderboardEntries, updateRatings} from './resultQueries.ts';
+import {incrementLeaderboardEntry, updateRatings} from './resultQueries.ts';
 import {
   type EndEnteredCommand,
   type EndUndoneCommand,
@@ -9,6 +9,7 @@ import {
   type Team,
   WINNING_SCORE,
 } from './schemas.ts';
+import * as queries from './scoringQueries.ts';
 
 const LEADERBOARD_POINTS_PER_GAME = 1;
 const LEADERBOARD_POINTS_PER_WIN = 3;
@@ -48,10 +49,16 @@ async function finishGame(
       reachedAt: now,
     };
   });
-  await queries.updateGame(transaction, game.id, {...scores, status: 'finished', endedAt: now});
-  await queries.deactivatePlayers(transaction, game.id);
-  await updateRatings(transaction, game.id, winningTeam, ratingChange, now);
-  await incrementLeaderboardEntries(transaction, leaderboardIncrements);
+  await queries.endGame(transaction, {
+    gameId: game.id,
+    status: 'finished',
+    endedAt: now,
+    ...scores,
+  });
+  await updateRatings(transaction, {gameId: game.id, winningTeam, ratingChange, ratedAt: now});
+  for (const increment of leaderboardIncrements) {
+    await incrementLeaderboardEntry(transaction, increment);
+  }
 }
 
 export async function enterEnd(scope: CommandScope, command: EndEnteredCommand): Promise<void> {
@@ -101,7 +108,7 @@ export async function undoEnd(
   const end = game.ends.find(({clientId}) => clientId === endClientId);
   if (!end) {
     // The end may still be in transit. With its clientId recorded, it arrives as a repeat and changes nothing.
-    await queries.insertCommand(transaction, {gameId: game.id, clientId: endClientId, userId});
+    await insertCommand(transaction, {gameId: game.id, clientId: endClientId, userId});
     return;
   }
   assertLive(game);
@@ -128,6 +135,6 @@ export async function abandonGame({transaction, game, now}: CommandScope): Promi
     return;
   }
   assertLive(game);
-  await queries.updateGame(transaction, game.id, {status: 'abandoned', endedAt: now});
-  await queries.deactivatePlayers(transaction, game.id);
+  const {id: gameId, scoreA, scoreB} = game;
+  await queries.endGame(transaction, {gameId, status: 'abandoned', endedAt: now, scoreA, scoreB});
 }

@@ -3,7 +3,7 @@ import {subDays} from 'date-fns/subDays';
 import {subMinutes} from 'date-fns/subMinutes';
 import type {Context} from '../../context.ts';
 import type {Executor, Transaction} from '../../db/database.ts';
-import {createPage, parseCursor} from '../../http/pagination.ts';
+import {createPage, parseCursor, serializePage} from '../../http/pagination.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {lockUser} from '../users/service.ts';
 import {deleteLobbiesCreatedBefore, lockActiveGame} from './commandQueries.ts';
@@ -63,16 +63,16 @@ export async function listPastGames(
     {userId, locationId, limit: limit + 1},
     parseCursor(cursor),
   );
-  const {items, nextCursor} = createPage(rows, limit, row => ({
-    time: row.joinedAt,
-    id: row.game.id,
-  }));
-  return {items: items.map(row => row.game), nextCursor};
+  const {items, nextCursor} = createPage(rows, limit, row => row);
+  return serializePage(
+    items.map(row => row.json),
+    nextCursor,
+  );
 }
 
 /** The player's finished and abandoned games, newest first. */
 export async function listGamesForExport(executor: Executor, userId: string): Promise<Game[]> {
-  return (await queries.listAllPastGames(executor, userId)).map(row => row.game);
+  return (await queries.listAllPastGames(executor, userId)).map(row => JSON.parse(row.json));
 }
 
 /** Leaves the player's lobby or abandons their live game. Call it before deleting the user's row. */

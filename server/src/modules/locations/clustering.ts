@@ -17,14 +17,39 @@ export interface Marker extends Cell {
 /** A marker depends only on the cells within this distance; see `mergeCells`. */
 export const MERGE_MARGIN_CELLS: GridPoint = {x: 4, y: 2};
 
-const NEIGHBOR_OFFSETS = [-1, 0, 1];
+const MERGE_PASSES = [0, 1, 2, 3];
 
+/** Unique within a viewport, and small enough for V8's fast integer keys. */
 function getCellKey(x: number, y: number): number {
-  return x * 2 ** 24 + y;
+  return (x % 2 ** 15) * 2 ** 15 + (y % 2 ** 15);
 }
 
 function getMergePass({x, y}: GridPoint): number {
   return (y % 2) * 2 + (x % 2);
+}
+
+/** The marker of a cell adjacent to `cell` that is nearest to `anchor`, if less than `maxDistance` from it. */
+function findNearestMarker(
+  markers: Map<number, Marker>,
+  cell: Cell,
+  anchor: GridPoint,
+  maxDistance: number,
+): Marker | undefined {
+  let nearestMarker: Marker | undefined;
+  let minSquaredDistance = maxDistance ** 2;
+  for (let x = cell.x - 1; x <= cell.x + 1; x++) {
+    for (let y = cell.y - 1; y <= cell.y + 1; y++) {
+      const marker = markers.get(getCellKey(x, y));
+      const squaredDistance = marker
+        ? (marker.anchor.x - anchor.x) ** 2 + (marker.anchor.y - anchor.y) ** 2
+        : Infinity;
+      if (squaredDistance < minSquaredDistance) {
+        nearestMarker = marker;
+        minSquaredDistance = squaredDistance;
+      }
+    }
+  }
+  return nearestMarker;
 }
 
 /**
@@ -34,22 +59,11 @@ function getMergePass({x, y}: GridPoint): number {
  */
 export function mergeCells(cells: Cell[], zoom: number): Marker[] {
   const markers = new Map<number, Marker>();
-  for (const cell of cells.toSorted((left, right) => getMergePass(left) - getMergePass(right))) {
+  const cellSize = getCellSize(zoom);
+  const passes = MERGE_PASSES.map(pass => cells.filter(cell => getMergePass(cell) === pass));
+  for (const cell of passes.flat()) {
     const anchor = {x: cell.sumX / cell.locationCount, y: cell.sumY / cell.locationCount};
-    let nearestMarker: Marker | undefined;
-    let nearestDistance = getCellSize(zoom);
-    for (const offsetX of NEIGHBOR_OFFSETS) {
-      for (const offsetY of NEIGHBOR_OFFSETS) {
-        const marker = markers.get(getCellKey(cell.x + offsetX, cell.y + offsetY));
-        const distance = marker
-          ? Math.hypot(marker.anchor.x - anchor.x, marker.anchor.y - anchor.y)
-          : Infinity;
-        if (distance < nearestDistance) {
-          nearestMarker = marker;
-          nearestDistance = distance;
-        }
-      }
-    }
+    const nearestMarker = findNearestMarker(markers, cell, anchor, cellSize);
     if (nearestMarker) {
       nearestMarker.locationCount += cell.locationCount;
       nearestMarker.sumX += cell.sumX;

@@ -1,11 +1,12 @@
 import {and, between, eq, type SQL, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery} from '../../db/database.ts';
+import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
+import {appendLimit, createOpaqueParameter} from '../../db/planning.ts';
 import {MAX_PAGE_SIZE} from '../../http/schemas.ts';
 import type {Cell} from './clustering.ts';
 import {convertToUnitVector} from './distance.ts';
 import {getCellSize, type GridPoint, type GridRange} from './grid.ts';
 import type {LocationFilters, LocationSummary, NearbyQuery} from './schemas.ts';
-import {createOpaqueParameter, isActive, readSummaries, summaryJson} from './summaryQueries.ts';
+import {isActive, readSummaries, summaryJson} from './summaryQueries.ts';
 import {locationCells, locations} from './tables.ts';
 
 const MAX_PIN_COUNT = 200;
@@ -22,7 +23,7 @@ const {placeholder} = sql;
 
 /** As an array, so that the plan starts from the few check-ins instead of testing every location. */
 const hasCheckIn = sql`locations.id = ANY(ARRAY(
-  SELECT DISTINCT location_id FROM check_ins WHERE expires_at > ${placeholder('now')}
+  SELECT DISTINCT location_id FROM check_ins WHERE expires_at > ${placeholder('now')} ORDER BY 1
 ))`;
 
 /** A location that uses reservations is always a club. */
@@ -37,7 +38,7 @@ function getLayer({isClub, usesReservations}: LocationFilters): Layer {
 function defineFilteredQuery<Query>(
   name: string,
   build: (
-    database: Database,
+    executor: Executor,
     condition: SQL | undefined,
     filters: LocationFilters,
   ) => {prepare(name: string): Query},
@@ -63,12 +64,11 @@ const getNearestQuery = defineFilteredQuery('nearest_locations', (database, cond
   const distance = sql`${locations.unitVector} <-> cube(${placeholder('unitVector')}::float8[])`;
   // "+ 0" keeps the distance index out of the plan, which would otherwise scan it to the end for rare check-ins.
   const sortKey = filters.isPlayingNow ? sql`(${distance}) + 0` : distance;
-  // The constant limit lets PostgreSQL reuse one plan; with only a parameter, it plans every request again.
   const nearest = database
     .select(summaryJson)
     .from(locations)
     .where(condition)
-    .orderBy(sql`${sortKey} LIMIT ${sql.raw(String(MAX_PAGE_SIZE))}`)
+    .orderBy(appendLimit(sortKey, MAX_PAGE_SIZE))
     .as('nearest');
   return database.select().from(nearest).limit(placeholder('limit'));
 });

@@ -1,7 +1,8 @@
-import {type SQL, sql} from 'drizzle-orm';
+import {sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
+import {createOpaqueParameter} from '../../db/planning.ts';
 import type {LocationSummary} from './schemas.ts';
-import {createOpaqueParameter, readSummaries, summaryJson} from './summaryQueries.ts';
+import {readSummaries, summaryJson} from './summaryQueries.ts';
 import {locations} from './tables.ts';
 
 const CANDIDATES_PER_WORD = 200;
@@ -12,7 +13,7 @@ const {placeholder} = sql;
  * Reads the first `candidateCount` terms of each prefix, which bounds the work whatever the number of locations.
  * A whole term ranks above a partial one, and the start of a name above a later word.
  */
-function buildSearchQuery(executor: Executor, condition?: SQL) {
+function buildSearchQuery(executor: Executor, condition = sql`true`) {
   const matches = sql`(
     SELECT location_id, min((term <> prefix)::int * 2 + (word_index > 1)::int) AS rank
     FROM unnest(${createOpaqueParameter('prefixes', 'text[]')}) AS prefix, LATERAL (
@@ -21,13 +22,13 @@ function buildSearchQuery(executor: Executor, condition?: SQL) {
       ORDER BY term, word_index
       LIMIT ${createOpaqueParameter('candidateCount', 'int')}
     ) AS candidate
+    WHERE ${condition}
     GROUP BY location_id
   ) AS matches`;
   return executor
     .select(summaryJson)
     .from(matches)
     .innerJoin(locations, sql`${locations.id} = matches.location_id`)
-    .where(condition)
     .orderBy(sql`matches.rank, ${locations.courtCount} DESC, ${locations.name}, ${locations.id}`)
     .limit(placeholder('limit'));
 }
@@ -70,7 +71,7 @@ export async function findNeighboringTerms(database: Database, term: string): Pr
 const getWordsQuery = definePreparedQuery(database =>
   buildSearchQuery(
     database,
-    sql`${locations.searchText} LIKE ALL (${createOpaqueParameter('patterns', 'text[]')}::text[])`,
+    sql`candidate.search_text LIKE ALL (${createOpaqueParameter('patterns', 'text[]')}::text[])`,
   ).prepare('locations_by_words'),
 );
 

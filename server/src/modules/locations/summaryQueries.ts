@@ -1,4 +1,5 @@
 import {type SQL, sql} from 'drizzle-orm';
+import {buildJsonObject} from '../../db/json.ts';
 import type {LocationSummary} from './schemas.ts';
 import {locations} from './tables.ts';
 
@@ -22,14 +23,9 @@ export const summaryColumns = {
   )`,
 };
 
-/** The same fields as one JSON value, which Drizzle reads several times faster than ten columns. */
+/** The same fields as one JSON value. */
 export const summaryJson = {
-  summary: sql<LocationSummary>`(SELECT row_to_json(summary) FROM (SELECT ${sql.join(
-    Object.entries(summaryColumns).map(
-      ([name, column]) => sql`${column} AS ${sql.identifier(name)}`,
-    ),
-    sql`, `,
-  )}) AS summary)`.as('summary'),
+  summary: buildJsonObject<LocationSummary>(summaryColumns).as('summary'),
 };
 
 export async function readSummaries(
@@ -46,12 +42,4 @@ export function buildCanEditCondition(userId: unknown): SQL<boolean> {
     locations.created_by = ${userId},
     false
   )`;
-}
-
-/** A subquery hides the value from the planner, which then reuses one plan instead of planning every request. */
-export function createOpaqueParameter(
-  name: string,
-  type: 'text' | 'text[]' | 'int' | 'int[]',
-): SQL {
-  return sql`(SELECT ${sql.placeholder(name)}::${sql.raw(type)})`;
 }

@@ -44,10 +44,6 @@ export const locations = pgTable(
     clubName: text(),
     /** Copied from `clubs` by a trigger. */
     usesReservations: boolean().notNull().default(false),
-    /** The name, club name and city, without case, accents, spaces or punctuation. */
-    searchText: text().generatedAlwaysAs(
-      sql`join_search_words(name || coalesce(club_name, '') || city)`,
-    ),
     /** The position on the unit sphere, where straight-line order equals great-circle order. */
     unitVector: cube().generatedAlwaysAs(
       sql`cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])`,
@@ -115,8 +111,15 @@ export const locationSearchTerms = pgTable(
     term: binaryText().notNull(),
     wordIndex: smallint().notNull(),
     locationId: uuid().notNull(),
+    /** The name, club name and city, joined likewise. It is in the key so that a search reads the index alone. */
+    searchText: binaryText().notNull(),
   },
-  table => [primaryKey({columns: [table.term, table.wordIndex, table.locationId]})],
+  table => [
+    primaryKey({
+      name: 'location_search_terms_pkey',
+      columns: [table.term, table.wordIndex, table.locationId, table.searchText],
+    }),
+  ],
 );
 
 export type LocationRow = typeof locations.$inferSelect;

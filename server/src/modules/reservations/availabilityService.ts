@@ -9,8 +9,8 @@ import {
 } from '../clubs/schedule.ts';
 import {getClubAtLocation} from '../clubs/scheduleService.ts';
 import type {Club} from '../clubs/schemas.ts';
+import {type BookedInterval, getBookings} from './availabilityQueries.ts';
 import {isCancellable, MAX_DAYS_AHEAD, MAX_FUTURE_RESERVATION_COUNT} from './limits.ts';
-import {type BookedInterval, countFutureReservations, listBookedIntervals} from './queries.ts';
 import type {Availability} from './schemas.ts';
 import {assertAcceptsReservations, assertBookableDate} from './service.ts';
 
@@ -24,26 +24,29 @@ function isOpen(club: Club, date: string): boolean {
 }
 
 function listOverlappingSlotIndexes(slots: Slot[], intervals: BookedInterval[]): number[] {
-  const isTaken = ({start, end}: Slot) =>
-    intervals.some(([, startMs, endMs]) => startMs < end.getTime() && start.getTime() < endMs);
-  return slots.map((slot, index) => (isTaken(slot) ? index : -1)).filter(index => index >= 0);
+  const indexes: number[] = [];
+  slots.forEach(({start, end}, index) => {
+    const slotStartMs = start.getTime();
+    const slotEndMs = end.getTime();
+    if (intervals.some(({startMs, endMs}) => startMs < slotEndMs && slotStartMs < endMs)) {
+      indexes.push(index);
+    }
+  });
+  return indexes;
 }
 
 async function loadDay({database, clock}: Context, club: Club, userId: string, date: string) {
   const now = clock.now();
   const allSlots = listSlots(club, date);
   const slots = allSlots.filter(({start}) => start > now);
-  const intervals = await listBookedIntervals(database, {
+  const {listIntervals, futureCount} = await getBookings(database, {
     userId,
     locationId: club.locationId,
+    now,
     ...getDayInterval(date, club.timeZone),
   });
-  const intervalsByCourtId = new Map(
-    club.courts.map(({id}): [string, BookedInterval[]] => [id, []]),
-  );
-  intervals.forEach(interval => intervalsByCourtId.get(interval[0])?.push(interval));
   const courts = listReservableCourts(club).map(({id, label}) => {
-    const courtIntervals = intervalsByCourtId.get(id) ?? [];
+    const courtIntervals = listIntervals(id);
     return {
       id,
       label,
@@ -51,11 +54,11 @@ async function loadDay({database, clock}: Context, club: Club, userId: string, d
       takenSlotIndexes: listOverlappingSlotIndexes(slots, courtIntervals),
       ownSlotIndexes: listOverlappingSlotIndexes(
         slots,
-        courtIntervals.filter(([, , , isOwn]) => isOwn),
+        courtIntervals.filter(({isOwn}) => isOwn),
       ),
     };
   });
-  return {date, isClosed: allSlots.length === 0 || courts.length === 0, slots, courts};
+  return {date, isClosed: allSlots.length === 0 || courts.length === 0, slots, courts, futureCount};
 }
 
 function findFreeSlot({date, slots, courts}: Day): Availability['nextFreeSlot'] {
@@ -114,10 +117,7 @@ export async function getAvailability(
   const date = requestedDate ?? club.today;
   assertAcceptsReservations(club);
   assertBookableDate(club, date);
-  const [day, futureCount] = await Promise.all([
-    loadDay(context, club, userId, date),
-    countFutureReservations(context.database, {userId, locationId, now}),
-  ]);
+  const day = await loadDay(context, club, userId, date);
   const days = Array.from({length: MAX_DAYS_AHEAD + 1}, (_, index) =>
     addLocalDays(club.today, index),
   ).map(dayDate => ({date: dayDate, isOpen: isOpen(club, dayDate)}));
@@ -141,6 +141,6 @@ export async function getAvailability(
       status === 'available'
         ? null
         : await findNextFreeSlot(context, club, userId, openDates, date),
-    isLimitReached: futureCount >= MAX_FUTURE_RESERVATION_COUNT,
+    isLimitReached: day.futureCount >= MAX_FUTURE_RESERVATION_COUNT,
   };
 }

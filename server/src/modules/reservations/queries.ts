@@ -1,10 +1,9 @@
-import {and, asc, count, desc, eq, gt, gte, lt, lte, not, type SQL, sql} from 'drizzle-orm';
+import {and, asc, desc, eq, gt, gte, lt, lte, not, type SQL, sql} from 'drizzle-orm';
 import {
   createPlaceholders,
   type Database,
   definePreparedQuery,
   type Executor,
-  getFirstRow,
 } from '../../db/database.ts';
 import type {Cursor} from '../../http/pagination.ts';
 import {clubs} from '../clubs/tables.ts';
@@ -17,9 +16,8 @@ export type Cancellation = Pick<
   'cancelledBy' | 'cancellationReason'
 >;
 export type ReservationDetails = Awaited<ReturnType<typeof selectDetails>>[number];
-export type BookedInterval = [courtId: string, startMs: number, endMs: number, isOwn: boolean];
 
-const isBooked = sql`${reservations.status} = 'booked'`;
+export const isBooked = sql`${reservations.status} = 'booked'`;
 
 function selectDetails(executor: Executor, condition: SQL | undefined) {
   return executor
@@ -112,62 +110,6 @@ export function markCancelled(executor: Executor, ids: string[], cancellation: C
     .set({status: 'cancelled', ...cancellation})
     .where(and(sql`${reservations.id} = ANY(${sql.param(ids)}::uuid[])`, isBooked))
     .returning({reservationId: reservations.id, userId: reservations.userId});
-}
-
-function prepareFutureCountQuery(executor: Executor) {
-  return executor
-    .select({reservationCount: count()})
-    .from(reservations)
-    .innerJoin(courts, eq(courts.id, reservations.courtId))
-    .where(
-      and(
-        eq(reservations.userId, sql.placeholder('userId')),
-        gt(reservations.start, sql.placeholder('now')),
-        eq(courts.locationId, sql.placeholder('locationId')),
-        isBooked,
-      ),
-    )
-    .prepare('count_future_reservations');
-}
-
-const getFutureCountQuery = definePreparedQuery(prepareFutureCountQuery);
-
-export async function countFutureReservations(
-  executor: Executor,
-  parameters: {userId: string; locationId: string; now: Date},
-) {
-  const query = getFutureCountQuery(executor);
-  return getFirstRow(await query.execute(parameters)).reservationCount;
-}
-
-// One JSON value: mapping a row and parsing two timestamps for each of several hundred reservations dominates the request.
-const getBookedIntervalsQuery = definePreparedQuery(database =>
-  database
-    .select({
-      intervals: sql<BookedInterval[]>`coalesce(json_agg(json_build_array(
-        ${reservations.courtId}, date_part('epoch', ${reservations.start}) * 1000,
-        date_part('epoch', ${reservations.end}) * 1000, ${reservations.userId} = ${sql.placeholder('userId')}
-      )), '[]')`,
-    })
-    .from(reservations)
-    .innerJoin(courts, eq(courts.id, reservations.courtId))
-    .where(
-      and(
-        eq(courts.locationId, sql.placeholder('locationId')),
-        gte(reservations.start, sql.placeholder('start')),
-        lt(reservations.start, sql.placeholder('end')),
-        isBooked,
-      ),
-    )
-    .prepare('list_booked_intervals'),
-);
-
-/** The booked intervals that start within `start` to `end`. No reservation crosses midnight. */
-export async function listBookedIntervals(
-  database: Database,
-  parameters: {userId: string; locationId: string; start: Date; end: Date},
-) {
-  return getFirstRow(await getBookedIntervalsQuery(database).execute(parameters)).intervals;
 }
 
 export function listClubReservations(

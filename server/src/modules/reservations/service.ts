@@ -9,6 +9,7 @@ import type {Club} from '../clubs/schemas.ts';
 import {createIdempotently} from '../idempotency/service.ts';
 import {getCourtWithLocation} from '../locations/service.ts';
 import {createReservationNotice} from '../notices/service.ts';
+import {countFutureReservations} from './availabilityQueries.ts';
 import {
   CANCELLATION_HOURS,
   isCancellable,
@@ -125,7 +126,7 @@ export async function createReservation(
     await lockSchedule(transaction, locationId, 'shared');
     const now = context.clock.now();
     assertBookableSlot(await getLockedClub(context, transaction, locationId), values, now);
-    const futureCount = await queries.countFutureReservations(transaction, {
+    const futureCount = await countFutureReservations(transaction, {
       userId,
       locationId,
       now,

@@ -1,5 +1,6 @@
-import {and, desc, eq, sql} from 'drizzle-orm';
+import {and, asc, desc, eq, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery} from '../../db/database.ts';
+import {appendLimit} from '../../db/planning.ts';
 import {leaderboardEntries as entries} from '../games/tables.ts';
 import {locations} from '../locations/tables.ts';
 import {users} from '../users/tables.ts';
@@ -29,8 +30,12 @@ const getTopEntriesQuery = definePreparedQuery(database =>
     .from(entries)
     .innerJoin(users, eq(users.id, entries.userId))
     .where(eq(entries.locationId, sql.placeholder('locationId')))
-    .orderBy(desc(entries.points), desc(entries.wins), entries.reachedAt, entries.userId)
-    .limit(LEADERBOARD_SIZE)
+    .orderBy(
+      desc(entries.points),
+      desc(entries.wins),
+      entries.reachedAt,
+      appendLimit(asc(entries.userId), LEADERBOARD_SIZE),
+    )
     .prepare('list_top_leaderboard_entries'),
 );
 

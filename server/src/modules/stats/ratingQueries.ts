@@ -1,5 +1,6 @@
 import {eq, sql} from 'drizzle-orm';
 import {type Database, definePreparedQuery} from '../../db/database.ts';
+import {createOpaqueParameter} from '../../db/planning.ts';
 import {users} from '../users/tables.ts';
 import {MAX_RATING_POINTS} from './schemas.ts';
 
@@ -13,14 +14,14 @@ const getSummaryQuery = definePreparedQuery(database =>
       rating: users.rating,
       ratingChange: sql<number>`(
         SELECT coalesce(sum(rating_after - rating_before), 0)::int
-        FROM ${ratedGames} AND rated_at >= ${sql.placeholder('since')})`,
+        FROM ${ratedGames} AND rated_at >= ${createOpaqueParameter('since', 'timestamptz')})`,
       initialSample: sql<RatingSample | null>`(
         SELECT json_build_array(extract(epoch FROM joined_at) * 1000, rating_before)
         FROM ${ratedGames} ORDER BY rated_at LIMIT 1)`,
       samples: sql<RatingSample[]>`(
         SELECT coalesce(json_agg(json_build_array(extract(epoch FROM rated_at) * 1000, rating_after) ORDER BY rated_at), '[]')
         FROM (
-          SELECT rated_at, rating_after, row_number() OVER (ORDER BY rated_at DESC) - 1 AS offset_from_latest
+          SELECT rated_at, rating_after, row_number() OVER (ORDER BY rated_at DESC ROWS UNBOUNDED PRECEDING) - 1 AS offset_from_latest
           FROM ${ratedGames}
         ) AS ratings
         WHERE offset_from_latest % ${sql.placeholder('step')} = 0)`,

@@ -7,6 +7,9 @@ export function createSearchName(name: SQL): SQL {
   return sql`replace(lower(regexp_replace(normalize(${name}, NFD), '[\\u0300-\\u036f]', '', 'g')), '-', ' ')`;
 }
 
+/** The last word of `search_name`, as `users_surname_index` holds it. */
+export const searchSurname = sql`split_part(search_name, ' ', -1) COLLATE "C"`;
+
 export const users = pgTable(
   'users',
   {
@@ -26,6 +29,7 @@ export const users = pgTable(
   },
   () => [
     index('users_search_name_prefix_index').on(sql`search_name COLLATE "C"`),
+    index('users_surname_index').on(searchSurname),
     index('users_search_name_trigram_index').using('gin', sql`search_name gin_trgm_ops`),
   ],
 );
