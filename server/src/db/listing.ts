@@ -15,13 +15,21 @@ export interface Listing<Row> {
   hasNextPage: boolean;
 }
 
-/** Matches rows in which each word of `search` occurs in one of `columns`, in any case. */
+/** Spaces, and the accents that NFKD separates from their letters. PostgreSQL reads the same pattern. */
+const IGNORED_CHARACTERS = /[\u0300-\u036f ]/g;
+
+function normalizeText(text: string): string {
+  return text.normalize('NFKD').replace(IGNORED_CHARACTERS, '').toLowerCase();
+}
+
+/** Matches rows in which each word of `search` occurs in one of `columns`, ignoring case, accents and spaces. */
 export function matchWords(search: string, columns: SQLWrapper[]): SQL | undefined {
   if (search === '') {
     return undefined;
   }
-  const patterns = search.split(' ').map(word => `%${escapeLikePattern(word)}%`);
-  return sql`concat_ws(' ', ${sql.join(columns, sql`, `)}) ILIKE ALL (${sql.param(patterns)}::text[])`;
+  const patterns = search.split(' ').map(word => `%${escapeLikePattern(normalizeText(word))}%`);
+  const text = sql`normalize(concat_ws(chr(10), ${sql.join(columns, sql`, `)}), NFKD)`;
+  return sql`regexp_replace(${text}, ${IGNORED_CHARACTERS.source}, '', 'g') ILIKE ALL (${sql.param(patterns)}::text[])`;
 }
 
 export async function selectListing<Query extends PgSelect>(
@@ -38,9 +46,9 @@ export function filterListing<Row>(
   {search, page}: ListingQuery,
   getTexts: (row: Row) => (string | null | undefined)[],
 ): Listing<Row> {
-  const words = search.toLowerCase().split(' ');
+  const words = search.split(' ').map(normalizeText);
   const matches = rows.filter(row => {
-    const text = getTexts(row).join(' ').toLowerCase();
+    const text = normalizeText(getTexts(row).join('\n'));
     return words.every(word => text.includes(word));
   });
   const endIndex = page * LISTING_PAGE_SIZE;

@@ -90,6 +90,17 @@ test('a search needs every word, in any order', async () => {
   expect(text).not.toContain('Sarphatipark');
 });
 
+test.each(['liege', 'LIÈGE', '1073cz'])(
+  'the search %s ignores accents and spaces',
+  async search => {
+    await createLocation(server, {name: 'Parc de Liège'});
+    const operator = await signInOperator(server);
+    expect((await operator.get(`/locations?search=${encodeURIComponent(search)}`)).text).toContain(
+      '>Parc de Liège<',
+    );
+  },
+);
+
 test.each(['%', '_', '\\'])('the search %s is text, not a pattern', async search => {
   const {operator} = await createScenario();
   expect((await operator.get(`/locations?search=${encodeURIComponent(search)}`)).text).toContain(
