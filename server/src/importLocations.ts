@@ -4,6 +4,7 @@ import {parseArgs} from 'node:util';
 import {systemClock} from './clock.ts';
 import {parseDatabaseUrl} from './config.ts';
 import {createDatabase, type Database} from './db/database.ts';
+import {assertMigrated} from './db/migrateDatabase.ts';
 import {ProblemError} from './http/problem.ts';
 import {createLogger} from './logger.ts';
 import {
@@ -93,6 +94,7 @@ await runCommand(async () => {
   const source = {bytes, sourceCredit};
   const database = createDatabase(parseDatabaseUrl(process.env), createLogger());
   try {
+    await assertMigrated(database);
     const result = isPreview
       ? await previewImport(database, source)
       : await importWithAuditEntry(database, source, basename(path));

@@ -7,6 +7,7 @@ import {type Clock, systemClock} from './clock.ts';
 import type {Config} from './config.ts';
 import type {Context} from './context.ts';
 import {createDatabase} from './db/database.ts';
+import {assertMigrated} from './db/migrateDatabase.ts';
 import {createCleanupJob} from './jobs/cleanupJob.ts';
 import {JobQueue} from './jobs/jobQueue.ts';
 import type {Logger} from './logger.ts';
@@ -41,6 +42,7 @@ export async function startServer({
   pushGateway,
 }: ServerOptions): Promise<RunningServer> {
   const database = createDatabase(config.databaseUrl, logger);
+  await assertMigrated(database);
   const context: Context = {
     instanceId: randomUUID(),
     config,
