@@ -96,8 +96,8 @@ test('a refused player may ask again', async () => {
 });
 
 test.each([
-  ['grant', grant, 'You can now manage Sarphatipark'],
-  ['refusal', refuse, 'Your request for Sarphatipark was declined'],
+  ['grant', grant, 'You can now manage De Gooiers'],
+  ['refusal', refuse, 'Your request for De Gooiers was declined'],
 ])('a %s is sent by e-mail', async (_name, decide, subject) => {
   await decide((await createOpenRequest()).requestId);
   expect(await waitForMails(server, 1)).toMatchObject([{subject}]);

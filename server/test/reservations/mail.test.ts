@@ -1,3 +1,4 @@
+import {subMinutes} from 'date-fns/subMinutes';
 import {sql} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {insertReservation, waitForMails} from '../support/reservationFactories.ts';
@@ -21,6 +22,18 @@ test("the confirmation is in the player's language and the club's time", async (
   await book();
   expect((await waitForMails(server, 1))[0]?.text).toContain('woensdag 12 mei, 19:00–20:00');
 });
+
+test.each([
+  {minutesBeforeStart: 120, isOffered: true},
+  {minutesBeforeStart: 119, isOffered: false},
+])(
+  '$minutesBeforeStart minutes before the start, the confirmation offers cancelling: $isOffered',
+  async ({minutesBeforeStart, isOffered}) => {
+    server.clock.set(subMinutes('2027-05-12T17:00:00Z', minutesBeforeStart));
+    await book().expect(201);
+    expect((await waitForMails(server, 1))[0]?.text.includes('You can cancel')).toBe(isOffered);
+  },
+);
 
 test('an SMTP outage delays the confirmation and does not fail the booking', async () => {
   server.smtp.isAvailable = false;

@@ -1,6 +1,6 @@
 import type {Job} from '../../jobs/jobQueue.ts';
 import {findUser} from '../users/service.ts';
-import {findLocationName} from './scheduleQueries.ts';
+import {findClubName} from './accessQueries.ts';
 
 type Outcome = 'granted' | 'refused' | 'revoked';
 
@@ -59,11 +59,11 @@ export const accessMailJob: Job<{userId: string; locationId: string; outcome: Ou
   name: 'send-club-access-mail',
   async run({database, mailer, config}, {userId, locationId, outcome}) {
     const user = await findUser(database, userId);
-    const locationName = await findLocationName(database, locationId);
-    if (!user || !locationName) {
+    const clubName = await findClubName(database, userId, locationId);
+    if (!user || !clubName) {
       return;
     }
-    const texts = messages[user.language](locationName);
+    const texts = messages[user.language](clubName);
     const [subject, paragraph] = texts[outcome];
     await mailer.send({
       to: user.email,

@@ -1,4 +1,4 @@
-import {and, asc, desc, eq, type SQL} from 'drizzle-orm';
+import {and, asc, desc, eq, type SQL, sql} from 'drizzle-orm';
 import {type Executor, getFirstRow} from '../../db/database.ts';
 import {locations} from '../locations/tables.ts';
 import {users} from '../users/tables.ts';
@@ -45,6 +45,21 @@ export function listAccessRequests(
 export async function findAccessRequest(executor: Executor, id: string) {
   const [request] = await selectAccessRequests(executor, eq(accessRequests.id, id));
   return request;
+}
+
+/** The name of the location's club or, without one, the name in the player's latest request for it. */
+export async function findClubName(executor: Executor, userId: string, locationId: string) {
+  const requestedName = executor
+    .select({name: accessRequests.clubName})
+    .from(accessRequests)
+    .where(and(eq(accessRequests.userId, userId), eq(accessRequests.locationId, locationId)))
+    .orderBy(desc(accessRequests.createdAt))
+    .limit(1);
+  const [row] = await executor
+    .select({name: sql<string | null>`coalesce(${locations.clubName}, ${requestedName})`})
+    .from(locations)
+    .where(eq(locations.id, locationId));
+  return row?.name;
 }
 
 export async function insertAccessRequest(

@@ -74,14 +74,6 @@ export async function lockLocation(transaction: Transaction, locationId: string,
   await LOCK_QUERIES[mode](transaction).execute({locationId});
 }
 
-export async function findLocationName(executor: Executor, locationId: string) {
-  const [location] = await executor
-    .select({name: locations.name})
-    .from(locations)
-    .where(eq(locations.id, locationId));
-  return location?.name;
-}
-
 export async function updateClubRow(executor: Executor, clubId: string, values: Partial<ClubRow>) {
   await executor.update(clubs).set(values).where(eq(clubs.id, clubId));
 }

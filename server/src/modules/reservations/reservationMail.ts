@@ -4,13 +4,14 @@ import {fr} from 'date-fns/locale/fr';
 import {nl} from 'date-fns/locale/nl';
 import {parseISO} from 'date-fns/parseISO';
 import {createEvent} from 'ics';
-import type {Config} from '../../config.ts';
+import type {Context} from '../../context.ts';
 import type {Language} from '../../http/schemas.ts';
 import type {Job} from '../../jobs/jobQueue.ts';
 import type {Mail} from '../../mail/mailer.ts';
 import {convertIntervalToLocal} from '../clubs/localTime.ts';
 import {formatCourtName} from '../locations/courtName.ts';
 import {findUser} from '../users/service.ts';
+import {isCancellable} from './limits.ts';
 import {findReservation, type ReservationDetails} from './queries.ts';
 
 const messages = {
@@ -19,8 +20,8 @@ const messages = {
     court: 'Court',
     booked: 'Your court is reserved',
     cancelled: 'Your reservation is cancelled',
-    confirmation:
-      'Open the attachment to add it to your calendar. You can cancel in the app until two hours before the start.',
+    calendarHint: 'Open the attachment to add it to your calendar.',
+    cancellationHint: 'You can cancel in the app until two hours before the start.',
     player: 'You cancelled this reservation.',
     board: 'The club cancelled this reservation:',
     operator: 'This location is no longer available in Carreau.',
@@ -31,8 +32,8 @@ const messages = {
     court: 'Baan',
     booked: 'Je baan is gereserveerd',
     cancelled: 'Je reservering is geannuleerd',
-    confirmation:
-      'Open de bijlage om de afspraak in je agenda te zetten. Annuleren kan in de app tot twee uur voor aanvang.',
+    calendarHint: 'Open de bijlage om de afspraak in je agenda te zetten.',
+    cancellationHint: 'Annuleren kan in de app tot twee uur voor aanvang.',
     player: 'Je hebt deze reservering geannuleerd.',
     board: 'De club heeft deze reservering geannuleerd:',
     operator: 'Deze locatie is niet meer beschikbaar in Carreau.',
@@ -43,8 +44,8 @@ const messages = {
     court: 'Terrain',
     booked: 'Votre terrain est réservé',
     cancelled: 'Votre réservation est annulée',
-    confirmation:
-      'Ouvrez la pièce jointe pour l’ajouter à votre agenda. Vous pouvez annuler dans l’app jusqu’à deux heures avant le début.',
+    calendarHint: 'Ouvrez la pièce jointe pour l’ajouter à votre agenda.',
+    cancellationHint: 'Vous pouvez annuler dans l’app jusqu’à deux heures avant le début.',
     player: 'Vous avez annulé cette réservation.',
     board: 'Le club a annulé cette réservation\u00A0:',
     operator: 'Ce lieu n’est plus disponible dans Carreau.',
@@ -83,7 +84,7 @@ function createCalendarEvent(
 function createMail(
   reservation: ReservationDetails,
   language: Language,
-  {publicUrl}: Config,
+  {config, clock}: Context,
 ): Omit<Mail, 'to'> {
   const {status, clubName, courtLabel, location, cancelledBy, cancellationReason} = reservation;
   const texts = messages[language];
@@ -91,6 +92,9 @@ function createMail(
   const day = format(parseISO(date), 'EEEE d MMMM', {locale: texts.locale});
   const court = formatCourtName(courtLabel, texts.court);
   const title = `${clubName}, ${court}`;
+  const hints = isCancellable(reservation.start, clock.now())
+    ? [texts.calendarHint, texts.cancellationHint]
+    : [texts.calendarHint];
   return {
     language,
     subject: `${texts[status]} · ${day} ${startTime}`,
@@ -98,16 +102,17 @@ function createMail(
     highlight: `${day}, ${startTime}–${endTime}`,
     paragraphs: [
       `${title} · ${location.address}, ${location.city}`,
-      cancelledBy ? `${texts[cancelledBy]} ${cancellationReason ?? ''}`.trim() : texts.confirmation,
+      cancelledBy ? `${texts[cancelledBy]} ${cancellationReason ?? ''}`.trim() : hints.join(' '),
     ],
-    action: {label: texts.action, url: `${publicUrl}/open/reservations`},
+    action: {label: texts.action, url: `${config.publicUrl}/open/reservations`},
     calendarEvent: createCalendarEvent(reservation, title),
   };
 }
 
 export const reservationMailJob: Job<{reservationId: string; status: 'booked' | 'cancelled'}> = {
   name: 'send-reservation-mail',
-  async run({database, mailer, config}, {reservationId, status}) {
+  async run(context, {reservationId, status}) {
+    const {database, mailer} = context;
     const reservation = await findReservation(database, reservationId);
     // A delayed confirmation must not arrive after the cancellation.
     if (reservation?.status !== status) {
@@ -115,7 +120,7 @@ export const reservationMailJob: Job<{reservationId: string; status: 'booked' | 
     }
     const user = await findUser(database, reservation.userId);
     if (user) {
-      await mailer.send({to: user.email, ...createMail(reservation, user.language, config)});
+      await mailer.send({to: user.email, ...createMail(reservation, user.language, context)});
     }
   },
 };
