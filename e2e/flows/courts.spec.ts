@@ -146,13 +146,12 @@ test('a link opened while signed out continues after sign-in', async ({server, o
   await phone.expectText('Sarphatipark 1, 1073 CZ Amsterdam');
 });
 
-test('at 200% Dutch text, the empty map shows its whole action above the tab bar', async ({
-  server,
-  openPhone,
-}) => {
-  const phone = await openPhone({
-    player: await createPlayer(server),
-    settings: {languageTag: 'nl-NL', fontScale: 2},
+for (const [condition, settings, label] of [
+  ['at 200% Dutch text', {languageTag: 'nl-NL', fontScale: 2}, 'Locatie registreren'],
+  ['below the permission banner', {locationPermission: 'blocked'}, 'Register a location'],
+] as const) {
+  test(`${condition}, the empty map shows its whole action`, async ({server, openPhone}) => {
+    const phone = await openPhone({player: await createPlayer(server), settings});
+    await expect(phone.getControl(label)).toBeInViewport({ratio: 1});
   });
-  await expect(phone.getControl('Locatie registreren')).toBeInViewport({ratio: 1});
-});
+}

@@ -20,9 +20,13 @@ type ToastKind = keyof typeof APPEARANCES;
 type ShowToast = (message: string, kind?: ToastKind) => void;
 
 const [ToastContext, useToast] = createRequiredContext<ShowToast>('ToastContext');
+const [HideToastContext, useHideToast] = createRequiredContext<() => void>('HideToastContext');
 
 /** Returns `showToast`, which shows and announces a short result, with a haptic. An open `Sheet` covers it. */
 export {useToast};
+
+/** Returns `hideToast`, for a message that is no longer true. */
+export {useHideToast};
 
 export function ToastProvider({children}: PropsWithChildren) {
   const styles = useStyles();
@@ -33,15 +37,16 @@ export function ToastProvider({children}: PropsWithChildren) {
     haptics.trigger(APPEARANCES[kind].haptic);
     setToast({message, kind});
   });
+  const [hideToast] = useState(() => () => setToast(undefined));
   useAnnouncement(toast?.message);
   useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(undefined), VISIBLE_MS);
+    const timer = toast && setTimeout(hideToast, VISIBLE_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [hideToast, toast]);
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <HideToastContext value={hideToast}>{children}</HideToastContext>
       {toast && (
         <View role="status" style={[styles.toast, {top: insets.top + spacing.xs}]}>
           <Icon name={APPEARANCES[toast.kind].icon} color={APPEARANCES[toast.kind].color} />

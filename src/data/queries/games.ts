@@ -1,6 +1,7 @@
-import {type QueryClient, useQuery} from '@tanstack/react-query';
+import {type QueryClient, useQuery, useQueryClient} from '@tanstack/react-query';
 import {type Schemas, useApi} from 'data/api';
 import {currentUserKey} from './currentUser';
+import {findHistoryGame} from './history';
 import {persistedQueryOptions} from './queryClient';
 
 const LOBBY_POLL_INTERVAL_MS = 10_000;
@@ -11,10 +12,12 @@ export const currentGameKey = ['games', 'current'];
 
 export function useGame(id: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
   return useQuery({
     ...persistedQueryOptions,
     queryKey: [...gameDetailKey, id],
     queryFn: () => api.get('/games/{id}', {path: {id}}),
+    initialData: () => findHistoryGame(queryClient, id),
   });
 }
 

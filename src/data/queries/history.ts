@@ -1,6 +1,7 @@
 import {
   type InfiniteData,
   infiniteQueryOptions,
+  type QueryClient,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -14,8 +15,10 @@ const RETAINED_PAGE_COUNT = 5;
 
 type HistoryPages = InfiniteData<Schemas['GamePage'], string | undefined>;
 
+const historyKey = ['games', 'history'];
+
 function createHistoryKey(locationId: string | undefined) {
-  return ['games', 'history', locationId ?? 'all'];
+  return [...historyKey, locationId ?? 'all'];
 }
 
 function createHistoryOptions(api: ApiClient, locationId?: string) {
@@ -30,6 +33,17 @@ function createHistoryOptions(api: ApiClient, locationId?: string) {
 
 function listGames(history: InfiniteData<Schemas['GamePage']>): Schemas['Game'][] {
   return history.pages.flatMap(page => page.items);
+}
+
+/** Looks `gameId` up in the cached pages of every history list. */
+export function findHistoryGame(
+  queryClient: QueryClient,
+  gameId: string,
+): Schemas['Game'] | undefined {
+  return queryClient
+    .getQueriesData<HistoryPages>({queryKey: historyKey})
+    .flatMap(([, history]) => (history ? listGames(history) : []))
+    .find(game => game.id === gameId);
 }
 
 /** The player's past games, newest first, at one location or at all. */

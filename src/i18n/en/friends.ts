@@ -17,7 +17,7 @@ export default {
   },
   invite: 'Invite a friend',
   invitation: "Let's play pétanque! Add me as a friend on Carreau: {{url}}",
-  rating: 'Strength {{rating}}',
+  rating: 'Rating {{rating}}',
   filter: 'Filter by name',
   friend: 'Friend',
   requested: 'Requested',

@@ -197,6 +197,8 @@ export default {
     abandoned: 'Game abandoned',
     rating: 'Rating',
     unrated: "An abandoned game doesn't change ratings.",
+    notSaved: "This game isn't saved on your phone. It opens as soon as you're connected.",
+    openHistory: 'See saved games',
     rematch: 'Rematch',
     shareMessage:
       'Pétanque at {{location}}: {{namesA}} {{A}} – {{B}} {{namesB}}. Scored with Carreau.',

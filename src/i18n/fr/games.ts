@@ -23,7 +23,7 @@ export default {
     codeHint: 'Les 12 caractères de l’autocollant.',
     codeInvalid: 'Un code de terrain compte 12 lettres et chiffres.',
     findCourt: 'Trouver le terrain',
-    chooseLocation: 'Pas de code ?',
+    chooseLocation: 'Choisir un lieu',
     locationTitle: 'Où jouez-vous ?',
     cameraDenied: 'Carreau n’a pas accès à la caméra.',
     cameraFailed: 'La caméra n’a pas démarré.',
@@ -55,7 +55,7 @@ export default {
     format: 'Formule',
     teams: 'Équipes',
     balance: 'Équilibrer',
-    rating: 'Cote {{rating}}',
+    rating: 'Niveau {{rating}}',
     noTeam: 'Sans équipe',
     moveTo: 'Mettre dans l’équipe {{team}}',
     sitOut: 'Ne pas faire jouer',
@@ -153,7 +153,7 @@ export default {
   abandon: {
     title: 'Abandonner cette partie ?',
     message:
-      'Elle s’arrête pour tous les joueurs. Elle reste dans l’historique et aucune cote ne change.',
+      'Elle s’arrête pour tous les joueurs. Elle reste dans l’historique et aucun niveau ne change.',
     action: 'Abandonner la partie',
     cancel: 'Continuer à jouer',
   },
@@ -201,8 +201,11 @@ export default {
     won: 'Vous avez gagné !',
     teamWon: 'L’équipe {{team}} a gagné',
     abandoned: 'Partie abandonnée',
-    rating: 'Cote',
-    unrated: 'Une partie abandonnée ne modifie pas les cotes.',
+    rating: 'Niveau',
+    unrated: 'Une partie abandonnée ne modifie pas les niveaux.',
+    notSaved:
+      'Cette partie n’est pas sur votre téléphone. Elle s’ouvrira dès le retour de la connexion.',
+    openHistory: 'Voir mes parties',
     rematch: 'Revanche',
     shareMessage:
       'Pétanque à {{location}} : {{namesA}} {{A}} – {{B}} {{namesB}}. Score tenu avec Carreau.',

@@ -15,7 +15,7 @@ export default {
   boss: 'Boss',
   empty: {
     title: 'Lancez votre première partie',
-    message: 'Scannez le code d’un terrain. Vos scores et votre cote s’afficheront ici.',
+    message: 'Scannez le code d’un terrain. Vos scores et votre niveau s’afficheront ici.',
     action: 'Scanner un terrain',
   },
   games: {
@@ -28,7 +28,7 @@ export default {
     },
     against: 'Contre {{names}}',
     with: 'Avec {{names}}',
-    ratingChange: 'cote {{change}}',
+    ratingChange: 'niveau {{change}}',
     olderOffline: 'Les parties plus anciennes se chargeront une fois en ligne.',
     olderFailed: 'Les parties plus anciennes ne se sont pas chargées.',
   },
@@ -38,7 +38,7 @@ export default {
     rating: 'Niveau de jeu',
     thisMonth: '{{change}} ce mois-ci',
     chart:
-      'Courbe de votre cote : de {{first}} le {{firstDate}} à {{last}} le {{lastDate}}. Point le plus bas {{lowest}}, le plus haut {{highest}}.',
+      'Courbe de votre niveau : de {{first}} le {{firstDate}} à {{last}} le {{lastDate}}. Point le plus bas {{lowest}}, le plus haut {{highest}}.',
     games: 'Parties',
     won: 'Gagnées',
     percentage: '{{value}} %',

@@ -25,7 +25,8 @@ export default {
   viewLocation: 'Voir le lieu',
   checkInAt: 'Je suis là\u00a0: {{name}}',
   checkedInAt: 'Sur place\u00a0: {{name}} · encore {{duration}}',
-  offline: 'Vous êtes hors ligne. Il faut du réseau pour signaler sa présence ou ajouter un lieu.',
+  offline:
+    'Vous êtes hors ligne. Il faut du réseau pour signaler votre présence ou ajouter un lieu.',
   tilesFailed: 'La carte ne s’est pas chargée. La liste reste disponible.',
   retry: 'Réessayer',
   permissionBanner: 'Autorisez la localisation pour voir les terrains proches.',

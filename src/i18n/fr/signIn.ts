@@ -10,7 +10,7 @@ export default {
   noPassword: 'Aucun mot de passe requis.',
   readRules: 'Lire les règles',
   offline:
-    'Vous êtes hors ligne. La connexion nécessite du réseau ; les règles restent disponibles.',
+    'Vous êtes hors ligne. Il faut du réseau pour se connecter ; les règles restent disponibles.',
   codeTitle: 'Consultez votre messagerie',
   codeMessage: 'Nous avons envoyé un code à six chiffres à {{email}}. Il est valable 10 minutes.',
   codeLabel: 'Code à six chiffres',

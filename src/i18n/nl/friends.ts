@@ -20,7 +20,7 @@ export default {
   },
   invite: 'Vriend uitnodigen',
   invitation: 'Potje pétanque? Voeg me toe als vriend in Carreau: {{url}}',
-  rating: 'Sterkte {{rating}}',
+  rating: 'Rating {{rating}}',
   filter: 'Filter op naam',
   friend: 'Vriend',
   requested: 'Verstuurd',
@@ -70,7 +70,7 @@ export default {
   player: {
     title: 'Speler',
     rating: 'Speelsterkte',
-    mostPlayed: 'Speelt het vaakst hier',
+    mostPlayed: 'Meest gespeelde locatie',
     buzz: 'Stuur een Buzz',
     missingTitle: 'Speler niet gevonden',
     missingMessage: 'Deze link werkt niet meer. Vraag om een nieuwe uitnodiging.',

@@ -114,7 +114,7 @@ export default {
     },
     teamScored: 'Team {{team}} scoort',
     offline: 'Je bent offline.',
-    keepScoring: 'Je kunt doortellen.',
+    keepScoring: 'Je kunt blijven tellen.',
     savedEnds: {
       one: '{{count}} mène is bewaard.',
       other: '{{count}} mènes zijn bewaard.',
@@ -201,6 +201,8 @@ export default {
     abandoned: 'Partij afgebroken',
     rating: 'Rating',
     unrated: 'Een afgebroken partij verandert geen ratings.',
+    notSaved: 'Deze partij staat niet op je telefoon. Ze opent zodra je verbinding hebt.',
+    openHistory: 'Bekijk bewaarde partijen',
     rematch: 'Revanche',
     shareMessage:
       'Jeu de boules bij {{location}}: {{namesA}} {{A}} – {{B}} {{namesB}}. Bijgehouden met Carreau.',

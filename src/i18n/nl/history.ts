@@ -33,7 +33,7 @@ export default {
     olderFailed: 'Oudere partijen zijn niet geladen.',
   },
   stats: {
-    emptyTitle: 'Speel een partij uit voor je statistieken',
+    emptyTitle: 'Speel eerst een partij uit',
     emptyMessage: 'Je speelsterkte begint op {{rating}} en verandert na elke partij.',
     rating: 'Speelsterkte',
     thisMonth: '{{change}} deze maand',

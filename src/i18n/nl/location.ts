@@ -23,7 +23,7 @@ export default {
     other: '{{count}} spelers aanwezig',
   },
   otherPlayers: {
-    one: '{{count}} ander',
+    one: '{{count}} andere speler',
     other: '{{count}} anderen',
   },
   friendsOnly: 'Alleen zichtbaar voor hun vrienden',
@@ -104,9 +104,14 @@ export default {
     addressHeading: 'Adres',
     useMyPosition: 'Gebruik mijn positie',
     positionUsed: 'De pin staat op jouw positie.',
+    addressPrefilled: {
+      NL: 'De pin staat op jouw positie. Vul de straat en de 2 letters van de postcode aan.',
+      BE: 'De pin staat op jouw positie. Vul de straat aan.',
+    },
     country: 'Land',
     address: 'Straat en nummer',
     postcode: 'Postcode',
+    postcodeLetters: 'Voeg de 2 letters toe, zoals 1073\u00a0CZ, of kies hierboven België.',
     city: 'Plaats',
     courtsHeading: 'Banen',
     courtCount: 'Aantal banen',

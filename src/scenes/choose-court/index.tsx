@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {OfflineBanner} from 'components/Banner';
 import {ListCard} from 'components/Card';
 import {Header} from 'components/Header';
@@ -19,6 +21,15 @@ export function ChooseCourtScene() {
   const locationQuery = useLocation(locationId);
   const lobbiesQuery = useOpenLobbies(locationId);
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+
+  const courts = locationQuery.data?.courts;
+  const onlyCourtId = courts?.length === 1 ? courts[0]?.id : undefined;
+  useEffect(() => {
+    if (onlyCourtId && isOnline && isFocused) {
+      navigation.replace('Lobby', {courtId: onlyCourtId});
+    }
+  }, [isFocused, isOnline, navigation, onlyCourtId]);
 
   function renderCourt({id, label}: {id: string; label: string}) {
     const lobby = lobbiesQuery.data?.find(({courtId}) => courtId === id);

@@ -1,6 +1,8 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {ListCard} from 'components/Card';
+import {EmptyState} from 'components/EmptyState';
 import {EndTable} from 'components/EndTable';
 import {Header} from 'components/Header';
 import {Icon} from 'components/Icon';
@@ -12,9 +14,11 @@ import {Screen} from 'components/Screen';
 import {SectionHeader} from 'components/SectionHeader';
 import {Text} from 'components/Text';
 import {useGame} from 'data/queries/games';
+import {useLiveGameState} from 'data/realtime/liveGame';
 import type {Game} from 'data/realtime/liveGame/score';
+import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
-import {useRouteParams} from 'navigation/hooks';
+import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import {RatingRow} from './RatingRow';
 import {useStyles} from './styles';
 import {useGameSummaryViewModel} from './useGameSummaryViewModel';
@@ -83,13 +87,40 @@ function Summary({game}: {game: Game}) {
 
 export function GameSummaryScene() {
   const {t} = useTranslation();
-  const query = useGame(useRouteParams<'GameSummary'>().gameId);
+  const navigation = useStackNavigation();
+  const isOnline = useIsOnline();
+  const {gameId} = useRouteParams<'GameSummary'>();
+  const query = useGame(gameId);
+  const {game: storedGame} = useLiveGameState();
+
+  // A link can name the game that the player is still playing.
+  const isLive = storedGame?.id === gameId && storedGame.status === 'live';
+  useEffect(() => {
+    if (isLive) {
+      navigation.popTo('LiveScore');
+    }
+  }, [isLive, navigation]);
+
   if (query.data) {
     return <Summary game={query.data} />;
   }
   return (
     <Screen header={<Header title={t('games.summary.title')} />}>
-      <QueryState query={query}>{() => null}</QueryState>
+      {isOnline ? (
+        <QueryState query={query}>{() => null}</QueryState>
+      ) : (
+        <EmptyState
+          icon="cloud-offline"
+          title={t('common.offlineTitle')}
+          message={t('games.summary.notSaved')}
+          action={{
+            label: t('games.summary.openHistory'),
+            variant: 'secondary',
+            onPress: () =>
+              navigation.popTo('Tabs', {screen: 'History', params: {segment: 'games'}}),
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -26,9 +26,10 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
   const addressInput = useRef<TextInput>(null);
   const postcodeInput = useRef<TextInput>(null);
   const cityInput = useRef<TextInput>(null);
-  const {existing, form, pin, position, isOnline} = viewModel;
+  const {existing, form, pin, position, prefilledCountryCode, isOnline} = viewModel;
   const {countryCode, courtCount, surface, isClub} = form.values;
   const postcodeProps = form.getFieldProps('postcode');
+  const hasOnlyDigits = countryCode === 'NL' && /^[1-9]\d{3}$/.test(postcodeProps.value.trim());
   const isStacked = isLargeText || postcodeProps.error !== undefined;
   return (
     <Screen
@@ -76,7 +77,15 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
 
       <SectionHeader title={t('location.form.addressHeading')} />
       {pin.isAtPosition ? (
-        <Banner tone="success" icon="locate" message={t('location.form.positionUsed')} />
+        <Banner
+          tone="success"
+          icon="locate"
+          message={
+            prefilledCountryCode
+              ? t(`location.form.addressPrefilled.${prefilledCountryCode}`)
+              : t('location.form.positionUsed')
+          }
+        />
       ) : (
         <Button
           isCompact
@@ -116,6 +125,11 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
           onSubmitEditing={() => cityInput.current?.focus()}
           containerStyle={!isStacked && styles.postcode}
           {...postcodeProps}
+          error={
+            postcodeProps.error && hasOnlyDigits
+              ? t('location.form.postcodeLetters')
+              : postcodeProps.error
+          }
         />
         <TextField
           ref={cityInput}

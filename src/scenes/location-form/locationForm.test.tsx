@@ -97,6 +97,24 @@ test('an invalid postcode is explained at the field', async () => {
   );
 });
 
+test('four digits in the Netherlands suggest the letters or Belgium', async () => {
+  await fillDetails('9000');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    /Add the 2 letters.*or choose Belgium/,
+  );
+});
+
+test('an address from the position says which parts are missing', async () => {
+  const device = createDeviceAtCourt();
+  device.api.respond('post', '/geocoding/reverse', {
+    place: {name: 'Amsterdam', postcode: '1073', countryCode: 'NL', ...FREE_POSITION},
+  });
+  await renderApp(device);
+  await press('Add location');
+  await press('Use my position');
+  expect(await screen.findByText(/Add the street and the postcode's 2 letters/)).toBeOnTheScreen();
+});
+
 test('a refused submit focuses the first invalid field', async () => {
   const focus = jest.mocked(TextInput.prototype.focus).mockClear();
   await fillDetails('12AB');
@@ -137,7 +155,7 @@ test('a changed postcode of an imported location needs its letters', async () =>
   await openEditForm('1073');
   await fill('Postcode', '1074');
   await press('Next: place the pin');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/4 digits and 2 letters/);
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Add the 2 letters/);
 });
 
 test('leaving after moving only the pin asks first', async () => {

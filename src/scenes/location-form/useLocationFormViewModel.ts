@@ -129,6 +129,8 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
     isOnline: useIsOnline(),
     hasUnsavedInput: step === 'details' && (form.isDirty || pin.isDirty),
     position,
+    /** The gazetteer has no streets, and only the digits of a Dutch postcode. */
+    prefilledCountryCode: reverseGeocode.data?.countryCode,
     async placePinAtPosition() {
       const fix = await position.requestFix();
       if (fix) {

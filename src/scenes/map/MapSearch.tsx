@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {Modal, View} from 'react-native';
 import {ListCard} from 'components/Card';
 import {EmptyState} from 'components/EmptyState';
@@ -19,6 +19,8 @@ import {useStyles} from './styles';
 import type {MapViewModel} from './useMapViewModel';
 
 const PLACE_COUNT = 5;
+/** Keeps the first court or club above the keyboard. */
+const PLACE_COUNT_WITH_LOCATIONS = 3;
 
 function SearchRow({
   search,
@@ -56,7 +58,10 @@ export function MapSearch({viewModel}: {viewModel: MapViewModel}) {
   const [text, setText] = useState('');
   const searchText = useThrottledValue(text.trim());
   const placeQuery = usePlaceSearch(searchText);
-  const {data: locations = [], isFetching: isFetchingLocations} = useLocationSearch(searchText);
+  const locationQuery = useLocationSearch(searchText);
+  const locations = locationQuery.data ?? [];
+  const placeCount = locations.length > 0 ? PLACE_COUNT_WITH_LOCATIONS : PLACE_COUNT;
+  const [submittedText, setSubmittedText] = useState<string>();
   const close = () => setIsSearching(false);
 
   const renderRows = (searches: RecentSearch[], icon: 'time-outline' | 'location-outline') => (
@@ -96,7 +101,7 @@ export function MapSearch({viewModel}: {viewModel: MapViewModel}) {
           {places.length > 0 && <SectionHeader title={t('map.search.places')} />}
           {places.length > 0 &&
             renderRows(
-              places.slice(0, PLACE_COUNT).map(target => ({kind: 'place', target})),
+              places.slice(0, placeCount).map(target => ({kind: 'place', target})),
               'location-outline',
             )}
           <LocationList
@@ -104,7 +109,7 @@ export function MapSearch({viewModel}: {viewModel: MapViewModel}) {
             locations={locations}
             onSelect={target => selectSearchResult({kind: 'location', target})}
           />
-          {places.length + locations.length === 0 && !isFetchingLocations && (
+          {places.length + locations.length === 0 && !locationQuery.isFetching && (
             <EmptyState
               icon="search"
               title={t('map.search.noResultsTitle')}
@@ -116,12 +121,28 @@ export function MapSearch({viewModel}: {viewModel: MapViewModel}) {
     </QueryState>
   );
 
-  function selectFirstPlace() {
-    const isCurrent = searchText === text.trim() && !placeQuery.isPlaceholderData;
-    const target = isCurrent ? placeQuery.data?.[0] : undefined;
-    if (target) {
-      selectSearchResult({kind: 'place', target});
+  const selectFirstResult = useEffectEvent(() => {
+    const [place] = placeQuery.data ?? [];
+    const [location] = locations;
+    if (place) {
+      selectSearchResult({kind: 'place', target: place});
+    } else if (location) {
+      selectSearchResult({kind: 'location', target: location});
     }
+  });
+  // The keyboard's search key usually precedes the results for the last letters.
+  const hasSubmittedResults =
+    submittedText === searchText &&
+    [placeQuery, locationQuery].every(query => !query.isPending && !query.isPlaceholderData);
+  useEffect(() => {
+    if (hasSubmittedResults) {
+      selectFirstResult();
+    }
+  }, [hasSubmittedResults]);
+
+  function changeText(newText: string) {
+    setText(newText);
+    setSubmittedText(undefined);
   }
 
   return (
@@ -138,8 +159,8 @@ export function MapSearch({viewModel}: {viewModel: MapViewModel}) {
               autoFocus
               placeholder={t('map.searchPlaceholder')}
               value={text}
-              onChangeText={setText}
-              onSubmitEditing={selectFirstPlace}
+              onChangeText={changeText}
+              onSubmitEditing={() => setSubmittedText(text.trim())}
               leading={<IconButton icon="chevron-back" label={t('common.back')} onPress={close} />}
             />
           </View>

@@ -19,7 +19,10 @@ export function NearbyList({viewModel}: {viewModel: MapViewModel}) {
   const {height} = useWindowDimensions();
   // The resting sheet must show an empty state's action above the tab bar.
   const isLargeText = useIsLargeText();
-  const hasIllustration = !isLargeText && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasNotice = Boolean(
+    viewModel.positionNotice || viewModel.tiles.hasFailed || viewModel.checkInFlow.activeCheckIn,
+  );
+  const hasIllustration = !isLargeText && !hasNotice && height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const {
     origin,
     nearbyQuery,

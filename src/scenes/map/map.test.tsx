@@ -123,3 +123,33 @@ test('the search does not cover the screen that a link opens', async () => {
   await act(async () => device.openLink(SARPHATIPARK_LINK));
   expect(screen.queryByRole('searchbox', {includeHiddenElements: true})).toBeNull();
 });
+
+describe('search', () => {
+  const createPlace = (name: string) => ({name, countryCode: 'NL', lat: 52.09, lon: 5.12}) as const;
+
+  async function typeSearch(text: string, placeNames: string[], locations = [sarphatiparkSummary]) {
+    const device = await openMap();
+    device.api.respond('get', '/geocoding/search', {items: placeNames.map(createPlace)});
+    device.api.respond('get', '/locations/search', {items: locations});
+    await press('Place or postcode');
+    fireEvent.changeText(await screen.findByRole('searchbox'), text);
+  }
+
+  test('the search key opens the first place, also before the results have arrived', async () => {
+    await typeSearch('utrecht ', ['Utrecht'], []);
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+    expect(await screen.findByText('Courts near Utrecht')).toBeOnTheScreen();
+  });
+
+  test('the search key opens the first location when no place matches', async () => {
+    await typeSearch('sarphati', []);
+    fireEvent(screen.getByRole('searchbox'), 'submitEditing');
+    expect(await screen.findByRole('button', {name: 'Start game'})).toBeOnTheScreen();
+  });
+
+  test('at most three places precede a matching location', async () => {
+    await typeSearch('sar', ['Town 1', 'Town 2', 'Town 3', 'Town 4']);
+    await screen.findByText('Courts and clubs');
+    expect(screen.getAllByText(/^Town/)).toHaveLength(3);
+  });
+});

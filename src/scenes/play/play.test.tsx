@@ -70,12 +70,28 @@ test('the camera stops when the tab is left', async () => {
   expect(scanner.props.isActive).toBe(false);
 });
 
-test('without a sticker, a nearby court opens its lobby', async () => {
-  const {api, socketServer} = await openPlayTab();
-  api.respond('get', '/locations/own', {items: []});
+async function chooseNearbyLocation(courts: typeof sarphatipark.courts) {
+  const device = await openPlayTab();
+  device.api.respond('get', '/locations/own', {items: []});
+  device.api.respond('get', '/locations/{id}', {...sarphatipark, courts});
   await press('No sticker?');
   await press(/^Sarphatipark/);
-  await press('Court 1');
+  return device;
+}
+
+test('without a sticker, a chosen court opens its lobby', async () => {
+  const {socketServer} = await chooseNearbyLocation([
+    ...sarphatipark.courts,
+    {id: COURT_ID, label: '2', reservable: true},
+  ]);
+  await press('Court 2');
+  await waitFor(() =>
+    expect(socketServer.commands).toMatchObject([{type: 'join_lobby', courtId: COURT_ID}]),
+  );
+});
+
+test('a location with one court opens its lobby without a choice', async () => {
+  const {socketServer} = await chooseNearbyLocation(sarphatipark.courts);
   await waitFor(() =>
     expect(socketServer.commands).toMatchObject([
       {type: 'join_lobby', courtId: sarphatipark.courts[0].id},
@@ -89,6 +105,15 @@ test('a held foreign code is reported once and never opened', async () => {
   await screen.findByText("That's not a court code.");
   expect(services.haptics.trigger).toHaveBeenCalledTimes(1);
   expect(services.linking.openUrl).not.toHaveBeenCalled();
+});
+
+test("a court's code removes the error of a foreign one", async () => {
+  await openPlayTab();
+  await holdCode('https://example.com/menu');
+  await screen.findByText("That's not a court code.");
+  await holdCode(STICKER_URL);
+  await screen.findByRole('heading', {name: 'Start game'});
+  expect(screen.queryByText("That's not a court code.")).toBeNull();
 });
 
 test('a typed code ignores case, spaces and hyphens', async () => {

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
-import {useToast} from 'components/Toast';
+import {useHideToast, useToast} from 'components/Toast';
 import {usePermission} from 'hooks/usePermission';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
@@ -15,6 +15,7 @@ export function usePlayViewModel() {
   const {haptics, linking, crashReporter} = useServices();
   const {t} = useTranslation();
   const showToast = useToast();
+  const hideToast = useHideToast();
   const isFocused = useIsFocused();
   const permission = usePermission('camera');
   const [wasRefused, setWasRefused] = useState(false);
@@ -58,6 +59,7 @@ export function usePlayViewModel() {
       showToast(t('games.errors.unknown_code'), 'error');
       return;
     }
+    hideToast();
     haptics.trigger('success');
     if ('code' in scannedCode) {
       navigation.navigate('CourtCode', scannedCode);
@@ -82,6 +84,7 @@ export function usePlayViewModel() {
         .then(status => setWasRefused(status !== 'granted'), crashReporter.recordError),
     openSettings: () => linking.openAppSettings().catch(crashReporter.recordError),
     openCode(code: string) {
+      hideToast();
       setSheet(undefined);
       navigation.navigate('CourtCode', {code});
     },

@@ -35,23 +35,37 @@ test('a new player is asked for a display name', async () => {
   expect(await screen.findByText('What should we call you?')).toBeOnTheScreen();
 });
 
-test('a wrong code is explained at the field', async () => {
+async function enterRefusedCode(errorCode = 'code_invalid') {
   const device = createDevice();
-  device.api.refuse('post', '/auth/verify', 422, 'code_invalid');
+  device.api.refuse('post', '/auth/verify', 422, errorCode);
   await requestCode(device);
   await fill('Six-digit code', '123456');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/That code isn't right/);
+  return screen.findByRole('alert');
+}
+
+test('a wrong code is explained at the field', async () => {
+  expect(await enterRefusedCode()).toHaveTextContent(/That code isn't right/);
 });
+
+test('a wrong code cannot be sent again', async () => {
+  await enterRefusedCode();
+  expect(screen.getByRole('button', {name: 'Sign in'})).toBeDisabled();
+});
+
+test.each(['code_expired', 'code_attempts_exceeded'])(
+  'after %s, a new code is the only action',
+  async errorCode => {
+    await enterRefusedCode(errorCode);
+    expect(screen.queryByRole('button', {name: 'Sign in'})).toBeNull();
+    expect(screen.getByRole('button', {name: /new code/i})).toBeOnTheScreen();
+  },
+);
 
 test.each([
   ['a pasted code', '123456654 321', '654321'],
   ['a typed digit', '1234567', '7'],
 ])('%s replaces a refused code', async (_name, text, expectedCode) => {
-  const device = createDevice();
-  device.api.refuse('post', '/auth/verify', 422, 'code_invalid');
-  await requestCode(device);
-  await fill('Six-digit code', '123456');
-  await screen.findByRole('alert');
+  await enterRefusedCode();
   await fill('Six-digit code', text);
   expect(await screen.findByDisplayValue(expectedCode)).toBeOnTheScreen();
 });

@@ -13,18 +13,35 @@ export function VerifyCodeScene() {
   const {t} = useTranslation();
   const viewModel = useVerifyCodeViewModel();
   const isWaiting = viewModel.secondsUntilResend > 0;
+  const resendButton = (
+    <Button
+      variant={viewModel.isCodeVoid ? 'primary' : 'text'}
+      label={
+        isWaiting
+          ? t('signIn.resendIn', {seconds: viewModel.secondsUntilResend})
+          : t('signIn.resend')
+      }
+      isDisabled={isWaiting || !viewModel.isOnline}
+      isLoading={viewModel.isResending}
+      onPress={viewModel.resendCode}
+    />
+  );
   return (
     <Screen
       hasGlow
       header={<Header />}
       contentStyle={styles.content}
       footer={
-        <Button
-          label={t('signIn.submitCode')}
-          isDisabled={!viewModel.canSubmit}
-          isLoading={viewModel.isSubmitting}
-          onPress={viewModel.submit}
-        />
+        viewModel.isCodeVoid ? (
+          resendButton
+        ) : (
+          <Button
+            label={t('signIn.submitCode')}
+            isDisabled={!viewModel.canSubmit}
+            isLoading={viewModel.isSubmitting}
+            onPress={viewModel.submit}
+          />
+        )
       }>
       <Text role="heading" variant="title">
         {t('signIn.codeTitle')}
@@ -39,17 +56,7 @@ export function VerifyCodeScene() {
         onChange={viewModel.changeCode}
       />
       <ErrorBanner message={viewModel.resendError} />
-      <Button
-        variant="text"
-        label={
-          isWaiting
-            ? t('signIn.resendIn', {seconds: viewModel.secondsUntilResend})
-            : t('signIn.resend')
-        }
-        isDisabled={isWaiting || !viewModel.isOnline}
-        isLoading={viewModel.isResending}
-        onPress={viewModel.resendCode}
-      />
+      {!viewModel.isCodeVoid && resendButton}
     </Screen>
   );
 }

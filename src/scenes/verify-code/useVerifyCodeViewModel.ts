@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useToast} from 'components/Toast';
+import {hasErrorCode} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {
   RESEND_DELAY_SECONDS,
@@ -13,6 +14,7 @@ import {useTranslation} from 'i18n';
 import {useRouteParams} from 'navigation/hooks';
 
 export const CODE_LENGTH = 6;
+const VOID_CODE_ERRORS = ['code_expired', 'code_attempts_exceeded'];
 
 /** Input that does not fit after `currentCode`, typed or pasted, replaces it. */
 function extractCode(text: string, currentCode: string): string {
@@ -61,7 +63,10 @@ export function useVerifyCodeViewModel() {
     code,
     changeCode,
     codeError: verifyCode.error ? getErrorMessage(verifyCode.error) : undefined,
-    canSubmit: isOnline && code.length === CODE_LENGTH,
+    isCodeVoid: VOID_CODE_ERRORS.some(errorCode => hasErrorCode(verifyCode.error, errorCode)),
+    // Sending a refused code again would only use up an attempt.
+    canSubmit:
+      isOnline && code.length === CODE_LENGTH && !hasErrorCode(verifyCode.error, 'code_invalid'),
     isSubmitting: verifyCode.isPending,
     submit: () => verifyCode.mutate({email, code}),
     isOnline,
