@@ -57,7 +57,7 @@ function drawStreetGrid(
   palette: typeof PALETTES.dark,
 ) {
   const angle = -0.33;
-  const blockSize = 2 ** (zoom - 8) / 2 ** Math.max(0, Math.floor(zoom) - 14);
+  const blockSize = 2 ** (Math.min(14, Math.max(12, Math.floor(zoom))) + (zoom % 1) - 8);
   const center = {
     x: Math.round((origin.x * Math.cos(angle) + origin.y * Math.sin(angle)) / blockSize),
     y: Math.round((origin.y * Math.cos(angle) - origin.x * Math.sin(angle)) / blockSize),
@@ -102,7 +102,7 @@ export function drawBasemap(
   colorScheme: 'dark' | 'light',
 ) {
   const palette = PALETTES[colorScheme];
-  const isStreetLevel = zoom >= 12;
+  const isStreetLevel = zoom >= 10.5;
   context.fillStyle = isStreetLevel ? palette.land : palette.water;
   context.fillRect(0, 0, context.canvas.width, context.canvas.height);
   if (isStreetLevel) {

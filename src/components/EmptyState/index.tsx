@@ -3,6 +3,7 @@ import {Button, type ButtonProps} from 'components/Button';
 import type {IconName} from 'components/Icon';
 import {ThrowIllustration} from 'components/Illustration';
 import {Text} from 'components/Text';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useStyles} from './styles';
 
 export interface EmptyStateProps {
@@ -25,8 +26,14 @@ export function EmptyState({
   hasIllustration = true,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.container, !isCompact && styles.centered]}>
+    <View
+      style={[
+        styles.container,
+        !isCompact && styles.centered,
+        !hasIllustration && isCompact && styles.padded,
+      ]}>
       {hasIllustration && (
         <ThrowIllustration icon={isCompact ? undefined : icon} height={isCompact ? 84 : 150} />
       )}
@@ -42,7 +49,13 @@ export function EmptyState({
           {message}
         </Text>
       )}
-      {action && <Button isCompact={isCompact} style={styles.action} {...action} />}
+      {action && (
+        <Button
+          isCompact={isCompact}
+          style={[styles.action, !isLargeText && styles.narrowAction]}
+          {...action}
+        />
+      )}
     </View>
   );
 }

@@ -10,5 +10,7 @@ export const useStyles = createStylesHook(() => ({
     paddingBottom: 56,
   },
   text: {width: '100%', maxWidth: 340},
-  action: {width: '100%', maxWidth: 280, marginTop: spacing.md},
+  padded: {paddingTop: spacing.sm},
+  action: {width: '100%', marginTop: spacing.md},
+  narrowAction: {maxWidth: 280},
 }));

@@ -67,6 +67,9 @@ export default {
   player: {
     title: 'Player',
     rating: 'Playing strength',
+    higherRating: '{{difference}} above you',
+    lowerRating: '{{difference}} below you',
+    sameRating: 'Same as you',
     mostPlayed: 'Most-played location',
     buzz: 'Send a Buzz',
     missingTitle: 'Player not found',

@@ -1,5 +1,6 @@
 export default {
   searchPlaceholder: 'Place or postcode',
+  shortSearchPlaceholder: 'Search',
   filters: {
     isPlayingNow: 'Playing now',
     usesReservations: 'Reservations',

@@ -70,6 +70,9 @@ export default {
   player: {
     title: 'Joueur',
     rating: 'Niveau de jeu',
+    higherRating: '{{difference}} de plus que vous',
+    lowerRating: '{{difference}} de moins que vous',
+    sameRating: 'Comme vous',
     mostPlayed: 'Lieu le plus fréquenté',
     buzz: 'Envoyer un Buzz',
     missingTitle: 'Joueur introuvable',

@@ -3,6 +3,7 @@ import type {Translation} from '../types';
 
 export default {
   searchPlaceholder: 'Lieu ou code postal',
+  shortSearchPlaceholder: 'Rechercher',
   filters: {
     isPlayingNow: 'On y joue',
     usesReservations: 'Réservations',

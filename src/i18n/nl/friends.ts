@@ -70,6 +70,9 @@ export default {
   player: {
     title: 'Speler',
     rating: 'Speelsterkte',
+    higherRating: '{{difference}} boven jou',
+    lowerRating: '{{difference}} onder jou',
+    sameRating: 'Gelijk aan jou',
     mostPlayed: 'Meest gespeelde locatie',
     buzz: 'Stuur een Buzz',
     missingTitle: 'Speler niet gevonden',

@@ -3,6 +3,7 @@ import type {Translation} from '../types';
 
 export default {
   searchPlaceholder: 'Plaats of postcode',
+  shortSearchPlaceholder: 'Zoeken',
   filters: {
     isPlayingNow: 'Nu bezig',
     usesReservations: 'Reserveren',

@@ -1,10 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
+import {View} from 'react-native';
 import {OfflineBanner} from 'components/Banner';
-import {ListCard} from 'components/Card';
 import {Header} from 'components/Header';
-import {ListRow} from 'components/ListRow';
-import {LobbyRow} from 'components/OpenLobbies/LobbyRow';
 import {QueryState} from 'components/QueryState';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
@@ -13,10 +11,13 @@ import {useLocation} from 'data/queries/locations';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
+import {CourtTile} from './CourtTile';
+import {useStyles} from './styles';
 
 export function ChooseCourtScene() {
+  const styles = useStyles();
   const navigation = useStackNavigation();
-  const {t, formatCourtLabel} = useTranslation();
+  const {t} = useTranslation();
   const {locationId} = useRouteParams<'ChooseCourt'>();
   const locationQuery = useLocation(locationId);
   const lobbiesQuery = useOpenLobbies(locationId);
@@ -31,21 +32,7 @@ export function ChooseCourtScene() {
     }
   }, [isFocused, isOnline, navigation, onlyCourtId]);
 
-  function renderCourt({id, label}: {id: string; label: string}) {
-    const lobby = lobbiesQuery.data?.find(({courtId}) => courtId === id);
-    const openLobby = () => navigation.replace('Lobby', {courtId: id});
-    return lobby && isOnline ? (
-      <LobbyRow key={id} lobby={lobby} onPress={openLobby} />
-    ) : (
-      <ListRow
-        key={id}
-        icon="flag"
-        title={formatCourtLabel(label)}
-        isDisabled={!isOnline}
-        onPress={openLobby}
-      />
-    );
-  }
+  const lobbies = isOnline ? lobbiesQuery.data : undefined;
 
   return (
     <Screen
@@ -59,7 +46,17 @@ export function ChooseCourtScene() {
               {location.name}
             </Text>
             <Text color="textMuted">{t('games.chooseCourt.instruction')}</Text>
-            <ListCard>{location.courts.map(renderCourt)}</ListCard>
+            <View style={styles.tiles}>
+              {location.courts.map(({id, label}) => (
+                <CourtTile
+                  key={id}
+                  label={label}
+                  lobby={lobbies?.find(({courtId}) => courtId === id)}
+                  isDisabled={!isOnline}
+                  onPress={() => navigation.replace('Lobby', {courtId: id})}
+                />
+              ))}
+            </View>
           </>
         )}
       </QueryState>

@@ -4,6 +4,7 @@ import {Button} from 'components/Button';
 import {ListCard} from 'components/Card';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Header} from 'components/Header';
+import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {MenuSheet} from 'components/MenuSheet';
@@ -57,9 +58,19 @@ export function GroupDetail({group, onRefresh}: {group: Group; onRefresh(): Prom
           <Button {...addAction} />
         )
       }>
-      <Text role="heading" variant="title">
-        {name}
-      </Text>
+      <View style={styles.identity}>
+        <View style={styles.emblem}>
+          <Icon name="people" size={36} color="primaryText" />
+        </View>
+        <Text role="heading" variant="title" align="center" style={styles.text}>
+          {name}
+        </Text>
+        {!hasOtherMembers && (
+          <Text color="textMuted" align="center" style={styles.text}>
+            {t('friends.groups.emptyMessage')}
+          </Text>
+        )}
+      </View>
       <SectionHeader
         title={t('friends.groups.memberCount', {count: members.length})}
         action={isOwner && hasOtherMembers ? addAction : undefined}

@@ -5,6 +5,7 @@ import {Icon} from 'components/Icon';
 import {ProfileButton} from 'components/ProfileButton';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
 import {useStyles} from './styles';
 import type {MapViewModel} from './useMapViewModel';
@@ -16,6 +17,7 @@ export function MapControls({viewModel}: {viewModel: MapViewModel}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const {t} = useTranslation();
+  const placeholder = t(useIsLargeText() ? 'map.shortSearchPlaceholder' : 'map.searchPlaceholder');
   const {origin, filters, toggleFilter, setIsSearching, isShowingLastResults} = viewModel;
   return (
     <View style={[styles.controls, {top: insets.top}]}>
@@ -29,7 +31,7 @@ export function MapControls({viewModel}: {viewModel: MapViewModel}) {
             color={origin.kind === 'place' ? 'text' : 'textMuted'}
             numberOfLines={1}
             style={styles.searchText}>
-            {origin.kind === 'place' ? origin.name : t('map.searchPlaceholder')}
+            {origin.kind === 'place' ? origin.name : placeholder}
           </Text>
         </Touchable>
         <ProfileButton />

@@ -12,6 +12,7 @@ import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import type {Player, RelationChange} from 'data/queries/friends';
 import {useTranslation} from 'i18n';
+import {RatingCard} from './RatingCard';
 import {useStyles} from './styles';
 import {usePlayerViewModel} from './usePlayerViewModel';
 
@@ -26,7 +27,7 @@ export function PlayerProfile({
   const {t} = useTranslation();
   const {visibleSheet, openSheet, closeSheet, pendingChange, changeRelation, openNewBuzz} =
     usePlayerViewModel(player);
-  const {displayName: name, relation, rating, mostPlayedLocationName} = player;
+  const {displayName: name, relation, mostPlayedLocationName} = player;
 
   function renderButton(change: RelationChange, props: Omit<ButtonProps, 'onPress'>) {
     return (
@@ -81,16 +82,16 @@ export function PlayerProfile({
           {t(`friends.player.relations.${relation}`)}
         </Text>
       </View>
-      <ListCard>
-        <ListRow icon="trending-up" title={String(rating)} subtitle={t('friends.player.rating')} />
-        {mostPlayedLocationName && (
+      <RatingCard player={player} />
+      {mostPlayedLocationName && (
+        <ListCard>
           <ListRow
             icon="location"
             title={mostPlayedLocationName}
             subtitle={t('friends.player.mostPlayed')}
           />
-        )}
-      </ListCard>
+        </ListCard>
+      )}
 
       <MenuSheet
         isVisible={visibleSheet === 'menu'}
