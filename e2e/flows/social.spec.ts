@@ -157,3 +157,14 @@ test("deleting the account signs out the player's other phone too", async ({serv
   await expect(phone.getControl('Send me a code')).toBeVisible();
   await expect(otherPhone.getControl('Send me a code')).toBeVisible();
 });
+
+test('on a 320×640 phone, a failed inbox shows its whole retry button', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({player: await createPlayer(server)});
+  await phone.page.setViewportSize({width: 320, height: 640});
+  await phone.page.route(/\/api\/inbox$/, route => route.fulfill({status: 429}));
+  await openBuzzTab(phone);
+  await expect(phone.getControl('Try again')).toBeInViewport({ratio: 1});
+});

@@ -107,6 +107,8 @@ test('summary without cached data', async ({server, openPhone}) => {
   failRequests();
   await phone.expectText("That didn't load");
   await captureScreen(phone, 'game-summary-error');
+  await phone.updateSettings({isOnline: false});
+  await captureScreen(phone, 'game-summary-offline');
 });
 
 test('joining from a location', async ({server, openPhone}) => {

@@ -1,10 +1,13 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Button, type ButtonProps} from 'components/Button';
 import type {IconName} from 'components/Icon';
 import {ThrowIllustration} from 'components/Illustration';
 import {Text} from 'components/Text';
 import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useStyles} from './styles';
+
+/** In a lower window, the large illustration would push the action out of view. */
+const MIN_SPACIOUS_WINDOW_HEIGHT = 700;
 
 export interface EmptyStateProps {
   title: string;
@@ -27,15 +30,18 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isSpacious =
+    useWindowDimensions().height >= MIN_SPACIOUS_WINDOW_HEIGHT && !isLargeText && !isCompact;
   return (
     <View
       style={[
         styles.container,
         !isCompact && styles.centered,
-        !hasIllustration && isCompact && styles.padded,
+        isSpacious && styles.spacious,
+        !hasIllustration && styles.padded,
       ]}>
       {hasIllustration && (
-        <ThrowIllustration icon={isCompact ? undefined : icon} height={isCompact ? 84 : 150} />
+        <ThrowIllustration icon={isSpacious ? icon : undefined} height={isSpacious ? 150 : 84} />
       )}
       <Text
         role="heading"

@@ -5,10 +5,9 @@ export const useStyles = createStylesHook(() => ({
   centered: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: 56,
+    paddingVertical: spacing.sm,
   },
+  spacious: {paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: 56},
   text: {width: '100%', maxWidth: 340},
   padded: {paddingTop: spacing.sm},
   action: {width: '100%', marginTop: spacing.md},

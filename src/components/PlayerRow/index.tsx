@@ -4,6 +4,7 @@ import {Avatar} from 'components/Avatar';
 import {ListRow} from 'components/ListRow';
 import type {Player} from 'data/queries/friends';
 import {useIsLargeText} from 'hooks/useIsLargeText';
+import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
 import {useTranslation} from 'i18n';
 import {RelationButtons} from './RelationButtons';
 import {useStyles} from './styles';
@@ -14,11 +15,12 @@ export function PlayerRow({player, hasActions = true}: {player: Player; hasActio
   const navigation = useNavigation();
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   const {id, displayName, rating, mostPlayedLocationName} = player;
   return (
     <View style={!isLargeText && styles.row}>
       <ListRow
-        leading={<Avatar name={displayName} />}
+        leading={!(isNarrow && player.relation === 'blocked') && <Avatar name={displayName} />}
         title={displayName}
         subtitle={[t('friends.rating', {rating}), mostPlayedLocationName]
           .filter(Boolean)

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {ListRow, type ListRowProps} from 'components/ListRow';
+import {useIsNarrowWindow} from 'hooks/useIsNarrowWindow';
 import {useServices} from 'services';
 import {useStyles} from './styles';
 
@@ -13,12 +14,14 @@ interface SwitchRowProps extends Pick<
 }
 
 /** The whole row is the switch, which makes one large target with one label. */
-export function SwitchRow({value, onChange, ...rowProps}: SwitchRowProps) {
+export function SwitchRow({value, onChange, icon, ...rowProps}: SwitchRowProps) {
   const styles = useStyles();
   const {haptics} = useServices();
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
       {...rowProps}
+      icon={isNarrow ? undefined : icon}
       role="switch"
       aria-checked={value}
       onPress={() => {

@@ -142,7 +142,7 @@ export default {
   undo: {
     last: 'Undo last end',
     title: 'Undo end {{index}}?',
-    message: 'Team {{team}} scored {{points}}. The score goes back to {{A}} – {{B}}.',
+    message: 'Team {{team}} scored {{points}}. The score goes back to {{A}}\u00a0–\u00a0{{B}}.',
     action: 'Undo end {{index}}',
   },
   abandon: {

@@ -147,7 +147,7 @@ export default {
   undo: {
     last: 'Effacer la dernière mène',
     title: 'Effacer la mène {{index}} ?',
-    message: 'L’équipe {{team}} a marqué {{points}}. Le score revient à {{A}} – {{B}}.',
+    message: 'L’équipe {{team}} a marqué {{points}}. Le score revient à {{A}}\u00a0–\u00a0{{B}}.',
     action: 'Effacer la mène {{index}}',
   },
   abandon: {

@@ -12,10 +12,10 @@ export default {
     '3v3': 'Triplette',
   },
   play: {
-    introductionTitle: 'Scan de baan en speel',
+    introductionTitle: 'Scan en speel',
     introduction: 'Iedereen scant dezelfde sticker, en jullie houden samen de stand bij.',
     scan: 'Scan een baan',
-    instruction: 'Richt op de sticker of op de code van een speler',
+    instruction: 'Richt op de sticker of de code van een speler',
     torchOn: 'Zaklamp aanzetten',
     torchOff: 'Zaklamp uitzetten',
     typeCode: 'Code intypen',
@@ -145,7 +145,7 @@ export default {
   undo: {
     last: 'Laatste mène wissen',
     title: 'Mène {{index}} wissen?',
-    message: 'Team {{team}} scoorde {{points}}. De stand gaat terug naar {{A}} – {{B}}.',
+    message: 'Team {{team}} scoorde {{points}}. De stand gaat terug naar {{A}}\u00a0–\u00a0{{B}}.',
     action: 'Wis mène {{index}}',
   },
   abandon: {

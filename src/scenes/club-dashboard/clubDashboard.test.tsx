@@ -48,6 +48,11 @@ test('cancelling affected bookings needs a reason', async () => {
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
+test('the weekday that is being edited is marked as expanded', async () => {
+  await openClubPage(/Opening hours/);
+  expect(await screen.findByRole('button', {expanded: true})).toHaveTextContent(/Monday/);
+});
+
 test('a closing time of 00:00 is midnight at the end of the day', async () => {
   await openClubPage(/Opening hours/);
   await press('Closes at 21:00');

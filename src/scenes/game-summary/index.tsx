@@ -12,6 +12,7 @@ import {ListRow} from 'components/ListRow';
 import {QueryState} from 'components/QueryState';
 import {Screen} from 'components/Screen';
 import {SectionHeader} from 'components/SectionHeader';
+import {Skeleton, SkeletonBlock} from 'components/Skeleton';
 import {Text} from 'components/Text';
 import {useGame} from 'data/queries/games';
 import {useLiveGameState} from 'data/realtime/liveGame';
@@ -19,6 +20,7 @@ import type {Game} from 'data/realtime/liveGame/score';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
+import {radius} from 'theme';
 import {RatingRow} from './RatingRow';
 import {useStyles} from './styles';
 import {useGameSummaryViewModel} from './useGameSummaryViewModel';
@@ -85,6 +87,16 @@ function Summary({game}: {game: Game}) {
   );
 }
 
+function SummarySkeleton() {
+  return (
+    <Skeleton>
+      {[180, 96, 130].map(height => (
+        <SkeletonBlock key={height} height={height} borderRadius={radius.md} />
+      ))}
+    </Skeleton>
+  );
+}
+
 export function GameSummaryScene() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
@@ -107,7 +119,9 @@ export function GameSummaryScene() {
   return (
     <Screen header={<Header title={t('games.summary.title')} />}>
       {isOnline ? (
-        <QueryState query={query}>{() => null}</QueryState>
+        <QueryState query={query} skeleton={<SummarySkeleton />}>
+          {() => null}
+        </QueryState>
       ) : (
         <EmptyState
           icon="cloud-offline"

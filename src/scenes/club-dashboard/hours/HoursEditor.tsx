@@ -93,6 +93,7 @@ export function HoursEditor({hours, onChange}: HoursEditorProps) {
             <View key={weekday}>
               <ListRow
                 title={getWeekdayTitle(weekday)}
+                aria-expanded={isExpanded}
                 subtitle={
                   listRanges(hours, weekday).map(formatRange).join('\n') || t('club.hours.closed')
                 }
