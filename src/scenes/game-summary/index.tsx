@@ -113,6 +113,9 @@ export function GameSummaryScene() {
     }
   }, [isLive, navigation]);
 
+  const openHistory = () =>
+    navigation.popTo('Tabs', {screen: 'History', params: {segment: 'games'}});
+
   if (query.data) {
     return <Summary game={query.data} />;
   }
@@ -130,8 +133,7 @@ export function GameSummaryScene() {
           action={{
             label: t('games.summary.openHistory'),
             variant: 'secondary',
-            onPress: () =>
-              navigation.popTo('Tabs', {screen: 'History', params: {segment: 'games'}}),
+            onPress: openHistory,
           }}
         />
       )}
