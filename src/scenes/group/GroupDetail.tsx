@@ -60,7 +60,7 @@ export function GroupDetail({group, onRefresh}: {group: Group; onRefresh(): Prom
       }>
       <View style={styles.identity}>
         <View style={styles.emblem}>
-          <Icon name="people" size={36} color="primaryText" />
+          <Icon name="people" size={36} color="onFill" />
         </View>
         <Text role="heading" variant="title" align="center" style={styles.text}>
           {name}

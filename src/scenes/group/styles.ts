@@ -8,7 +8,7 @@ export const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.lg,
-    backgroundColor: colors.primaryContainer,
+    backgroundColor: colors.primary,
   },
   text: {alignSelf: 'stretch'},
   member: {flexDirection: 'row', alignItems: 'center'},
