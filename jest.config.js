@@ -19,5 +19,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')})/)`],
+  // StatusBar keeps its setImmediate handle across tests. Node's clearImmediate, given a fake handle, stops all immediates.
+  fakeTimers: {doNotFake: ['setImmediate', 'clearImmediate']},
   testTimeout: 120_000,
 };

@@ -1,4 +1,4 @@
-import {fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {App} from '../src/App';
 import {createTestDevice, type TestDevice} from './createTestDevice';
 import {sanne} from './fixtures/user';
@@ -22,9 +22,11 @@ export async function renderApp(device: TestDevice, initialUrl?: string) {
 
 /** Presses the control; of several, the last one, since a sheet follows what it covers. */
 export async function press(name: string | RegExp, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, {name})).at(-1));
+  const control = (await screen.findAllByRole(role, {name})).at(-1);
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fill(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const field = await screen.findByLabelText(label);
+  await act(async () => void fireEvent.changeText(field, text));
 }

@@ -1,5 +1,6 @@
-import {act, configure} from '@testing-library/react-native';
-import {notifyManager, timeoutManager} from '@tanstack/react-query';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import {cleanupAsync, configure} from '@testing-library/react-native';
+import {timeoutManager} from '@tanstack/react-query';
 import {setUpTests} from 'react-native-reanimated';
 
 jest.mock(
@@ -20,9 +21,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({x: 0, y: 0, width: 390, height: 60}),
 }));
 
+// The test environment is never idle, so a tab is preloaded only where a test runs the callback.
+global.requestIdleCallback = jest.fn();
+global.cancelIdleCallback = jest.fn();
+
 setUpTests();
-notifyManager.setNotifyFunction(notify => act(notify));
 configure({asyncUtilTimeout: 45_000});
+
+// Testing Library's own cleanup first yields to the event loop, where the app's timers fire outside act().
+afterEach(cleanupAsync);
 
 // The query cache's garbage collection timers would keep Jest running.
 timeoutManager.setTimeoutProvider({

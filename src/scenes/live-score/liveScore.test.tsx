@@ -76,6 +76,14 @@ test('the winning end is not sent before its confirmation', async () => {
   expect(socketServer.commands).toEqual([]);
 });
 
+test('a double tap on the winning key does not confirm the win', async () => {
+  jest.useFakeTimers();
+  await openGame(gameAt11);
+  fireEvent.press(screen.getByLabelText('Team A scored 2'));
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
+  expect(screen.getByLabelText('Score 2 and win')).toBeDisabled();
+});
+
 test("a confirmation closes when another player's end arrives", async () => {
   const device = await openGame(gameAt11);
   await press('Undo last end');
@@ -217,13 +225,4 @@ describe('after the winning end', () => {
       'Pétanque at Sarphatipark: Sanne Evers 13 – 4 Anouk Visser. Scored with Carreau.',
     );
   });
-});
-
-// Last in the file, because it switches to fake timers while the app is running.
-test('a double tap on the winning key does not confirm the win', async () => {
-  await openGame(gameAt11);
-  jest.useFakeTimers();
-  fireEvent.press(screen.getByLabelText('Team A scored 2'));
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_INTERVAL_MS));
-  expect(screen.getByLabelText('Score 2 and win')).toBeDisabled();
 });

@@ -18,7 +18,7 @@ const createLobby = (values?: Partial<Game>) =>
 
 function answerJoin({socketServer}: TestDevice, reply: object) {
   socketServer.onCommand = ({type, clientId}) =>
-    type === 'join_lobby' && act(() => socketServer.emit({type, clientId, ...reply}));
+    type === 'join_lobby' && socketServer.emit({type, clientId, ...reply});
 }
 
 async function openLobby(reply: object, device = createSignedInDevice()) {
