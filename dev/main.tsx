@@ -4,6 +4,10 @@ import {App} from '../src/App';
 import {Device} from './device';
 import {createFakeServices} from './fakes';
 
+// Safari lacks these, which React Native provides.
+window.requestIdleCallback ??= callback => window.setTimeout(callback);
+window.cancelIdleCallback ??= window.clearTimeout;
+
 const device = new Device();
 window.device = device;
 device.subscribe('change', () => setFontScale(device.settings.fontScale));

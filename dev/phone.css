@@ -45,6 +45,11 @@ body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
+/* A phone detaches an inactive tab and keeps its layout. React Navigation's browser build only lowers its z-index. */
+div[style*='z-index: -1;'] {
+  content-visibility: hidden;
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;

@@ -1,4 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Gradient} from 'components/Gradient';
 import {Icon} from 'components/Icon';
@@ -7,6 +8,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useUnreadCount} from 'data/queries/inbox';
 import {useIsKeyboardVisible} from 'hooks/useIsKeyboardVisible';
+import {useStableCallback} from 'hooks/useStableCallback';
 import {useTranslation} from 'i18n';
 import {radius, spacing} from 'theme';
 import type {TabParamList} from '../types';
@@ -24,10 +26,10 @@ interface TabProps {
   name: keyof TabParamList;
   isSelected: boolean;
   unreadCount: number;
-  onPress(): void;
+  onPress(name: keyof TabParamList): void;
 }
 
-function Tab({name, isSelected, unreadCount, onPress}: TabProps) {
+const Tab = memo(function TabView({name, isSelected, unreadCount, onPress}: TabProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const label = t(`common.tabs.${name}`);
@@ -37,7 +39,7 @@ function Tab({name, isSelected, unreadCount, onPress}: TabProps) {
       role="tab"
       aria-selected={isSelected}
       aria-label={unreadCount > 0 ? t('common.unreadTab', {label, count: unreadCount}) : label}
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={styles.tab}>
       {name === 'Play' ? (
         <View style={styles.playButton}>
@@ -65,12 +67,17 @@ function Tab({name, isSelected, unreadCount, onPress}: TabProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const unreadCount = useUnreadCount();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const openTab = useStableCallback((name: keyof TabParamList) => {
+    const target = state.routes.find(route => route.name === name)?.key;
+    navigation.emit({type: 'tabPress', target, canPreventDefault: true});
+    navigation.navigate(name);
+  });
   if (isKeyboardVisible) {
     return null;
   }
@@ -86,10 +93,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             name={route.name as keyof TabParamList}
             isSelected={state.index === index}
             unreadCount={route.name === 'Buzz' ? unreadCount : 0}
-            onPress={() => {
-              navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
-              navigation.navigate(route.name);
-            }}
+            onPress={openTab}
           />
         ))}
       </View>

@@ -1,4 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
+import {memo} from 'react';
 import {RefreshControl, View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -16,7 +17,7 @@ import {NoticeCard} from './NoticeCard';
 import {useStyles} from './styles';
 import {useInboxViewModel} from './useInboxViewModel';
 
-function InboxBuzz({buzz}: {buzz: Buzz}) {
+const InboxBuzz = memo(function InboxBuzzView({buzz}: {buzz: Buzz}) {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const {id: buzzId, isOwn, location} = buzz;
@@ -39,7 +40,7 @@ function InboxBuzz({buzz}: {buzz: Buzz}) {
       )}
     </BuzzCard>
   );
-}
+});
 
 function CardSkeleton({count}: {count: number}) {
   return (

@@ -1,4 +1,5 @@
 import {parseISO} from 'date-fns/parseISO';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {ItemHeading} from 'components/BuzzCard/ItemHeading';
@@ -10,7 +11,7 @@ import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {useStyles} from './styles';
 
-export function NoticeCard({notice}: {notice: Schemas['Notice']}) {
+export const NoticeCard = memo(function NoticeCardView({notice}: {notice: Schemas['Notice']}) {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const {t, formatDate, formatTime, formatTimeAgo, formatCourtLabel} = useTranslation();
@@ -45,4 +46,4 @@ export function NoticeCard({notice}: {notice: Schemas['Notice']}) {
       />
     </Card>
   );
-}
+});

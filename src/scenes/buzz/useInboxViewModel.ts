@@ -1,5 +1,5 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
 import {useFriends} from 'data/queries/friends';
 import {useInbox, useMarkInboxRead, useUnreadCount} from 'data/queries/inbox';
 import {useIsForeground} from 'hooks/useIsForeground';
@@ -11,18 +11,19 @@ export function useInboxViewModel() {
   const friendsQuery = useFriends();
   const {mutate: markRead} = useMarkInboxRead();
   const {isMissing: isPermissionMissing} = useNotificationPermission();
-  const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
   const hasUnreadItems = useUnreadCount() > 0;
   const newestTime = query.data?.[0]?.createdAt;
   const hasFriends = Boolean(friendsQuery.data?.friends.length);
 
-  useEffect(() => {
-    if (isFocused && isForeground && isOnline && hasUnreadItems && newestTime) {
-      markRead(newestTime);
-    }
-  }, [hasUnreadItems, isFocused, isForeground, isOnline, markRead, newestTime]);
+  useFocusEffect(
+    useCallback(() => {
+      if (isForeground && isOnline && hasUnreadItems && newestTime) {
+        markRead(newestTime);
+      }
+    }, [hasUnreadItems, isForeground, isOnline, markRead, newestTime]),
+  );
 
   return {
     query,

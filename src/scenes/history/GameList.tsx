@@ -78,9 +78,7 @@ export function GameList({viewModel}: GameListProps) {
           key={viewModel.selectedLocationId}
           data={gamesQuery.data}
           keyExtractor={game => game.id}
-          renderItem={({item}) => (
-            <GameRow game={item} user={user} onPress={() => openGame(item)} />
-          )}
+          renderItem={({item}) => <GameRow game={item} user={user} onPress={openGame} />}
           // A game that just ended must scroll into view at the top.
           maintainVisibleContentPosition={{disabled: true}}
           onEndReached={viewModel.loadOlderGames}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
 import {Badge} from 'components/Badge';
@@ -39,10 +40,10 @@ function TeamLine({names, avatarName, score, isWinner}: TeamLineProps) {
 interface GameRowProps {
   game: Schemas['Game'];
   user: Schemas['User'];
-  onPress(): void;
+  onPress(game: Schemas['Game']): void;
 }
 
-export function GameRow({game, user, onPress}: GameRowProps) {
+export const GameRow = memo(function GameRowView({game, user, onPress}: GameRowProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const {t, formatDay, formatTime, formatList} = useTranslation();
@@ -70,7 +71,7 @@ export function GameRow({game, user, onPress}: GameRowProps) {
     .join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.game}>
+    <Touchable aria-label={label} onPress={() => onPress(game)} style={styles.game}>
       <View style={[styles.gameHeader, isLargeText && styles.stacked]}>
         <View style={!isLargeText && styles.growing}>
           <Text variant="bodyStrong">{game.locationName}</Text>
@@ -97,4 +98,4 @@ export function GameRow({game, user, onPress}: GameRowProps) {
       />
     </Touchable>
   );
-}
+});

@@ -7,6 +7,7 @@ import {useCurrentUser} from 'data/queries/currentUser';
 import {cacheGame} from 'data/queries/games';
 import {useHistory} from 'data/queries/history';
 import {useStats} from 'data/queries/stats';
+import {useStableCallback} from 'hooks/useStableCallback';
 import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import type {TabParamList} from 'navigation/types';
 
@@ -43,10 +44,10 @@ export function useHistoryViewModel() {
         void gamesQuery.fetchNextPage({cancelRefetch: false});
       }
     },
-    openGame(game: Schemas['Game']) {
+    openGame: useStableCallback((game: Schemas['Game']) => {
       cacheGame(queryClient, game);
       navigation.navigate('GameSummary', {gameId: game.id});
-    },
+    }),
     openLocation: (locationId: string) => navigation.navigate('LocationDetail', {locationId}),
     openScanner: () => tabNavigation.navigate('Play'),
   };
