@@ -26,9 +26,11 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const styleSheets: Partial<Record<Theme['colorScheme'], Styles>> = {};
+  const styleSheets = {
+    dark: StyleSheet.create(createStyles(darkColors)),
+    light: StyleSheet.create(createStyles(lightColors)),
+  };
   return function useStyles() {
-    const {colorScheme, colors} = useTheme();
-    return (styleSheets[colorScheme] ??= StyleSheet.create(createStyles(colors)));
+    return styleSheets[useTheme().colorScheme];
   };
 }

@@ -1,8 +1,10 @@
-import {View} from 'react-native';
-import Svg, {Text as SvgText} from 'react-native-svg';
+import {memo} from 'react';
+import {Text as NativeText, View} from 'react-native';
 import {Icon} from 'components/Icon';
-import {avatarColors, fonts, useTheme} from 'theme';
+import {avatarColors, useTheme} from 'theme';
 import {useStyles} from './styles';
+
+const FONT_SIZE_RATIO = 0.375;
 
 interface AvatarProps {
   /** Null for a deleted account or an anonymous player. */
@@ -27,8 +29,8 @@ function selectColor(name: string) {
   return avatarColors[hash % avatarColors.length];
 }
 
-/** Decorative: the name stands beside it. The initials are SVG text, so they keep their size at any text scale. */
-export function Avatar({name, size = 40}: AvatarProps) {
+/** Decorative: the name stands beside it. The initials keep their size at any text scale. */
+export const Avatar = memo(function AvatarView({name, size = 40}: AvatarProps) {
   const styles = useStyles();
   const {colors} = useTheme();
   return (
@@ -43,23 +45,17 @@ export function Avatar({name, size = 40}: AvatarProps) {
         },
       ]}>
       {name ? (
-        <Svg width={size} height={size} viewBox="0 0 40 40">
-          <SvgText
-            x={20}
-            y={25.3}
-            textAnchor="middle"
-            fontFamily={fonts.extraBold}
-            fontSize={15}
-            fill={colors.onFill}>
-            {getInitials(name)}
-          </SvgText>
-        </Svg>
+        <NativeText
+          allowFontScaling={false}
+          style={[styles.initials, {fontSize: size * FONT_SIZE_RATIO}]}>
+          {getInitials(name)}
+        </NativeText>
       ) : (
         <Icon name="person" size={size / 2} color="textMuted" />
       )}
     </View>
   );
-}
+});
 
 export function AvatarStack({names}: {names: (string | null)[]}) {
   const styles = useStyles();

@@ -63,6 +63,21 @@ const EmptyColumn = memo(function EmptyColumnView({index}: {index: number}) {
   );
 });
 
+const TeamColumn = memo(function TeamColumnView() {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.teams}>
+      {TEAMS.map(team => (
+        <View key={team} style={styles.team}>
+          <Text variant="bodyStrong" color={teamColors[team].text} maxFontSizeMultiplier={1.25}>
+            {team}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+});
+
 /** Each end's points in its team's row. A long game scrolls to its latest end. */
 export function EndTable({ends}: {ends: TableEnd[]}) {
   const styles = useStyles();
@@ -70,15 +85,7 @@ export function EndTable({ends}: {ends: TableEnd[]}) {
   const scrollRef = useRef<ScrollView>(null);
   return (
     <Card style={styles.table}>
-      <View aria-hidden style={styles.teams}>
-        {TEAMS.map(team => (
-          <View key={team} style={styles.team}>
-            <Text variant="bodyStrong" color={teamColors[team].text} maxFontSizeMultiplier={1.25}>
-              {team}
-            </Text>
-          </View>
-        ))}
-      </View>
+      <TeamColumn />
       <ScrollView
         ref={scrollRef}
         horizontal

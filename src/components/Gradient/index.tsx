@@ -1,4 +1,4 @@
-import {useId} from 'react';
+import {memo, useId} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, RadialGradient, Rect, Stop} from 'react-native-svg';
 import {useTheme} from 'theme';
@@ -8,7 +8,7 @@ const styles = StyleSheet.create({
 });
 
 /** Fills its parent with the crimson gradient. Render it as the first child. */
-export function Gradient({borderRadius}: {borderRadius: number}) {
+export const Gradient = memo(function GradientView({borderRadius}: {borderRadius: number}) {
   const id = useId();
   const {colors} = useTheme();
   return (
@@ -24,10 +24,10 @@ export function Gradient({borderRadius}: {borderRadius: number}) {
       </Svg>
     </View>
   );
-}
+});
 
 /** A soft crimson light in the top right corner of its parent. */
-export function Glow() {
+export const Glow = memo(function GlowView() {
   const id = useId();
   const {colors, colorScheme} = useTheme();
   return (
@@ -47,4 +47,4 @@ export function Glow() {
       </Svg>
     </View>
   );
-}
+});

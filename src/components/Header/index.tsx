@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {ProfileButton} from 'components/ProfileButton';
@@ -52,7 +52,7 @@ export function Header({title, detail, actions, onBack}: HeaderProps) {
 }
 
 /** The header of a tab: a large title and the avatar that opens Profile. */
-export function TabHeader({title}: {title: string}) {
+export const TabHeader = memo(function TabHeaderView({title}: {title: string}) {
   const styles = useStyles();
   return (
     <View style={[styles.header, styles.tabHeader]}>
@@ -62,4 +62,4 @@ export function TabHeader({title}: {title: string}) {
       <ProfileButton />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Touchable} from 'components/Touchable';
@@ -15,7 +16,7 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButtonView({
   icon,
   label,
   onPress,
@@ -39,4 +40,4 @@ export function IconButton({
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
 import {Text} from 'components/Text';
@@ -12,7 +13,10 @@ interface LeaderboardRowProps {
   isOwn: boolean;
 }
 
-export function LeaderboardRow({entry, isOwn}: LeaderboardRowProps) {
+export const LeaderboardRow = memo(function LeaderboardRowView({
+  entry,
+  isOwn,
+}: LeaderboardRowProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const isLargeText = useIsLargeText();
@@ -50,4 +54,4 @@ export function LeaderboardRow({entry, isOwn}: LeaderboardRowProps) {
       <Text variant="heading">{entry.points}</Text>
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
@@ -36,10 +36,13 @@ function Ranking({leaderboard}: LeaderboardProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  // The first frame has only the top entries; the rest starts below the fold.
+  const isComplete = useDeferredValue(true, false);
   const {items, ownEntry} = leaderboard;
   const isOwn = (entry: Schemas['LeaderboardEntry']) => entry.userId === ownEntry?.userId;
   const topEntries = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
-  const entries = ownEntry && !topEntries.some(isOwn) ? [...topEntries, ownEntry] : topEntries;
+  const entries =
+    isComplete && ownEntry && !topEntries.some(isOwn) ? [...topEntries, ownEntry] : topEntries;
   const hasHiddenEntries = items.slice(COLLAPSED_ROW_COUNT).some(entry => !isOwn(entry));
 
   return (
@@ -48,7 +51,7 @@ function Ranking({leaderboard}: LeaderboardProps) {
         {entries.map(entry => (
           <LeaderboardRow key={entry.userId} entry={entry} isOwn={isOwn(entry)} />
         ))}
-        {hasHiddenEntries && (
+        {isComplete && hasHiddenEntries && (
           <Button
             isCompact
             variant="text"
@@ -63,10 +66,14 @@ function Ranking({leaderboard}: LeaderboardProps) {
           />
         )}
       </ListCard>
-      <NextGoal leaderboard={leaderboard} />
-      <Text variant="caption" color="textMuted" align="center">
-        {t('history.leaderboard.scoring')}
-      </Text>
+      {isComplete && (
+        <>
+          <NextGoal leaderboard={leaderboard} />
+          <Text variant="caption" color="textMuted" align="center">
+            {t('history.leaderboard.scoring')}
+          </Text>
+        </>
+      )}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo, useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useLiveGameState} from 'data/realtime/liveGame';
 import {projectEnds} from 'data/realtime/liveGame/commandQueue';
-import {getActiveGameId} from 'data/realtime/liveGame/liveGameStore';
+import {getActiveGameId, type LiveGameState} from 'data/realtime/liveGame/liveGameStore';
 import {calculateScore} from 'data/realtime/liveGame/score';
 import {useTranslation} from 'i18n';
 import {toneColors, useTheme} from 'theme';
@@ -17,16 +18,11 @@ const APPEARANCES = {
   conflict: {icon: 'alert-circle', tone: 'primary'},
 } as const;
 
-/** The player's live game, pinned above the tabs. Its centre stays empty for the Play button. */
-export function LiveGameBar() {
+const GameBar = memo(function GameBarView({state}: {state: LiveGameState}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const {colors} = useTheme();
   const {t} = useTranslation();
-  const state = useLiveGameState();
-  if (!getActiveGameId(state)) {
-    return null;
-  }
   const {game, queue} = state;
   const syncStatus = queue.commands.length > 0 ? 'unsent' : 'live';
   const status = queue.hasConflict ? 'conflict' : syncStatus;
@@ -58,4 +54,11 @@ export function LiveGameBar() {
       </View>
     </Touchable>
   );
+});
+
+/** The player's live game, pinned above the tabs. Its centre stays empty for the Play button. */
+export function LiveGameBar() {
+  // Live Score covers the bar, so a score tap must not wait for it.
+  const state = useDeferredValue(useLiveGameState());
+  return getActiveGameId(state) ? <GameBar state={state} /> : null;
 }

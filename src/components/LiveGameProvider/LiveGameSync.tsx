@@ -3,7 +3,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {differenceInHours} from 'date-fns/differenceInHours';
 import {useEffect, useEffectEvent} from 'react';
 import {currentGameKey, recordEndedGame, useCurrentGame} from 'data/queries/games';
-import {useLiveGameState, useLiveGameStore} from 'data/realtime/liveGame';
+import {useLiveGameSelector, useLiveGameStore} from 'data/realtime/liveGame';
 import {getActiveGameId} from 'data/realtime/liveGame/liveGameStore';
 import {useSocketSync} from 'data/realtime/socket';
 
@@ -15,8 +15,8 @@ export function LiveGameSync() {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const store = useLiveGameStore();
-  const state = useLiveGameState();
-  const activeGameId = getActiveGameId(state);
+  const activeGameId = useLiveGameSelector(getActiveGameId);
+  const endedGame = useLiveGameSelector(state => (getActiveGameId(state) ? undefined : state.game));
   const {data: loadedGame} = useCurrentGame(activeGameId);
 
   // A request that is already running may have been answered before the missed event.
@@ -31,7 +31,6 @@ export function LiveGameSync() {
     }
   }, [loadedGame, store]);
 
-  const endedGame = activeGameId ? undefined : state.game;
   useEffect(() => {
     if (endedGame) {
       recordEndedGame(queryClient, endedGame);
@@ -39,7 +38,7 @@ export function LiveGameSync() {
   }, [endedGame, queryClient]);
 
   const reopenRecentGame = useEffectEvent(() => {
-    const startedAt = activeGameId && state.game?.startedAt;
+    const startedAt = activeGameId && store.state.game?.startedAt;
     if (startedAt && differenceInHours(Date.now(), startedAt) < MAX_REOPEN_AGE_HOURS) {
       navigation.navigate('LiveScore');
     }

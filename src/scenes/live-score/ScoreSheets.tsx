@@ -58,7 +58,7 @@ export function ScoreSheets({viewModel}: {viewModel: LiveScoreViewModel}) {
             icon: 'flag',
             isDestructive: true,
             isDisabled: !viewModel.canScore,
-            onPress: () => viewModel.openSheet('abandon'),
+            onPress: viewModel.requestAbandonment,
           },
         ]}
         onClose={closeSheet}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Button} from 'components/Button';
 import {EndTable} from 'components/EndTable';
@@ -21,6 +22,8 @@ import {useLiveScoreViewModel} from './useLiveScoreViewModel';
 const FULL_LAYOUT_SIZE = {width: 360, height: 780};
 /** From these window heights, the compact layout has room for larger numerals. */
 const MEDIUM_NUMERAL_HEIGHTS = {normalText: 720, largeText: 800};
+
+const MemoizedButton = memo(Button);
 
 export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
   const styles = useStyles();
@@ -60,7 +63,7 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.more')}
-        onPress={() => viewModel.openSheet('menu')}
+        onPress={viewModel.openMenu}
       />
     </>
   );
@@ -73,7 +76,7 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
         isLocked={viewModel.isKeyLocked}
         onPress={viewModel.pressKey}
       />
-      {!isCompact && <Button variant="secondary" {...undoProps} />}
+      {!isCompact && <MemoizedButton variant="secondary" {...undoProps} />}
     </>
   );
 
@@ -106,7 +109,7 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
         ))}
       </View>
       <EndTable ends={viewModel.ends} />
-      <ScoreSheets viewModel={viewModel} />
+      {viewModel.sheet && <ScoreSheets viewModel={viewModel} />}
     </Screen>
   );
 }

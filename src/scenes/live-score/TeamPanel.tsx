@@ -17,8 +17,26 @@ interface TeamPanelProps {
   size: 'small' | 'medium' | 'large';
 }
 
+// The jack changes sides on most score taps, so both panels keep it mounted.
+const jackMark = (
+  <Svg width={14} height={14}>
+    <Jack x={7} y={7} radius={7} />
+  </Svg>
+);
+
 const Segment = memo(function SegmentView({color}: {color: string | undefined}) {
   return <View style={[useStyles().segment, color !== undefined && {backgroundColor: color}]} />;
+});
+
+const Progress = memo(function ProgressView({points, color}: {points: number; color: string}) {
+  const styles = useStyles();
+  return (
+    <View style={styles.progress}>
+      {Array.from({length: WINNING_SCORE}, (_, index) => (
+        <Segment key={index} color={index < points ? color : undefined} />
+      ))}
+    </View>
+  );
 });
 
 export const TeamPanel = memo(function TeamPanelView({
@@ -47,11 +65,7 @@ export const TeamPanel = memo(function TeamPanelView({
         <Text variant="bodyStrong" color={text} maxFontSizeMultiplier={1.5}>
           {t('games.team', {team})}
         </Text>
-        {hasJack && (
-          <Svg width={14} height={14}>
-            <Jack x={7} y={7} radius={7} />
-          </Svg>
-        )}
+        <View style={!hasJack && styles.hidden}>{jackMark}</View>
       </View>
       <Text
         variant="caption"
@@ -65,11 +79,7 @@ export const TeamPanel = memo(function TeamPanelView({
       <Text variant="score" numberOfLines={1} style={styles[`${size}Score`]}>
         {points}
       </Text>
-      <View style={styles.progress}>
-        {Array.from({length: WINNING_SCORE}, (_, index) => (
-          <Segment key={index} color={index < points ? colors[text] : undefined} />
-        ))}
-      </View>
+      <Progress points={points} color={colors[text]} />
     </View>
   );
 });

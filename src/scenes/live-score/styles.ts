@@ -12,6 +12,7 @@ export const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
   },
   compactPanel: {paddingTop: spacing.xs, paddingBottom: spacing.sm},
+  hidden: {display: 'none'},
   panelTitle: {flexDirection: 'row', alignItems: 'center', gap: 6},
   members: {flexGrow: 1},
   // Two digits are wider than the panel's padded content at 360 points.

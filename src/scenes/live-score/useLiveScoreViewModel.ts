@@ -16,6 +16,7 @@ import {
 } from 'data/realtime/liveGame/score';
 import {useAppDispatch, useAppSelector} from 'data/store';
 import {updatePreferences} from 'data/store/preferences';
+import {useStableCallback} from 'hooks/useStableCallback';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {useServices} from 'services';
@@ -92,6 +93,15 @@ export function useLiveScoreViewModel(game: Game, queue: CommandQueue) {
     }
   }
 
+  function toggleSpokenScore() {
+    dispatch(updatePreferences({isScoreSpoken: !isScoreSpoken}));
+    if (isScoreSpoken) {
+      speech.stop();
+    } else {
+      speech.speak(t('games.score', score), language);
+    }
+  }
+
   return {
     ends,
     lastEnd,
@@ -107,19 +117,13 @@ export function useLiveScoreViewModel(game: Game, queue: CommandQueue) {
     // The confirmation of a win appears where the lowest keys are.
     isWinLocked: useHasJustChanged(sheet),
     pressKey,
-    requestUndo,
-    openSheet: (name: 'menu' | 'abandon') => setSheet({name}),
+    requestUndo: useStableCallback(requestUndo),
+    openMenu: useStableCallback(() => setSheet({name: 'menu'})),
+    requestAbandonment: () => setSheet({name: 'abandon'}),
     closeSheet: () => setSheet(undefined),
     confirmWin: (result: EndResult) => saveCommand(store.enterEnd(result, lastEndClientId)),
     confirmUndo: (endClientId: string) => saveCommand(store.undoEnd(endClientId)),
-    openRules: () => navigation.navigate('RulesOverview'),
-    toggleSpokenScore() {
-      dispatch(updatePreferences({isScoreSpoken: !isScoreSpoken}));
-      if (isScoreSpoken) {
-        speech.stop();
-      } else {
-        speech.speak(t('games.score', score), language);
-      }
-    },
+    openRules: useStableCallback(() => navigation.navigate('RulesOverview')),
+    toggleSpokenScore: useStableCallback(toggleSpokenScore),
   };
 }

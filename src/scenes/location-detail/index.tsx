@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {BuzzProposal} from 'components/BuzzProposal';
 import {CheckInSheet} from 'components/CheckIn';
+import {Deferred} from 'components/Deferred';
 import {Header} from 'components/Header';
 import {Leaderboard} from 'components/Leaderboard';
 import {LocationFacts} from 'components/LocationFacts';
@@ -100,37 +101,39 @@ function LocationDetail({
         </Text>
       ) : null}
 
-      <MenuSheet
-        isVisible={visibleSheet === 'menu'}
-        title={location.name}
-        onClose={closeSheet}
-        items={[
-          {
-            label: t('common.share'),
-            icon: 'share-social',
-            onPress: () => viewModel.share(location),
-          },
-          isActive &&
-            location.canEdit && {
-              label: t('location.edit'),
-              icon: 'create',
-              isDisabled: !isOnline,
-              onPress: viewModel.edit,
+      <Deferred>
+        <MenuSheet
+          isVisible={visibleSheet === 'menu'}
+          title={location.name}
+          onClose={closeSheet}
+          items={[
+            {
+              label: t('common.share'),
+              icon: 'share-social',
+              onPress: () => viewModel.share(location),
             },
-          isActive && {
-            label: t('location.report.title'),
-            icon: 'flag',
-            isDisabled: !isOnline,
-            onPress: () => openSheet('report'),
-          },
-        ]}
-      />
-      <ReportSheet
-        locationId={location.id}
-        isVisible={visibleSheet === 'report'}
-        onClose={closeSheet}
-      />
-      <CheckInSheet flow={viewModel.checkInFlow} />
+            isActive &&
+              location.canEdit && {
+                label: t('location.edit'),
+                icon: 'create',
+                isDisabled: !isOnline,
+                onPress: viewModel.edit,
+              },
+            isActive && {
+              label: t('location.report.title'),
+              icon: 'flag',
+              isDisabled: !isOnline,
+              onPress: () => openSheet('report'),
+            },
+          ]}
+        />
+        <ReportSheet
+          locationId={location.id}
+          isVisible={visibleSheet === 'report'}
+          onClose={closeSheet}
+        />
+        <CheckInSheet flow={viewModel.checkInFlow} />
+      </Deferred>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import {Button} from 'components/Button';
 import {ListCard} from 'components/Card';
 import {ChoiceSheet} from 'components/ChoiceSheet';
 import {ConfirmSheet} from 'components/ConfirmSheet';
+import {Deferred} from 'components/Deferred';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
@@ -117,18 +118,20 @@ export function ProfileScene() {
           onPress={() => navigation.navigate('About')}
         />
       </ListCard>
-      <PrivacySection />
-      <Button
-        variant="secondary"
-        icon="log-out-outline"
-        label={t('profile.signOut')}
-        onPress={() => openSheet('signOut')}
-      />
-      <Button
-        variant="text"
-        label={t('profile.deletion.title')}
-        onPress={() => navigation.navigate('DeleteAccount')}
-      />
+      <Deferred>
+        <PrivacySection />
+        <Button
+          variant="secondary"
+          icon="log-out-outline"
+          label={t('profile.signOut')}
+          onPress={() => openSheet('signOut')}
+        />
+        <Button
+          variant="text"
+          label={t('profile.deletion.title')}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </Deferred>
 
       {visibleSheet === 'name' && <NameSheet onClose={closeSheet} />}
       <ChoiceSheet
