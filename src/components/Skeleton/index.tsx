@@ -1,4 +1,5 @@
-import {type PropsWithChildren, useEffect} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {type PropsWithChildren, useCallback} from 'react';
 import {type DimensionValue, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -24,13 +25,18 @@ export function SkeletonBlock({
   return <View style={[useStyles().block, {height, width, borderRadius}]} />;
 }
 
-/** Pulses its blocks, and tells a screen reader that content is loading. */
+/** Pulses its blocks while the screen is focused, and tells a screen reader that content is loading. */
 export function Skeleton({children}: PropsWithChildren) {
   const styles = useStyles();
   const {t} = useTranslation();
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({opacity: opacity.value}));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.5, {duration: 800}), -1, true)), [opacity]);
+  useFocusEffect(
+    useCallback(() => {
+      opacity.set(withRepeat(withTiming(0.5, {duration: 800}), -1, true));
+      return () => opacity.set(1);
+    }, [opacity]),
+  );
   return (
     <Animated.View
       accessible
