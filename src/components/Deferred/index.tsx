@@ -1,6 +1,6 @@
-import {type PropsWithChildren, type ReactNode, useDeferredValue} from 'react';
+import {type PropsWithChildren, useDeferredValue} from 'react';
 
-/** Mounts `children` in a background render after the screen's first frame, which shows `fallback`. */
-export function Deferred({children, fallback = null}: PropsWithChildren<{fallback?: ReactNode}>) {
-  return useDeferredValue(true, false) ? children : fallback;
+/** Mounts `children` in a background render after the screen's first frame. For content below the fold. */
+export function Deferred({children}: PropsWithChildren) {
+  return useDeferredValue(true, false) ? children : null;
 }

@@ -1,8 +1,9 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card, ListCard} from 'components/Card';
+import {Deferred} from 'components/Deferred';
 import {EmptyState} from 'components/EmptyState';
 import {QueryState} from 'components/QueryState';
 import {ListSkeleton} from 'components/Skeleton';
@@ -36,13 +37,10 @@ function Ranking({leaderboard}: LeaderboardProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  // The first frame has only the top entries; the rest starts below the fold.
-  const isComplete = useDeferredValue(true, false);
   const {items, ownEntry} = leaderboard;
   const isOwn = (entry: Schemas['LeaderboardEntry']) => entry.userId === ownEntry?.userId;
   const topEntries = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
-  const entries =
-    isComplete && ownEntry && !topEntries.some(isOwn) ? [...topEntries, ownEntry] : topEntries;
+  const entries = ownEntry && !topEntries.some(isOwn) ? [...topEntries, ownEntry] : topEntries;
   const hasHiddenEntries = items.slice(COLLAPSED_ROW_COUNT).some(entry => !isOwn(entry));
 
   return (
@@ -51,7 +49,7 @@ function Ranking({leaderboard}: LeaderboardProps) {
         {entries.map(entry => (
           <LeaderboardRow key={entry.userId} entry={entry} isOwn={isOwn(entry)} />
         ))}
-        {isComplete && hasHiddenEntries && (
+        {hasHiddenEntries && (
           <Button
             isCompact
             variant="text"
@@ -66,14 +64,12 @@ function Ranking({leaderboard}: LeaderboardProps) {
           />
         )}
       </ListCard>
-      {isComplete && (
-        <>
-          <NextGoal leaderboard={leaderboard} />
-          <Text variant="caption" color="textMuted" align="center">
-            {t('history.leaderboard.scoring')}
-          </Text>
-        </>
-      )}
+      <Deferred>
+        <NextGoal leaderboard={leaderboard} />
+        <Text variant="caption" color="textMuted" align="center">
+          {t('history.leaderboard.scoring')}
+        </Text>
+      </Deferred>
     </View>
   );
 }
