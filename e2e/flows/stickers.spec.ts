@@ -1,7 +1,8 @@
 import {readFile} from 'node:fs/promises';
 import {createSticker, createStickerRequest} from '../../server/test/support/stickerFactories.ts';
 import {openSection, pressButton, signInOperator} from '../support/backoffice.ts';
-import {createLocation, createPlayer, expect, test} from '../support/fixtures.ts';
+import {dragPin, fillLocationDetails} from '../support/courts.ts';
+import {createLocation, createPlayer, expect, SARPHATIPARK, test} from '../support/fixtures.ts';
 import {openStickers} from '../support/stickers.ts';
 
 test('the operator prints and ships a request, and the player is told', async ({
@@ -62,4 +63,22 @@ test("a sticker's web page leads to a game on a court whose name stays text", as
   );
   await expect(phone.getControl('Start game', 'heading')).toBeVisible();
   await phone.expectText(name);
+});
+
+test('registering a location while linking a sticker returns to the choice of location', async ({
+  server,
+  openPhone,
+}) => {
+  const {code} = await createSticker(server);
+  const phone = await openPhone({player: await createPlayer(server)});
+  await phone.openLink(`carreau://c/${code}`);
+  await phone.press('Link sticker');
+  await phone.press('Not listed? Register the location');
+  await fillLocationDetails(phone, SARPHATIPARK);
+  await phone.press('Next: place the pin');
+  await dragPin(phone, {x: 20, y: -20});
+  await phone.press('Save location');
+  await phone.expectText('Where is this sticker?');
+  await phone.press(/^Sarphatipark/);
+  await expect(phone.getControl('Link to Court 1')).toBeVisible();
 });

@@ -5,7 +5,8 @@ import type {Feature} from '../types';
 
 export type CourtsParamList = {
   LocationDetail: {locationId: string; buzzId?: string};
-  RegisterLocation: undefined;
+  /** With `shouldGoBack`, saving returns to the screen that needs the location. */
+  RegisterLocation: {shouldGoBack: boolean} | undefined;
   EditLocation: {locationId: string};
 };
 

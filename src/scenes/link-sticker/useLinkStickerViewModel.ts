@@ -76,7 +76,7 @@ export function useLinkStickerViewModel() {
     errorMessage: useLinkErrorMessage(mutation.error),
     linkedCourt,
     isAlreadyLinked,
-    registerLocation: () => navigation.navigate('RegisterLocation'),
+    registerLocation: () => navigation.navigate('RegisterLocation', {shouldGoBack: true}),
     startGame: (courtId: string) => navigation.replace('Lobby', {courtId}),
     openLinkedCourt: () => navigation.replace('CourtCode', {code}),
     close: navigation.goBack,

@@ -14,7 +14,7 @@ import {LOCATION_LIMITS} from 'forms/locationLimits';
 import {useForm} from 'forms/useForm';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
-import {useStackNavigation} from 'navigation/hooks';
+import {useRouteParams, useStackNavigation} from 'navigation/hooks';
 import type {Coordinates} from 'services';
 import {usePin} from './usePin';
 
@@ -62,6 +62,7 @@ export type LocationFormViewModel = ReturnType<typeof useLocationFormViewModel>;
 /** Two steps: the details, then the pin. With `existing`, it corrects that location. */
 export function useLocationFormViewModel(existing: Schemas['Location'] | undefined) {
   const navigation = useStackNavigation();
+  const shouldGoBack = useRouteParams<'RegisterLocation'>()?.shouldGoBack;
   const {t} = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -91,7 +92,7 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
   usePreventRemove(step === 'pin' && !savedLocation, () => setStep('details'));
   const leaveForm = useEffectEvent(({id, name}: Schemas['Location']) => {
     showToast(existing ? t('location.form.updated') : t('location.form.registered', {name}));
-    if (existing) {
+    if (existing || shouldGoBack) {
       navigation.goBack();
     } else {
       navigation.replace('LocationDetail', {locationId: id});

@@ -44,6 +44,6 @@ export function useRequestClubAccessViewModel() {
       setLocation(selected);
       setIsPickerVisible(false);
     },
-    registerLocation: () => navigation.navigate('RegisterLocation'),
+    registerLocation: () => navigation.navigate('RegisterLocation', {shouldGoBack: true}),
   };
 }
