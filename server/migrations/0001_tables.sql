@@ -332,7 +332,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text,
-	"search_name" text GENERATED ALWAYS AS (replace(lower(regexp_replace(normalize(display_name, NFD), '[\u0300-\u036f]', '', 'g')), '-', ' ')) STORED,
+	"search_name" text GENERATED ALWAYS AS (translate(lower(regexp_replace(normalize(display_name, NFD), '[\u0300-\u036f]', '', 'g')), '-‘’', ' ''''')) STORED,
 	"language" text DEFAULT 'en' NOT NULL,
 	"rating" integer DEFAULT 1000 NOT NULL,
 	"push_enabled" boolean DEFAULT true NOT NULL,

@@ -34,6 +34,20 @@ describe('search by name', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
+  test.each([
+    ['Kerkstraat 12 Haarlem', 'Haarlem'],
+    ['Kerkstraat 12-A, Haarlem', 'Haarlem'],
+    ['Kerkstraat 12, 2011 AB Haarlem', 'Haarlem'],
+    ['Veldstraat 7 bus 3 Gent', 'Gent'],
+    ['Rue Haute, Liège', 'Luik'],
+  ])('the address %s finds %s first', (query, expectedName) => {
+    expect(searchNames(query)[0]).toBe(expectedName);
+  });
+
+  test('a street without a city finds nothing', () => {
+    expect(searchNames('Kerkstraat 12')).toEqual([]);
+  });
+
   test('a whole name ranks above a larger city that starts with it', () => {
     const names = searchNames('veen').filter(name => ['Veenendaal', 'Veen'].includes(name));
     expect(names).toEqual(['Veen', 'Veenendaal']);

@@ -85,6 +85,14 @@ test.each(['jean', 'JEAN-RENÉ', 'jean rene', 'lefevre', 'fèvr', 'le'])(
   },
 );
 
+test.each([
+  ["van 't", 'Ans van ’t Hof'],
+  ['van ’t', "Ans van 't Hof"],
+])('"%s" finds %s', async (query, displayName) => {
+  await createPlayer(server, {displayName});
+  expect(await searchNames(query)).toEqual([displayName]);
+});
+
 test('an e-mail address finds nobody', async () => {
   await createPlayer(server, {displayName: 'Joris Bakker', email: 'jb@example.com'});
   expect(await searchNames('jb@example.com')).toEqual([]);

@@ -5,6 +5,7 @@ import {
   type GazetteerPoint,
   getGazetteer,
   getLocalityPoint,
+  type Locality,
 } from './gazetteer.ts';
 import {
   isInCountry,
@@ -16,6 +17,7 @@ import {PROVINCE_NAMES} from './provinces.ts';
 import type {AddressQuery, Place, PlaceSearch, ReverseQuery} from './schemas.ts';
 
 const MAX_PLACE_COUNT = 8;
+const CITY_AFTER_STREET_PATTERN = /^.*(?:,|\d[^ ,]* )(.+)$/;
 
 /** Without a `language`, the names are the local ones. */
 function formatPlace({lat, lon, postcode, locality}: GazetteerPoint, language?: Language): Place {
@@ -30,13 +32,18 @@ function formatPlace({lat, lon, postcode, locality}: GazetteerPoint, language?: 
   };
 }
 
+/** The gazetteer has no streets, so an address finds the city after its house number or last comma. */
+function searchLocalities(query: string, countryCode: CountryCode | undefined): Locality[] {
+  const {localityIndex} = getGazetteer();
+  const localities = localityIndex.search(query, countryCode);
+  const cityText = CITY_AFTER_STREET_PATTERN.exec(query)?.[1] ?? '';
+  return localities.length > 0 ? localities : localityIndex.search(cityText, countryCode);
+}
+
 export function searchPlaces({query, language, countryCode}: PlaceSearch): Place[] {
   const points =
     searchByPostcode(query, countryCode) ??
-    getGazetteer()
-      .localityIndex.search(query, countryCode)
-      .slice(0, MAX_PLACE_COUNT)
-      .map(getLocalityPoint);
+    searchLocalities(query, countryCode).slice(0, MAX_PLACE_COUNT).map(getLocalityPoint);
   return points.map(point => formatPlace(point, language));
 }
 

@@ -2,9 +2,9 @@ import {type SQL, sql} from 'drizzle-orm';
 import {boolean, index, integer, pgTable, text} from 'drizzle-orm/pg-core';
 import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
 
-/** `name` in lower case, without accents, and with a space for each hyphen. */
+/** `name` in lower case, without accents, with a space for each hyphen and with straight apostrophes. */
 export function createSearchName(name: SQL): SQL {
-  return sql`replace(lower(regexp_replace(normalize(${name}, NFD), '[\\u0300-\\u036f]', '', 'g')), '-', ' ')`;
+  return sql`translate(lower(regexp_replace(normalize(${name}, NFD), '[\\u0300-\\u036f]', '', 'g')), '-‘’', ' ''''')`;
 }
 
 /** The last word of `search_name`, as `users_surname_index` holds it. */
