@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/IconButton';
@@ -21,9 +21,15 @@ export function LocationMap({location: {id, lat, lon, courtCount}}: {location: L
   const camera = useMemo(() => ({lat, lon, zoom: 15}), [lat, lon]);
   // The extra inset centres the pin's head rather than its tip.
   const insets = useMemo(() => ({top: top + 44, bottom: 0}), [top]);
+  const style = [styles.map, {height: top + MAP_HEIGHT}];
+  // A map view is slow to create and has no tiles in its first frame, so the screen opens without it.
+  const isMapMounted = useDeferredValue(true, false);
+  if (!isMapMounted) {
+    return <View style={style} />;
+  }
   return (
     <MapView
-      style={[styles.map, {height: top + MAP_HEIGHT}]}
+      style={style}
       colorScheme={colorScheme}
       camera={camera}
       insets={insets}
