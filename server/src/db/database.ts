@@ -22,6 +22,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 10,
+    // A new connection costs a handshake, and plans every prepared query again.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: 10_000,
   });
   // An 'error' event without a listener ends the process. The pool emits it for idle clients;
@@ -93,6 +95,9 @@ export function createPlaceholders<Name extends string>(...names: Name[]) {
   const entries = names.map(name => [name, sql.placeholder(name)]);
   return Object.fromEntries(entries) as Record<Name, Placeholder>;
 }
+
+/** The `from` of a select whose columns are all subqueries. */
+export const singleRow = sql`(SELECT) AS single_row`;
 
 /** For statements that always return a row, such as an unconditional `INSERT … RETURNING`. */
 export function getFirstRow<Row>(rows: Row[]): Row {

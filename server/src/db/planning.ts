@@ -6,7 +6,7 @@ import {type SQL, sql} from 'drizzle-orm';
 /** A subquery hides the value of the placeholder `name` from the planner. */
 export function createOpaqueParameter(
   name: string,
-  type: 'text' | 'text[]' | 'int' | 'int[]' | 'uuid' | 'timestamptz',
+  type: 'text' | 'text[]' | 'int' | 'int[]' | 'uuid' | 'date' | 'timestamptz',
 ): SQL {
   return sql`(SELECT ${sql.placeholder(name)}::${sql.raw(type)})`;
 }

@@ -5,51 +5,22 @@ import {
   getFirstRow,
   type Transaction,
 } from '../../db/database.ts';
-import {courts, locations} from '../locations/tables.ts';
-import type {BlockedDates, ClubCourt, OpeningSlot} from './schemas.ts';
+import {locations} from '../locations/tables.ts';
+import {clubJson} from './clubJson.ts';
+import type {OpeningSlot} from './schemas.ts';
 import {blockedDates, type ClubRow, clubs, openingSlots} from './tables.ts';
 
-/** One statement, so that the club, its courts, hours and blocks come from one snapshot. */
-function prepareClubQuery(executor: Executor) {
-  return executor
-    .select({
-      id: clubs.id,
-      name: clubs.name,
-      locationId: clubs.locationId,
-      usesReservations: clubs.usesReservations,
-      needsSetup: clubs.needsSetup,
-      slotMinutes: clubs.slotMinutes,
-      timeZone: clubs.timeZone,
-      isLocationHidden: sql<boolean>`${locations.status} = 'hidden'`,
-      courts: sql<ClubCourt[]>`to_json(ARRAY(
-        SELECT court FROM (
-          SELECT id, label, reservable, archived_at IS NOT NULL AS "isArchived"
-          FROM ${courts} WHERE location_id = ${clubs.locationId} ORDER BY number
-        ) court))`,
-      openingSlots: sql<OpeningSlot[]>`(
-        SELECT coalesce(json_agg(json_build_object(
-          'weekday', ${openingSlots.weekday},
-          'start', left(${openingSlots.start}::text, 5), 'end', left(${openingSlots.end}::text, 5)
-        ) ORDER BY ${openingSlots.weekday}, ${openingSlots.start}), '[]')
-        FROM ${openingSlots} WHERE ${openingSlots.clubId} = ${clubs.id})`,
-      blockedDates: sql<BlockedDates[]>`(
-        SELECT coalesce(json_agg(json_build_object(
-          'id', ${blockedDates.id}, 'firstDate', ${blockedDates.firstDate}, 'lastDate', ${blockedDates.lastDate},
-          'courtIds', ${blockedDates.courtIds}, 'reason', ${blockedDates.reason}
-        ) ORDER BY ${blockedDates.firstDate}, ${blockedDates.id}), '[]')
-        FROM ${blockedDates} WHERE ${blockedDates.clubId} = ${clubs.id})`,
-    })
+const getClubQuery = definePreparedQuery(executor =>
+  executor
+    .select({club: clubJson})
     .from(clubs)
-    .innerJoin(locations, eq(locations.id, clubs.locationId))
     .where(eq(clubs.locationId, sql.placeholder('locationId')))
-    .prepare('find_club_schedule');
-}
-
-const getClubQuery = definePreparedQuery(prepareClubQuery);
+    .prepare('find_club_schedule'),
+);
 
 export async function findClub(executor: Executor, locationId: string) {
-  const [club] = await getClubQuery(executor).execute({locationId});
-  return club;
+  const [row] = await getClubQuery(executor).execute({locationId});
+  return row?.club;
 }
 
 function defineLockQuery(name: string, strength: 'share' | 'no key update') {

@@ -1,11 +1,13 @@
 import type {Context} from '../../context.ts';
 import type {Transaction} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
+import type {StoredClub} from './clubJson.ts';
 import {addLocalDays, convertToLocal} from './localTime.ts';
 import * as queries from './scheduleQueries.ts';
 import type {Club} from './schemas.ts';
 
-function completeClub(row: Omit<Club, 'today'> | undefined, now: Date): Club {
+/** Adds the club's local date and drops the blocks that are past. */
+export function completeClub(row: StoredClub | undefined, now: Date): Club {
   if (!row) {
     throw new ProblemError(422, 'reservations_disabled', 'The location has no club');
   }

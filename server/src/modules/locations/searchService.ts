@@ -5,11 +5,7 @@ import {
   splitSearchWords,
 } from '../geocoding/searchTerms.ts';
 import type {LocationSearch, LocationSummary} from './schemas.ts';
-import {
-  findLocationsByPrefixes,
-  findLocationsByWords,
-  findNeighboringTerms,
-} from './searchQueries.ts';
+import {findLocationsByPhrases, findLocationsByWords} from './searchQueries.ts';
 
 const MIN_TYPO_TERM_LENGTH = 5;
 
@@ -18,26 +14,20 @@ export async function searchLocations(
   {database, clock}: Context,
   {query, limit}: LocationSearch,
 ): Promise<LocationSummary[]> {
-  const now = clock.now();
+  const options = {limit, now: clock.now()};
   const words = splitSearchWords(query);
   const term = words.join('');
   if (term === '') {
     return [];
   }
-  let matches = await findLocationsByPrefixes(database, [term], limit, now);
-  if (matches.length === 0 && words.length > 1) {
-    matches = await findLocationsByWords(database, words, limit, now);
+  const {matches, neighboringTerms} = await findLocationsByWords(database, words, options);
+  if (matches.length > 0 || term.length < MIN_TYPO_TERM_LENGTH) {
+    return matches;
   }
-  if (matches.length === 0 && term.length >= MIN_TYPO_TERM_LENGTH) {
-    // The text before the typo is correct, so the typo is no later than the longest stored prefix.
-    const neighbors = await findNeighboringTerms(database, term);
-    const maxIndex = Math.max(0, ...neighbors.map(other => countCommonPrefixLength(term, other)));
-    matches = await findLocationsByPrefixes(
-      database,
-      createTypoVariants(term, maxIndex),
-      limit,
-      now,
-    );
-  }
-  return matches;
+  // The text before the typo is correct, so the typo is no later than the longest stored prefix.
+  const maxIndex = Math.max(
+    0,
+    ...neighboringTerms.map(other => countCommonPrefixLength(term, other)),
+  );
+  return findLocationsByPhrases(database, createTypoVariants(term, maxIndex), options);
 }

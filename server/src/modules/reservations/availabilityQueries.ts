@@ -1,6 +1,8 @@
-import {sql} from 'drizzle-orm';
-import {definePreparedQuery, type Executor, getFirstRow} from '../../db/database.ts';
+import {eq, sql} from 'drizzle-orm';
+import {definePreparedQuery, type Executor, getFirstRow, singleRow} from '../../db/database.ts';
 import {createOpaqueParameter} from '../../db/planning.ts';
+import {clubJson} from '../clubs/clubJson.ts';
+import {clubs} from '../clubs/tables.ts';
 import {isBooked} from './queries.ts';
 
 export interface BookedInterval {
@@ -20,22 +22,26 @@ type PlayerAtLocation = {
 
 const userId = createOpaqueParameter('userId', 'uuid');
 const locationId = createOpaqueParameter('locationId', 'uuid');
+const now = createOpaqueParameter('now', 'timestamptz');
 
 const futureCount = sql<number>`(
   SELECT count(*)::int FROM reservations
-  WHERE user_id = ${userId} AND start > ${createOpaqueParameter('now', 'timestamptz')} AND ${isBooked}
+  WHERE user_id = ${userId} AND start > ${now} AND ${isBooked}
     AND (SELECT location_id FROM courts WHERE id = court_id) = ${locationId})`;
 
+const localDate = sql`coalesce(${createOpaqueParameter('date', 'date')}, (${now} AT TIME ZONE clubs.time_zone)::date)`;
+const dayStart = sql`(SELECT ${localDate}::timestamp AT TIME ZONE clubs.time_zone)`;
+const dayEnd = sql`(SELECT (${localDate} + 1)::timestamp AT TIME ZONE clubs.time_zone)`;
+
+// No reservation crosses midnight.
 const tuplesByCourtId = sql<Record<string, IntervalTuple[]>>`(
   SELECT coalesce(json_object_agg(id, ARRAY(
     SELECT ARRAY[date_part('epoch', start) * 1000, date_part('epoch', "end") * 1000, (user_id = ${userId})::int]::bigint[]
     FROM reservations
     WHERE court_id = courts.id AND ${isBooked}
-      AND start >= ${createOpaqueParameter('start', 'timestamptz')} AND start < ${createOpaqueParameter('end', 'timestamptz')}
+      AND start >= ${dayStart} AND start < ${dayEnd}
   )), '{}')
   FROM courts WHERE location_id = ${locationId})`;
-
-const singleRow = sql`(SELECT) AS single_row`;
 
 const getFutureCountQuery = definePreparedQuery(executor =>
   executor.select({futureCount}).from(singleRow).prepare('count_future_reservations'),
@@ -48,23 +54,25 @@ export async function countFutureReservations(
   return getFirstRow(await getFutureCountQuery(executor).execute(parameters)).futureCount;
 }
 
-const getBookingsQuery = definePreparedQuery(executor =>
-  executor.select({futureCount, tuplesByCourtId}).from(singleRow).prepare('find_bookings'),
+const getDayQuery = definePreparedQuery(executor =>
+  executor
+    .select({club: clubJson, futureCount, tuplesByCourtId})
+    .from(clubs)
+    .where(eq(clubs.locationId, locationId))
+    .prepare('find_club_day'),
 );
 
-/**
- * The booked intervals that start within `start` to `end`, and the player's count of future
- * reservations at the location. No reservation crosses midnight.
- */
-export async function getBookings(
+/** The club, its bookings on `date` (null for its today), and the player's count of future reservations there. */
+export async function findClubDay(
   executor: Executor,
-  parameters: PlayerAtLocation & {start: Date; end: Date},
+  parameters: PlayerAtLocation & {date: string | null},
 ) {
-  const row = getFirstRow(await getBookingsQuery(executor).execute(parameters));
+  const [row] = await getDayQuery(executor).execute(parameters);
   return {
-    futureCount: row.futureCount,
+    storedClub: row?.club,
+    futureCount: row?.futureCount ?? 0,
     listIntervals: (courtId: string): BookedInterval[] =>
-      (row.tuplesByCourtId[courtId] ?? []).map(([startMs, endMs, isOwn]) => ({
+      (row?.tuplesByCourtId[courtId] ?? []).map(([startMs, endMs, isOwn]) => ({
         startMs,
         endMs,
         isOwn: isOwn === 1,

@@ -1,5 +1,5 @@
 import type {Context} from '../../context.ts';
-import {addLocalDays, getDayInterval} from '../clubs/localTime.ts';
+import {addLocalDays} from '../clubs/localTime.ts';
 import {
   findBlock,
   listOpeningSlots,
@@ -7,9 +7,9 @@ import {
   listSlots,
   type Slot,
 } from '../clubs/schedule.ts';
-import {getClubAtLocation} from '../clubs/scheduleService.ts';
+import {completeClub} from '../clubs/scheduleService.ts';
 import type {Club} from '../clubs/schemas.ts';
-import {type BookedInterval, getBookings} from './availabilityQueries.ts';
+import {type BookedInterval, findClubDay} from './availabilityQueries.ts';
 import {isCancellable, MAX_DAYS_AHEAD, MAX_FUTURE_RESERVATION_COUNT} from './limits.ts';
 import type {Availability} from './schemas.ts';
 import {assertAcceptsReservations, assertBookableDate} from './service.ts';
@@ -35,16 +35,25 @@ function listOverlappingSlotIndexes(slots: Slot[], intervals: BookedInterval[]):
   return indexes;
 }
 
-async function loadDay({database, clock}: Context, club: Club, userId: string, date: string) {
+async function loadDay(
+  {database, clock}: Context,
+  userId: string,
+  locationId: string,
+  requestedDate: string | undefined,
+) {
   const now = clock.now();
+  const {storedClub, futureCount, listIntervals} = await findClubDay(database, {
+    userId,
+    locationId,
+    now,
+    date: requestedDate ?? null,
+  });
+  const club = completeClub(storedClub, now);
+  const date = requestedDate ?? club.today;
+  assertAcceptsReservations(club);
+  assertBookableDate(club, date);
   const allSlots = listSlots(club, date);
   const slots = allSlots.filter(({start}) => start > now);
-  const {listIntervals, futureCount} = await getBookings(database, {
-    userId,
-    locationId: club.locationId,
-    now,
-    ...getDayInterval(date, club.timeZone),
-  });
   const courts = listReservableCourts(club).map(({id, label}) => {
     const courtIntervals = listIntervals(id);
     return {
@@ -58,7 +67,14 @@ async function loadDay({database, clock}: Context, club: Club, userId: string, d
       ),
     };
   });
-  return {date, isClosed: allSlots.length === 0 || courts.length === 0, slots, courts, futureCount};
+  return {
+    club,
+    date,
+    isClosed: allSlots.length === 0 || courts.length === 0,
+    slots,
+    courts,
+    futureCount,
+  };
 }
 
 function findFreeSlot({date, slots, courts}: Day): Availability['nextFreeSlot'] {
@@ -98,7 +114,7 @@ async function findNextFreeSlot(
     ...openDates.filter(other => other > date),
     ...openDates.filter(other => other < date),
   ]) {
-    const slot = findFreeSlot(await loadDay(context, club, userId, candidate));
+    const slot = findFreeSlot(await loadDay(context, userId, club.locationId, candidate));
     if (slot) {
       return slot;
     }
@@ -113,11 +129,8 @@ export async function getAvailability(
   requestedDate: string | undefined,
 ): Promise<Availability> {
   const now = context.clock.now();
-  const club = await getClubAtLocation(context, locationId);
-  const date = requestedDate ?? club.today;
-  assertAcceptsReservations(club);
-  assertBookableDate(club, date);
-  const day = await loadDay(context, club, userId, date);
+  const day = await loadDay(context, userId, locationId, requestedDate);
+  const {club, date} = day;
   const days = Array.from({length: MAX_DAYS_AHEAD + 1}, (_, index) =>
     addLocalDays(club.today, index),
   ).map(dayDate => ({date: dayDate, isOpen: isOpen(club, dayDate)}));

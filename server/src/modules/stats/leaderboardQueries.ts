@@ -14,7 +14,7 @@ const higherEntries = sql`
     AND ((other.points, other.wins) <> (${entries.points}, ${entries.wins})
       OR (other.reached_at, other.user_id) < (${entries.reachedAt}, ${entries.userId}))`;
 
-const rank = sql<number>`(SELECT count(*)::int + 1 FROM ${higherEntries})`;
+export const rank = sql<number>`(SELECT count(*)::int + 1 FROM ${higherEntries})`;
 
 const entryColumns = {
   userId: entries.userId,
@@ -71,28 +71,6 @@ const getRankedEntryQuery = definePreparedQuery(database =>
 /** The player's entry and the one that ranks directly above it. */
 export async function findRankedEntry(database: Database, locationId: string, userId: string) {
   return (await getRankedEntryQuery(database).execute({locationId, userId})).at(0);
-}
-
-const getUserEntriesQuery = definePreparedQuery(database =>
-  database
-    .select({
-      locationId: entries.locationId,
-      locationName: locations.name,
-      rank: rank.as('rank'),
-      games: entries.games,
-      wins: entries.wins,
-      scoreTotal: entries.scoreTotal,
-      endCount: entries.endCount,
-    })
-    .from(entries)
-    .innerJoin(locations, eq(locations.id, entries.locationId))
-    .where(eq(entries.userId, sql.placeholder('userId')))
-    .orderBy(sql`rank`, desc(entries.games), locations.name)
-    .prepare('list_user_leaderboard_entries'),
-);
-
-export function listUserEntries(database: Database, userId: string) {
-  return getUserEntriesQuery(database).execute({userId});
 }
 
 export async function hasLocation(database: Database, locationId: string): Promise<boolean> {

@@ -2,14 +2,9 @@ import {startOfMonth} from 'date-fns/startOfMonth';
 import {inLocalTime} from '../../clock.ts';
 import type {Context} from '../../context.ts';
 import {ProblemError} from '../../http/problem.ts';
-import {
-  findRankedEntry,
-  hasLocation,
-  listTopEntries,
-  listUserEntries,
-} from './leaderboardQueries.ts';
-import {findRatingSummary} from './ratingQueries.ts';
+import {findRankedEntry, hasLocation, listTopEntries} from './leaderboardQueries.ts';
 import type {Leaderboard, Stats} from './schemas.ts';
+import {findStats} from './statsQueries.ts';
 
 export async function getLeaderboard(
   {database}: Context,
@@ -37,27 +32,29 @@ export async function getLeaderboard(
 
 export async function getStats({database, clock}: Context, userId: string): Promise<Stats> {
   const monthStart = new Date(startOfMonth(clock.now(), {in: inLocalTime}));
-  const entries = await listUserEntries(database, userId);
+  const row = await findStats(database, userId, monthStart);
+  if (!row) {
+    throw new ProblemError(401, 'unauthorized', 'The account no longer exists');
+  }
+  const entries = row.locationTotals;
   const sumEntries = (key: 'games' | 'wins' | 'scoreTotal' | 'endCount') =>
     entries.reduce((sum, entry) => sum + entry[key], 0);
   const games = sumEntries('games');
   const wins = sumEntries('wins');
   const endCount = sumEntries('endCount');
-  const summary = await findRatingSummary(database, userId, games, monthStart);
-  if (!summary) {
-    throw new ProblemError(401, 'unauthorized', 'The account no longer exists');
-  }
   return {
-    rating: summary.rating,
-    ratingChangeThisMonth: summary.ratingChange,
+    rating: row.rating,
+    ratingChangeThisMonth: row.ratingChange,
     games,
     wins,
     winPercentage: games === 0 ? 0 : (100 * wins) / games,
     averagePointsPerEnd: endCount === 0 ? 0 : sumEntries('scoreTotal') / endCount,
-    ratingHistory: summary.samples.map(([time, rating]) => ({
-      at: new Date(time).toISOString(),
-      rating,
+    ratingHistory: row.initialPoint ? [row.initialPoint, ...row.sampledPoints] : [],
+    locations: entries.map(({locationId, locationName, rank, games}) => ({
+      locationId,
+      locationName,
+      rank,
+      games,
     })),
-    locations: entries.map(({wins, scoreTotal, endCount, ...locationRank}) => locationRank),
   };
 }
