@@ -22,6 +22,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: 10,
+    // The prepared queries of a transaction's `Promise.all` run in order and share one round trip.
+    pipeline: true,
     // A new connection costs a handshake, and plans every prepared query again.
     idleTimeoutMillis: 0,
     connectionTimeoutMillis: 10_000,

@@ -1,4 +1,4 @@
-import express, {type Express, type RequestHandler} from 'express';
+import express, {type Express, type RequestHandler, type Response} from 'express';
 import type {Context} from '../context.ts';
 import {authenticate} from '../modules/auth/sessionService.ts';
 import {parseInput} from './problem.ts';
@@ -7,6 +7,18 @@ import {idempotencyHeadersSchema} from './schemas.ts';
 import {SerializedJson} from './serializedJson.ts';
 
 const parseJsonBody = express.json({limit: 64 * 1024});
+
+/** Unlike `response.json`, it neither parses the content type again nor copies the text into a buffer. */
+function sendResult(response: Response, result: unknown): void {
+  if (response.req.fresh) {
+    response.status(304).end();
+  } else if (result === undefined) {
+    response.end();
+  } else {
+    response.setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.end(result instanceof SerializedJson ? result.text : JSON.stringify(result));
+  }
+}
 
 function createHandler(context: Context, route: Route): RequestHandler {
   return async (request, response) => {
@@ -27,12 +39,7 @@ function createHandler(context: Context, route: Route): RequestHandler {
       request,
       response,
     });
-    response.status(getSuccessStatus(route));
-    if (result instanceof SerializedJson) {
-      response.type('json').send(result.text);
-    } else {
-      response.json(result);
-    }
+    sendResult(response.status(getSuccessStatus(route)), result);
   };
 }
 

@@ -3,10 +3,10 @@ import type {Transaction} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {createIdempotently} from '../idempotency/service.ts';
 import {MAX_COURT_COUNT} from '../locations/schemas.ts';
-import {createCourt, updateCourt} from '../locations/service.ts';
+import {createCourt, updateCourt, lockLocation} from '../locations/service.ts';
 import {resolveAffectedReservations} from '../reservations/boardService.ts';
 import * as queries from './scheduleQueries.ts';
-import {getClubAtLocation, getLockedClub, lockSchedule} from './scheduleService.ts';
+import {getClubAtLocation, getLockedClub} from './scheduleService.ts';
 import type {
   Club,
   ClubCourtUpdate,
@@ -32,7 +32,7 @@ async function changeSchedule<Result>(
   change: (club: Club) => Promise<Result>,
 ): Promise<Result> {
   const locationId = await authorizeBoardMember(transaction, request);
-  await lockSchedule(transaction, locationId, 'exclusive');
+  await lockLocation(transaction, locationId);
   const before = await getLockedClub(context, transaction, locationId);
   const result = await change(before);
   const after = await getLockedClub(context, transaction, locationId);

@@ -23,26 +23,21 @@ export async function findClub(executor: Executor, locationId: string) {
   return row?.club;
 }
 
-function defineLockQuery(name: string, strength: 'share' | 'no key update') {
-  return definePreparedQuery(executor =>
-    executor
-      .select({id: locations.id})
-      .from(locations)
-      .where(eq(locations.id, sql.placeholder('locationId')))
-      .for(strength)
-      .prepare(name),
-  );
-}
+const getSharedLockQuery = definePreparedQuery(executor =>
+  executor
+    .select({id: locations.id})
+    .from(locations)
+    .where(
+      sql`${locations.id} = (SELECT location_id FROM courts WHERE id = ${sql.placeholder('courtId')} AND archived_at IS NULL)`,
+    )
+    .for('share')
+    .prepare('share_court_location'),
+);
 
-const LOCK_QUERIES = {
-  shared: defineLockQuery('share_location', 'share'),
-  exclusive: defineLockQuery('lock_location', 'no key update'),
-};
-
-export type LockMode = keyof typeof LOCK_QUERIES;
-
-export async function lockLocation(transaction: Transaction, locationId: string, mode: LockMode) {
-  await LOCK_QUERIES[mode](transaction).execute({locationId});
+/** Returns the location's id, or undefined when the court is unknown or archived. */
+export async function shareCourtLocation(transaction: Transaction, courtId: string) {
+  const [location] = await getSharedLockQuery(transaction).execute({courtId});
+  return location?.id;
 }
 
 export async function updateClubRow(executor: Executor, clubId: string, values: Partial<ClubRow>) {

@@ -23,18 +23,22 @@ export async function getClubAtLocation(
 }
 
 /**
- * The location's row guards its schedule. Bookings share the lock; a schedule change, or hiding the
+ * The location's row guards its schedule. Bookings share that lock; a schedule change, or hiding the
  * location, holds it alone, and so sees every booking that was validated against the old schedule.
+ * Returns the location's id.
  */
-export function lockSchedule(
+export async function lockCourtSchedule(
   transaction: Transaction,
-  locationId: string,
-  mode: queries.LockMode,
-): Promise<void> {
-  return queries.lockLocation(transaction, locationId, mode);
+  courtId: string,
+): Promise<string> {
+  const locationId = await queries.shareCourtLocation(transaction, courtId);
+  if (!locationId) {
+    throw new ProblemError(404, 'not_found', 'The court does not exist or is archived');
+  }
+  return locationId;
 }
 
-/** Call it after `lockSchedule`. */
+/** Call it after `lockLocation`. */
 export async function getLockedClub(
   {clock}: Context,
   transaction: Transaction,

@@ -44,8 +44,10 @@ export async function completeCommand(
   {transaction, game: previousGame, userId}: CommandScope,
   {type, clientId}: Command,
 ): Promise<CommandResult> {
-  await insertCommand(transaction, {gameId: previousGame.id, clientId, userId});
-  const game = await loadGame(transaction, previousGame.id);
+  const [, game] = await Promise.all([
+    insertCommand(transaction, {gameId: previousGame.id, clientId, userId}),
+    loadGame(transaction, previousGame.id),
+  ]);
   if (game.revision === previousGame.revision) {
     return {game};
   }
@@ -69,10 +71,12 @@ export function runGameCommand(
 ): Promise<CommandResult> {
   const {gameId, clientId} = command;
   return context.database.transaction(async transaction => {
-    await lockUsers(transaction, gameId, userId);
-    await lockGame(transaction, gameId);
-    const game = await loadGame(transaction, gameId);
-    const previousCommand = await findCommand(transaction, gameId, clientId);
+    const [, , previousCommand, game] = await Promise.all([
+      lockUsers(transaction, gameId, userId),
+      lockGame(transaction, gameId),
+      findCommand(transaction, gameId, clientId),
+      loadGame(transaction, gameId),
+    ]);
     // A player who has left still gets the acknowledgement of their own command.
     if (!hasPlayer(game, userId) && previousCommand?.userId !== userId) {
       throw createRefusal('not_in_game', `The sender is not a player of game ${gameId}`);

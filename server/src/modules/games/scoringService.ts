@@ -49,16 +49,11 @@ async function finishGame(
       reachedAt: now,
     };
   });
-  await queries.endGame(transaction, {
-    gameId: game.id,
-    status: 'finished',
-    endedAt: now,
-    ...scores,
-  });
-  await updateRatings(transaction, {gameId: game.id, winningTeam, ratingChange, ratedAt: now});
-  for (const increment of leaderboardIncrements) {
-    await incrementLeaderboardEntry(transaction, increment);
-  }
+  await Promise.all([
+    queries.endGame(transaction, {gameId: game.id, status: 'finished', endedAt: now, ...scores}),
+    updateRatings(transaction, {gameId: game.id, winningTeam, ratingChange, ratedAt: now}),
+    ...leaderboardIncrements.map(increment => incrementLeaderboardEntry(transaction, increment)),
+  ]);
 }
 
 export async function enterEnd(scope: CommandScope, command: EndEnteredCommand): Promise<void> {
@@ -85,20 +80,13 @@ export async function enterEnd(scope: CommandScope, command: EndEnteredCommand):
     throw createRefusal('score_limit_exceeded', `Score ${score} exceeds ${WINNING_SCORE}`, game);
   }
 
-  await queries.insertEnd(transaction, {
-    gameId: game.id,
-    clientId,
-    index,
-    team,
-    points,
-    enteredBy: userId,
-    at: now,
-  });
-  if (score === WINNING_SCORE) {
-    await finishGame(scope, team, scores);
-  } else {
-    await queries.updateScores(transaction, game.id, scores);
-  }
+  const end = {gameId: game.id, clientId, index, team, points, enteredBy: userId, at: now};
+  await Promise.all([
+    queries.insertEnd(transaction, end),
+    score === WINNING_SCORE
+      ? finishGame(scope, team, scores)
+      : queries.updateScores(transaction, game.id, scores),
+  ]);
 }
 
 export async function undoEnd(

@@ -23,11 +23,14 @@ export function createIdempotently(
   create: (transaction: Transaction) => Promise<string>,
 ): Promise<string> {
   return database.transaction(async transaction => {
-    await lockUser(transaction, userId);
     if (key === undefined) {
+      await lockUser(transaction, userId);
       return create(transaction);
     }
-    const previousRequest = await findIdempotencyKey(transaction, userId, key);
+    const [, previousRequest] = await Promise.all([
+      lockUser(transaction, userId),
+      findIdempotencyKey(transaction, userId, key),
+    ]);
     if (previousRequest) {
       if (previousRequest.resourceType !== resourceType) {
         throw new ProblemError(

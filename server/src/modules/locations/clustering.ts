@@ -52,6 +52,20 @@ function findNearestMarker(
   return nearestMarker;
 }
 
+function addCell(markers: Map<number, Marker>, cell: Cell, cellSize: number): void {
+  const {x, y, locationCount, sumX, sumY, sumSquares} = cell;
+  const anchor = {x: sumX / locationCount, y: sumY / locationCount};
+  const nearestMarker = findNearestMarker(markers, cell, anchor, cellSize);
+  if (nearestMarker) {
+    nearestMarker.locationCount += locationCount;
+    nearestMarker.sumX += sumX;
+    nearestMarker.sumY += sumY;
+    nearestMarker.sumSquares += sumSquares;
+  } else {
+    markers.set(getCellKey(x, y), {x, y, locationCount, sumX, sumY, sumSquares, anchor});
+  }
+}
+
 /**
  * Merges each cell into the nearest marker within one cell size, so that markers do not overlap.
  * The cells are visited in four passes by the parity of y and x. Cells of one pass are never adjacent,
@@ -60,18 +74,11 @@ function findNearestMarker(
 export function mergeCells(cells: Cell[], zoom: number): Marker[] {
   const markers = new Map<number, Marker>();
   const cellSize = getCellSize(zoom);
-  const passes = MERGE_PASSES.map(pass => cells.filter(cell => getMergePass(cell) === pass));
-  for (const cell of passes.flat()) {
-    const anchor = {x: cell.sumX / cell.locationCount, y: cell.sumY / cell.locationCount};
-    const nearestMarker = findNearestMarker(markers, cell, anchor, cellSize);
-    if (nearestMarker) {
-      nearestMarker.locationCount += cell.locationCount;
-      nearestMarker.sumX += cell.sumX;
-      nearestMarker.sumY += cell.sumY;
-      nearestMarker.sumSquares += cell.sumSquares;
-    } else {
-      const {x, y, locationCount, sumX, sumY, sumSquares} = cell;
-      markers.set(getCellKey(x, y), {x, y, locationCount, sumX, sumY, sumSquares, anchor});
+  for (const pass of MERGE_PASSES) {
+    for (const cell of cells) {
+      if (getMergePass(cell) === pass) {
+        addCell(markers, cell, cellSize);
+      }
     }
   }
   return [...markers.values()];

@@ -1,5 +1,5 @@
 import {and, between, eq, type SQL, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
+import {type Database, definePreparedQuery, type Executor, getFirstRow} from '../../db/database.ts';
 import {appendLimit, createOpaqueParameter} from '../../db/planning.ts';
 import {MAX_PAGE_SIZE} from '../../http/schemas.ts';
 import type {Cell} from './clustering.ts';
@@ -70,21 +70,23 @@ const getNearestQuery = defineFilteredQuery('nearest_locations', (database, cond
     .where(condition)
     .orderBy(appendLimit(sortKey, MAX_PAGE_SIZE))
     .as('nearest');
-  return database.select().from(nearest).limit(placeholder('limit'));
+  const page = database.select().from(nearest).limit(placeholder('limit')).as('page');
+  return database
+    .select({summaries: sql<LocationSummary[]>`coalesce(json_agg(${page.summary}), '[]')`})
+    .from(page);
 });
 
-export function findNearestLocations(
+export async function findNearestLocations(
   database: Database,
   query: NearbyQuery,
   now: Date,
 ): Promise<LocationSummary[]> {
-  return readSummaries(
-    getNearestQuery(database, query).execute({
-      unitVector: convertToUnitVector(query),
-      limit: query.limit,
-      now,
-    }),
-  );
+  const rows = await getNearestQuery(database, query).execute({
+    unitVector: convertToUnitVector(query),
+    limit: query.limit,
+    now,
+  });
+  return getFirstRow(rows).summaries;
 }
 
 const getRangeQuery = defineFilteredQuery('locations_in_range', (database, condition) =>

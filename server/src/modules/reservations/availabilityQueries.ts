@@ -1,5 +1,5 @@
 import {eq, sql} from 'drizzle-orm';
-import {definePreparedQuery, type Executor, getFirstRow, singleRow} from '../../db/database.ts';
+import {definePreparedQuery, type Executor} from '../../db/database.ts';
 import {createOpaqueParameter} from '../../db/planning.ts';
 import {clubJson} from '../clubs/clubJson.ts';
 import {clubs} from '../clubs/tables.ts';
@@ -43,15 +43,18 @@ const tuplesByCourtId = sql<Record<string, IntervalTuple[]>>`(
   )), '{}')
   FROM courts WHERE location_id = ${locationId})`;
 
-const getFutureCountQuery = definePreparedQuery(executor =>
-  executor.select({futureCount}).from(singleRow).prepare('count_future_reservations'),
+const getClubQuery = definePreparedQuery(executor =>
+  executor
+    .select({club: clubJson, futureCount})
+    .from(clubs)
+    .where(eq(clubs.locationId, locationId))
+    .prepare('find_club_with_future_count'),
 );
 
-export async function countFutureReservations(
-  executor: Executor,
-  parameters: PlayerAtLocation,
-): Promise<number> {
-  return getFirstRow(await getFutureCountQuery(executor).execute(parameters)).futureCount;
+/** The club, and the player's count of future reservations there. */
+export async function findClubWithFutureCount(executor: Executor, parameters: PlayerAtLocation) {
+  const [row] = await getClubQuery(executor).execute(parameters);
+  return {storedClub: row?.club, futureCount: row?.futureCount ?? 0};
 }
 
 const getDayQuery = definePreparedQuery(executor =>
@@ -62,7 +65,7 @@ const getDayQuery = definePreparedQuery(executor =>
     .prepare('find_club_day'),
 );
 
-/** The club, its bookings on `date` (null for its today), and the player's count of future reservations there. */
+/** The same, with the club's bookings on `date`; null is its today. */
 export async function findClubDay(
   executor: Executor,
   parameters: PlayerAtLocation & {date: string | null},

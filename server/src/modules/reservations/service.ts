@@ -4,12 +4,12 @@ import {createPage, parseCursor} from '../../http/pagination.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {addLocalDays, convertIntervalToLocal, convertToLocal} from '../clubs/localTime.ts';
 import {findBlock, listReservableCourts, listSlots} from '../clubs/schedule.ts';
-import {getLockedClub, lockSchedule} from '../clubs/scheduleService.ts';
+import {completeClub, lockCourtSchedule} from '../clubs/scheduleService.ts';
 import type {Club} from '../clubs/schemas.ts';
 import {createIdempotently} from '../idempotency/service.ts';
-import {getCourtWithLocation} from '../locations/service.ts';
+import {lockLocation} from '../locations/service.ts';
 import {createReservationNotice} from '../notices/service.ts';
-import {countFutureReservations} from './availabilityQueries.ts';
+import {findClubWithFutureCount} from './availabilityQueries.ts';
 import {
   CANCELLATION_HOURS,
   isCancellable,
@@ -122,15 +122,14 @@ export async function createReservation(
   const values = {courtId: input.courtId, start: new Date(input.start), end: new Date(input.end)};
   const request = {userId, idempotencyKey, resourceType: 'reservation'};
   const id = await createIdempotently(context, request, async transaction => {
-    const {locationId} = (await getCourtWithLocation(transaction, values.courtId)).court;
-    await lockSchedule(transaction, locationId, 'shared');
+    const locationId = await lockCourtSchedule(transaction, values.courtId);
     const now = context.clock.now();
-    assertBookableSlot(await getLockedClub(context, transaction, locationId), values, now);
-    const futureCount = await countFutureReservations(transaction, {
+    const {storedClub, futureCount} = await findClubWithFutureCount(transaction, {
       userId,
       locationId,
       now,
     });
+    assertBookableSlot(completeClub(storedClub, now), values, now);
     if (futureCount >= MAX_FUTURE_RESERVATION_COUNT) {
       throw new ProblemError(
         422,
@@ -202,7 +201,7 @@ export async function cancelFutureReservationsAtLocation(
   transaction: Transaction,
   locationId: string,
 ): Promise<void> {
-  await lockSchedule(transaction, locationId, 'exclusive');
+  await lockLocation(transaction, locationId);
   const rows = await queries.listClubReservations(transaction, locationId, {
     start: context.clock.now(),
   });

@@ -12,7 +12,6 @@ export const getRulesRoute = defineRoute({
   response: rulesSchema,
   handle({response}) {
     const rules = getRules();
-    // Express compares the ETag with If-None-Match and answers 304.
     response.set({ETag: `"${rules.revision}"`, 'Cache-Control': 'public, no-cache'});
     return rules;
   },
