@@ -1,4 +1,3 @@
-import {idSchema} from '../http/schemas.ts';
 import {formatCourtName} from '../modules/locations/courtName.ts';
 import type {AuditAction, NamedAuditEntry} from '../modules/operators/auditService.ts';
 import {formatCode} from '../modules/stickers/code.ts';
@@ -53,9 +52,9 @@ function describeReport(entry: NamedAuditEntry): AuditDescription {
       };
 }
 
-/** `subjectId` is the file's name, or in older entries the upload's id. */
+/** `subjectId` is the file's name. */
 function describeImport({subjectId, detail}: NamedAuditEntry): AuditDescription {
-  return {subject: idSchema.safeParse(subjectId).success ? 'Uploaded file' : subjectId, detail};
+  return {subject: subjectId, detail};
 }
 
 function describeClubAccess(entry: NamedAuditEntry): AuditDescription {

@@ -6,7 +6,7 @@ import {ProblemError} from '../http/problem.ts';
 import {deleteExpiredOperatorSessions} from '../modules/operators/sessionService.ts';
 import {deleteExpiredUploads} from '../modules/operators/uploadService.ts';
 import type {ServerModule} from '../serverModule.ts';
-import {REFUSALS} from './labels.ts';
+import {ERROR_MESSAGES_BY_CODE} from './labels.ts';
 import {createAuditLogRouter} from './pages/auditLog.ts';
 import {createClubAccessRouter} from './pages/clubAccess.ts';
 import {createImportRouter, parseImportForm} from './pages/locationImport.ts';
@@ -22,7 +22,10 @@ import {createSessionLoader, requireOperator, verifyCsrfToken} from './session.t
 function createErrorPageHandler({logger}: Context): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const {status, code, message} = convertToProblem(error, logger);
-    renderPage(response.status(status), 'error', {status, message: REFUSALS[code] ?? message});
+    renderPage(response.status(status), 'error', {
+      status,
+      message: ERROR_MESSAGES_BY_CODE[code] ?? message,
+    });
   };
 }
 

@@ -26,7 +26,7 @@ export const LOCATION_FIELDS: Record<string, string> = {
 };
 
 /** The error page's text by problem code, where the problem's own message is written for developers. */
-export const REFUSALS: Record<string, string> = {
+export const ERROR_MESSAGES_BY_CODE: Record<string, string> = {
   not_found: 'This page or item does not exist, or was removed a moment ago',
   request_status_changed: 'This request is at another step now. Open it again to see its status',
   access_request_closed: 'This request has already been answered',

@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {Text as NativeText, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {avatarColors, useTheme} from 'theme';
+import {getInitials} from './initials';
 import {useStyles} from './styles';
 
 const FONT_SIZE_RATIO = 0.375;
@@ -10,15 +11,6 @@ interface AvatarProps {
   /** Null for a deleted account or an anonymous player. */
   name: string | null;
   size?: number;
-}
-
-function getInitials(name: string): string {
-  const words = name
-    .trim()
-    .split(/\s+/)
-    .map(word => [...word]);
-  const [firstWord = [], ...otherWords] = words;
-  return [firstWord[0], otherWords.at(-1)?.[0] ?? firstWord[1]].join('').toUpperCase();
 }
 
 function selectColor(name: string) {

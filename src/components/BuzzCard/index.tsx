@@ -5,8 +5,8 @@ import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useServerNow} from 'data/api/useServerNow';
 import type {Buzz} from 'data/queries/inbox';
-import {useNow} from 'hooks/useNow';
 import {useTranslation} from 'i18n';
 import {formatBuzzTitle, formatReplies} from './describeBuzz';
 import {ItemHeading} from './ItemHeading';
@@ -55,7 +55,7 @@ export function BuzzCard({
   const styles = useStyles();
   const translator = useTranslation();
   const {t, formatDay, formatTime, formatTimeAgo} = translator;
-  const now = useNow(CLOCK_INTERVAL_MS);
+  const now = useServerNow(CLOCK_INTERVAL_MS);
   const isPast = Date.parse(buzz.expiresAt) <= now;
   const location = isLocationHidden ? null : buzz.location;
   const Summary = onPress ? Touchable : View;

@@ -7,7 +7,7 @@ import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useStyles} from './styles';
 
 /** In a lower window, the large illustration would push the action out of view. */
-const MIN_SPACIOUS_WINDOW_HEIGHT = 700;
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 700;
 
 export interface EmptyStateProps {
   title: string;
@@ -30,18 +30,18 @@ export function EmptyState({
 }: EmptyStateProps) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const isSpacious =
-    useWindowDimensions().height >= MIN_SPACIOUS_WINDOW_HEIGHT && !isLargeText && !isCompact;
+  const isFullSize =
+    useWindowDimensions().height >= MIN_FULL_SIZE_WINDOW_HEIGHT && !isLargeText && !isCompact;
   return (
     <View
       style={[
         styles.container,
         !isCompact && styles.centered,
-        isSpacious && styles.spacious,
+        isFullSize && styles.fullSize,
         !hasIllustration && styles.padded,
       ]}>
       {hasIllustration && (
-        <ThrowIllustration icon={isSpacious ? icon : undefined} height={isSpacious ? 150 : 84} />
+        <ThrowIllustration icon={isFullSize ? icon : undefined} height={isFullSize ? 150 : 84} />
       )}
       <Text
         role="heading"

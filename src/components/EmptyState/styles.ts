@@ -7,7 +7,7 @@ export const useStyles = createStylesHook(() => ({
     justifyContent: 'center',
     paddingVertical: spacing.sm,
   },
-  spacious: {paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: 56},
+  fullSize: {paddingHorizontal: spacing.lg, paddingTop: spacing.xl, paddingBottom: 56},
   text: {width: '100%', maxWidth: 340},
   padded: {paddingTop: spacing.sm},
   action: {width: '100%', marginTop: spacing.md},

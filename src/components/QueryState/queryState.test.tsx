@@ -24,6 +24,11 @@ test('a missing resource leads back to the previous screen', async () => {
   expect(await screen.findByText('Courts near you')).toBeOnTheScreen();
 });
 
+test("a proxy's 404 page, which has no problem code, can be retried", async () => {
+  await openRefusedLocation(404, '');
+  expect(await screen.findByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+});
+
 test('a rate-limited request can be retried', async () => {
   await openRefusedLocation(429, 'too_many_requests');
   expect(await screen.findByRole('button', {name: 'Try again'})).toBeOnTheScreen();

@@ -38,6 +38,8 @@ const UNAVAILABLE_CODES = ['not_found', 'location_hidden', 'invalid_request'];
 export function isUnavailableError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
+    // A proxy's error page can have any status.
+    error.code !== 'service_unavailable' &&
     (UNAVAILABLE_STATUSES.includes(error.status) || UNAVAILABLE_CODES.includes(error.code))
   );
 }

@@ -47,7 +47,7 @@ export function useOpenLobbies(locationId: string) {
 }
 
 /** Hands `game` to `useGame`, so that its summary opens offline. */
-export function cacheGame(queryClient: QueryClient, game: Schemas['Game']): void {
+function cacheGame(queryClient: QueryClient, game: Schemas['Game']): void {
   queryClient.setQueryDefaults(gameDetailKey, persistedQueryOptions);
   queryClient.setQueryData([...gameDetailKey, game.id], game);
 }

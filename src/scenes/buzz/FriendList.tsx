@@ -41,6 +41,7 @@ export function FriendList() {
               {friends.length + receivedRequests.length + sentRequests.length === 0 && (
                 <EmptyState
                   icon="people"
+                  hasIllustration={!suggestionsQuery.data?.items.length}
                   title={t('friends.empty.title')}
                   message={t('friends.empty.message')}
                 />

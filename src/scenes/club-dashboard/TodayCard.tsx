@@ -19,11 +19,14 @@ export function TodayCard({club}: {club: Schemas['Club']}) {
   const navigation = useStackNavigation();
   const formatLocalDate = useLocalDateFormat();
   const reservations = useClubDay(club.id, club.today).data?.reservations;
-  const remaining = reservations?.filter(({hasEnded}) => !hasEnded);
-  const nextReservations = sortByStartTime(remaining ?? []).slice(0, LISTED_RESERVATION_COUNT);
+  const remainingReservations = reservations?.filter(({hasEnded}) => !hasEnded);
+  const nextReservations = sortByStartTime(remainingReservations ?? []).slice(
+    0,
+    LISTED_RESERVATION_COUNT,
+  );
   const figures = [
     {label: t('club.overview.bookedToday'), value: reservations?.length},
-    {label: t('club.overview.stillToPlay'), value: remaining?.length},
+    {label: t('club.overview.stillToPlay'), value: remainingReservations?.length},
   ];
   return (
     <Card>

@@ -1,10 +1,8 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useNavigation} from '@react-navigation/native';
-import {useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {Schemas} from 'data/api';
 import {useCurrentUser} from 'data/queries/currentUser';
-import {cacheGame} from 'data/queries/games';
 import {useHistory} from 'data/queries/history';
 import {useStats} from 'data/queries/stats';
 import {useStableCallback} from 'hooks/useStableCallback';
@@ -20,7 +18,6 @@ export function useHistoryViewModel() {
   const allGamesQuery = useHistory();
   const gamesQuery = useHistory(selectedLocationId);
   const statsQuery = useStats();
-  const queryClient = useQueryClient();
 
   // Stats name the locations of older games; the loaded games add those with only abandoned games.
   const locationNamesById = new Map(
@@ -45,7 +42,6 @@ export function useHistoryViewModel() {
       }
     },
     openGame: useStableCallback((game: Schemas['Game']) => {
-      cacheGame(queryClient, game);
       navigation.navigate('GameSummary', {gameId: game.id});
     }),
     openLocation: (locationId: string) => navigation.navigate('LocationDetail', {locationId}),

@@ -1,11 +1,11 @@
 import {differenceInMinutes} from 'date-fns/differenceInMinutes';
 import {Banner} from 'components/Banner';
+import {useServerNow} from 'data/api/useServerNow';
 import type {Game} from 'data/realtime/liveGame/score';
 import {useIsSocketOpen} from 'data/realtime/socket';
 import {useUnsentEndCount} from 'data/realtime/useUnsentEndCount';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useIsOnline} from 'hooks/useIsOnline';
-import {useNow} from 'hooks/useNow';
 import {useTranslation} from 'i18n';
 import type {LiveScoreViewModel} from './useLiveScoreViewModel';
 
@@ -15,7 +15,7 @@ export function StatusBanner({game, viewModel}: {game: Game; viewModel: LiveScor
   const isOnline = useIsOnline();
   const isSocketOpen = useIsSocketOpen();
   const count = useUnsentEndCount();
-  const now = useNow(15_000);
+  const now = useServerNow(15_000);
 
   function describeSyncState(): string | undefined {
     if (isAbandoning) {

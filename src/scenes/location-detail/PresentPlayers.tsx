@@ -6,6 +6,7 @@ import type {Schemas} from 'data/api';
 import {useCurrentUser} from 'data/queries/currentUser';
 import {useIsLargeText} from 'hooks/useIsLargeText';
 import {useTranslation} from 'i18n';
+import {shortenName} from 'i18n/shortenName';
 import type {LocationDetailViewModel} from './useLocationDetailViewModel';
 
 const NAMED_COUNT = 3;
@@ -35,9 +36,12 @@ export function PresentPlayers({
   const players = checkIns
     .map(checkIn => ({...checkIn, isOwn: checkIn.userId === user.id}))
     .sort((left, right) => Number(right.isOwn) - Number(left.isOwn));
+  const names = players.map(player => player.displayName);
   const firstNames = players
     .slice(0, NAMED_COUNT)
-    .map(({isOwn, displayName}) => (isOwn ? t('common.you') : (displayName?.split(' ')[0] ?? '')));
+    .map(({isOwn, displayName}) =>
+      isOwn ? t('common.you') : shortenName(displayName ?? '', names),
+    );
   const unnamedCount = checkInCount - firstNames.length;
   const hiddenCount = checkInCount - players.length;
   const title = t('location.hereNow', {count: checkInCount});

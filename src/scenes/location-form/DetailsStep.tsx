@@ -29,7 +29,8 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
   const {existing, form, pin, position, prefilledCountryCode, isOnline} = viewModel;
   const {countryCode, courtCount, surface, isClub} = form.values;
   const postcodeProps = form.getFieldProps('postcode');
-  const hasOnlyDigits = countryCode === 'NL' && /^[1-9]\d{3}$/.test(postcodeProps.value.trim());
+  const isDutchPostcodeWithoutLetters =
+    countryCode === 'NL' && /^[1-9]\d{3}$/.test(postcodeProps.value.trim());
   const isStacked = isLargeText || postcodeProps.error !== undefined;
   return (
     <Screen
@@ -126,7 +127,7 @@ export function DetailsStep({viewModel}: {viewModel: LocationFormViewModel}) {
           containerStyle={!isStacked && styles.postcode}
           {...postcodeProps}
           error={
-            postcodeProps.error && hasOnlyDigits
+            postcodeProps.error && isDutchPostcodeWithoutLetters
               ? t('location.form.postcodeLetters')
               : postcodeProps.error
           }

@@ -15,7 +15,7 @@ export function VerifyCodeScene() {
   const isWaiting = viewModel.secondsUntilResend > 0;
   const resendButton = (
     <Button
-      variant={viewModel.isCodeVoid ? 'primary' : 'text'}
+      variant={viewModel.isNewCodeRequired ? 'primary' : 'text'}
       label={
         isWaiting
           ? t('signIn.resendIn', {seconds: viewModel.secondsUntilResend})
@@ -32,7 +32,7 @@ export function VerifyCodeScene() {
       header={<Header />}
       contentStyle={styles.content}
       footer={
-        viewModel.isCodeVoid ? (
+        viewModel.isNewCodeRequired ? (
           resendButton
         ) : (
           <Button
@@ -56,7 +56,7 @@ export function VerifyCodeScene() {
         onChange={viewModel.changeCode}
       />
       <ErrorBanner message={viewModel.resendError} />
-      {!viewModel.isCodeVoid && resendButton}
+      {!viewModel.isNewCodeRequired && resendButton}
     </Screen>
   );
 }

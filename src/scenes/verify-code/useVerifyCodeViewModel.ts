@@ -14,7 +14,7 @@ import {useTranslation} from 'i18n';
 import {useRouteParams} from 'navigation/hooks';
 
 export const CODE_LENGTH = 6;
-const VOID_CODE_ERRORS = ['code_expired', 'code_attempts_exceeded'];
+const UNUSABLE_CODE_ERRORS = ['code_expired', 'code_attempts_exceeded'];
 
 /** Input that does not fit after `currentCode`, typed or pasted, replaces it. */
 function extractCode(text: string, currentCode: string): string {
@@ -63,7 +63,9 @@ export function useVerifyCodeViewModel() {
     code,
     changeCode,
     codeError: verifyCode.error ? getErrorMessage(verifyCode.error) : undefined,
-    isCodeVoid: VOID_CODE_ERRORS.some(errorCode => hasErrorCode(verifyCode.error, errorCode)),
+    isNewCodeRequired: UNUSABLE_CODE_ERRORS.some(errorCode =>
+      hasErrorCode(verifyCode.error, errorCode),
+    ),
     // Sending a refused code again would only use up an attempt.
     canSubmit:
       isOnline && code.length === CODE_LENGTH && !hasErrorCode(verifyCode.error, 'code_invalid'),
