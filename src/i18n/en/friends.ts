@@ -66,7 +66,6 @@ export default {
   },
   player: {
     title: 'Player',
-    rating: 'Playing strength',
     higherRating: '{{difference}} above you',
     lowerRating: '{{difference}} below you',
     sameRating: 'Same as you',

@@ -69,7 +69,6 @@ export default {
   },
   player: {
     title: 'Joueur',
-    rating: 'Niveau de jeu',
     higherRating: '{{difference}} de plus que vous',
     lowerRating: '{{difference}} de moins que vous',
     sameRating: 'Comme vous',

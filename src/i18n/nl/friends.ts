@@ -69,7 +69,6 @@ export default {
   },
   player: {
     title: 'Speler',
-    rating: 'Speelsterkte',
     higherRating: '{{difference}} boven jou',
     lowerRating: '{{difference}} onder jou',
     sameRating: 'Gelijk aan jou',

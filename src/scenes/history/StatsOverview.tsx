@@ -4,6 +4,7 @@ import {Card, ListCard} from 'components/Card';
 import {BossBadge} from 'components/Leaderboard/BossBadge';
 import {ListRow} from 'components/ListRow';
 import {QueryState} from 'components/QueryState';
+import {RatingCard} from 'components/RatingCard';
 import {SectionHeader} from 'components/SectionHeader';
 import {Skeleton, SkeletonBlock} from 'components/Skeleton';
 import {Text} from 'components/Text';
@@ -20,27 +21,18 @@ import type {HistoryViewModel} from './useHistoryViewModel';
 
 type StatsProps = {stats: Schemas['Stats']};
 
-function RatingCard({stats: {rating, ratingChangeThisMonth, ratingHistory}}: StatsProps) {
-  const styles = useStyles();
+function OwnRating({stats: {rating, ratingChangeThisMonth, ratingHistory}}: StatsProps) {
   const {t} = useTranslation();
+  const badge = ratingChangeThisMonth !== 0 && (
+    <Badge
+      tone={ratingChangeThisMonth > 0 ? 'success' : 'primary'}
+      label={t('history.stats.thisMonth', {change: formatRatingChange(ratingChangeThisMonth)})}
+    />
+  );
   return (
-    <Card style={styles.ratingCard}>
-      <Text variant="caption" color="textMuted">
-        {t('history.stats.rating')}
-      </Text>
-      <View style={styles.ratingLine}>
-        <Text variant="display">{rating}</Text>
-        {ratingChangeThisMonth !== 0 && (
-          <Badge
-            tone={ratingChangeThisMonth > 0 ? 'success' : 'primary'}
-            label={t('history.stats.thisMonth', {
-              change: formatRatingChange(ratingChangeThisMonth),
-            })}
-          />
-        )}
-      </View>
+    <RatingCard rating={rating} badge={badge}>
       <RatingChart points={ratingHistory} />
-    </Card>
+    </RatingCard>
   );
 }
 
@@ -125,7 +117,7 @@ export function StatsOverview({viewModel}: {viewModel: HistoryViewModel}) {
         ) : (
           <>
             <StaleDataBanner query={statsQuery} />
-            <RatingCard stats={stats} />
+            <OwnRating stats={stats} />
             <Totals stats={stats} />
             <SectionHeader title={t('history.stats.ranks')} />
             <LocationRanks stats={stats} onPress={openLocation} />

@@ -34,8 +34,6 @@ export const useStyles = createStylesHook(colors => ({
   },
   teamLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
 
-  ratingCard: {gap: 0},
-  ratingLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md},
   chart: {height: CHART_HEIGHT},
   chartDates: {
     flexDirection: 'row',

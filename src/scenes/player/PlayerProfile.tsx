@@ -8,11 +8,12 @@ import {IconButton} from 'components/IconButton';
 import {InviteButton} from 'components/InviteButton';
 import {ListRow} from 'components/ListRow';
 import {MenuSheet} from 'components/MenuSheet';
+import {RatingCard} from 'components/RatingCard';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import type {Player, RelationChange} from 'data/queries/friends';
 import {useTranslation} from 'i18n';
-import {RatingCard} from './RatingCard';
+import {RatingComparison} from './RatingComparison';
 import {useStyles} from './styles';
 import {usePlayerViewModel} from './usePlayerViewModel';
 
@@ -82,7 +83,10 @@ export function PlayerProfile({
           {t(`friends.player.relations.${relation}`)}
         </Text>
       </View>
-      <RatingCard player={player} />
+      <RatingCard
+        rating={player.rating}
+        badge={player.relation !== 'self' && <RatingComparison rating={player.rating} />}
+      />
       {mostPlayedLocationName && (
         <ListCard>
           <ListRow
