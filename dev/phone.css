@@ -45,8 +45,11 @@ body > div[style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
-/* A phone detaches an inactive tab and keeps its layout. React Navigation's browser build only lowers its z-index. */
-div[style*='z-index: -1;'] {
+/* A phone detaches an inactive tab or a covered screen and keeps its layout. React Navigation's
+   browser build only lowers the tab's z-index, and discards the screen's layout. */
+div[style*='z-index: -1;'],
+div[aria-hidden='true'][style*='display: none;'] {
+  display: flex !important;
   content-visibility: hidden;
 }
 

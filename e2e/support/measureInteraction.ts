@@ -6,7 +6,7 @@ const RESULT_TIMEOUT_MS = 30_000;
 /** How long a finger rests on a control or a key. */
 const PRESS_DURATION_MS = 80;
 
-/** The interaction is complete once a displayed element matches the CSS `selector` and contains `text`. */
+/** A result is shown once a displayed element matches the CSS `selector` and contains `text`. */
 interface ExpectedResult {
   selector: string;
   text?: string;
@@ -15,7 +15,8 @@ interface ExpectedResult {
 interface InteractionOptions {
   /** The DOM event that starts the measurement. */
   eventType: 'click' | 'keydown';
-  result: ExpectedResult;
+  /** In the order in which they appear. */
+  results: ExpectedResult[];
   action(): Promise<unknown>;
 }
 
@@ -31,70 +32,90 @@ function waitUntilIdle(page: Page) {
 }
 
 /**
- * Returns the milliseconds from the input event to the end of the first frame that shows the result.
- * Both times are taken in the page, so Playwright's own latency is excluded.
+ * Returns, for each result, the milliseconds from the input event to the end of the first frame that
+ * shows it. All times are taken in the page, so Playwright's own latency is excluded.
  */
 async function measureInteraction(
   page: Page,
-  {eventType, result, action}: InteractionOptions,
-): Promise<number> {
+  {eventType, results, action}: InteractionOptions,
+): Promise<number[]> {
   const measurement = await page.evaluateHandle(
-    ({type, selector, text, timeoutMs}) => {
-      const hasResult = () =>
+    ({type, expectedResults, timeoutMs}) => {
+      const isShown = ({selector, text = ''}: ExpectedResult) =>
         [...document.querySelectorAll(selector)].some(
           element =>
             element.textContent.includes(text) && element.checkVisibility({opacityProperty: true}),
         );
-      if (hasResult()) {
-        throw new Error(`"${selector}" with text "${text}" is displayed before the action`);
+      const shownResult = expectedResults.find(isShown);
+      if (shownResult) {
+        throw new Error(`${JSON.stringify(shownResult)} is displayed before the action`);
       }
-      const durationMs = new Promise<number>((resolve, reject) => {
-        const checkFrame = (startTime: number) => {
-          if (hasResult()) {
-            // This task runs after the frame's paint, and before the tasks that the app has queued.
-            void scheduler.postTask(() => resolve(performance.now() - startTime), {
-              priority: 'user-blocking',
-            });
-          } else if (performance.now() - startTime > timeoutMs) {
-            reject(new Error(`No "${selector}" with text "${text}" within ${timeoutMs} ms`));
-          } else {
-            requestAnimationFrame(() => checkFrame(startTime));
-          }
-        };
-        window.addEventListener(
-          type,
-          event => requestAnimationFrame(() => checkFrame(event.timeStamp)),
-          {capture: true, once: true},
+
+      // Checking in every frame would slow down a deferred render by about a third.
+      const waitForMutation = () =>
+        new Promise<void>(resolve =>
+          new MutationObserver((_records, observer) => {
+            observer.disconnect();
+            resolve();
+          }).observe(document, {
+            subtree: true,
+            childList: true,
+            attributes: true,
+            characterData: true,
+          }),
         );
+
+      async function measureFrom(startTime: number) {
+        const durationsMs: number[] = [];
+        for (const result of expectedResults) {
+          await new Promise(requestAnimationFrame);
+          while (!isShown(result)) {
+            await waitForMutation();
+            await new Promise(requestAnimationFrame);
+          }
+          // This task runs after the frame's paint, and before the tasks that the app has queued.
+          const endTime = await scheduler.postTask(() => performance.now(), {
+            priority: 'user-blocking',
+          });
+          durationsMs.push(endTime - startTime);
+        }
+        return durationsMs;
+      }
+
+      const durationsMs = new Promise<number[]>((resolve, reject) => {
+        window.addEventListener(type, event => measureFrom(event.timeStamp).then(resolve), {
+          capture: true,
+          once: true,
+        });
+        const message = `No ${JSON.stringify(expectedResults)} within ${timeoutMs} ms`;
+        window.setTimeout(() => reject(new Error(message)), timeoutMs);
       });
-      return {durationMs};
+      return {durationsMs};
     },
-    {
-      type: eventType,
-      selector: result.selector,
-      text: result.text ?? '',
-      timeoutMs: RESULT_TIMEOUT_MS,
-    },
+    {type: eventType, expectedResults: results, timeoutMs: RESULT_TIMEOUT_MS},
   );
   // The wait starts first, since a later evaluation would run in the page during the measurement.
-  const [measuredMs] = await Promise.all([
-    measurement.evaluate(({durationMs}) => durationMs),
+  const [measuredDurationsMs] = await Promise.all([
+    measurement.evaluate(({durationsMs}) => durationsMs),
     action(),
   ]);
-  return measuredMs;
+  return measuredDurationsMs;
 }
 
 /**
  * Measures from the release of `control`. `Locator.click` would send the move, the press and the
  * release with one timestamp, and run its own scripts in the page during the measurement.
  */
-export async function measurePress(control: Locator, result: ExpectedResult): Promise<number> {
+export async function measurePress(
+  control: Locator,
+  ...results: ExpectedResult[]
+): Promise<number[]> {
   const page = control.page();
   await control.hover();
   await waitUntilIdle(page);
   return measureInteraction(page, {
     eventType: 'click',
-    result,
+    results,
     async action() {
       await page.mouse.down();
       await setTimeout(PRESS_DURATION_MS);
@@ -109,20 +130,21 @@ export async function measureKeystroke(
   result: ExpectedResult,
 ): Promise<number> {
   await waitUntilIdle(page);
-  return measureInteraction(page, {
+  const [durationMs] = await measureInteraction(page, {
     eventType: 'keydown',
-    result,
+    results: [result],
     action: () => page.keyboard.type(character, {delay: PRESS_DURATION_MS}),
   });
+  return durationMs;
 }
 
 /** Prints the median, 95th percentile and maximum of `durationsMs`. */
-export function reportDurations(label: string, durationsMs: number[], targetMs: number): void {
+export function reportDurations(label: string, durationsMs: number[], targetMs?: number): void {
   const sortedDurations = durationsMs.toSorted((left, right) => left - right);
   const formatPercentile = (fraction: number) =>
     `${sortedDurations[Math.ceil(fraction * sortedDurations.length) - 1].toFixed(0)} ms`;
   console.log(
     `${label}: median ${formatPercentile(0.5)}, p95 ${formatPercentile(0.95)}, max ${formatPercentile(1)} ` +
-      `(${durationsMs.length} samples, target ${targetMs} ms)`,
+      `(${durationsMs.length} samples${targetMs ? `, target ${targetMs} ms` : ''})`,
   );
 }

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Card, ListCard} from 'components/Card';
-import {Deferred} from 'components/Deferred';
 import {EmptyState} from 'components/EmptyState';
 import {QueryState} from 'components/QueryState';
 import {ListSkeleton} from 'components/Skeleton';
@@ -64,12 +63,10 @@ function Ranking({leaderboard}: LeaderboardProps) {
           />
         )}
       </ListCard>
-      <Deferred>
-        <NextGoal leaderboard={leaderboard} />
-        <Text variant="caption" color="textMuted" align="center">
-          {t('history.leaderboard.scoring')}
-        </Text>
-      </Deferred>
+      <NextGoal leaderboard={leaderboard} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('history.leaderboard.scoring')}
+      </Text>
     </View>
   );
 }

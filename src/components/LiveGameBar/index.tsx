@@ -5,9 +5,8 @@ import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useLiveGameState} from 'data/realtime/liveGame';
-import {projectEnds} from 'data/realtime/liveGame/commandQueue';
+import {projectScore} from 'data/realtime/liveGame/commandQueue';
 import {getActiveGameId, type LiveGameState} from 'data/realtime/liveGame/liveGameStore';
-import {calculateScore} from 'data/realtime/liveGame/score';
 import {useTranslation} from 'i18n';
 import {toneColors, useTheme} from 'theme';
 import {useStyles} from './styles';
@@ -29,7 +28,7 @@ const GameBar = memo(function GameBarView({state}: {state: LiveGameState}) {
   const {icon, tone} = APPEARANCES[status];
   const {text, container} = toneColors[tone];
   const title = t(`games.bar.${status}`);
-  const score = game && calculateScore(projectEnds(game, queue));
+  const score = game && projectScore(game, queue);
   return (
     <Touchable
       aria-label={[t('games.resume'), title, score && t('games.score', score)]

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import {Deferred} from 'components/Deferred';
 import type {FigureName} from 'data/rules/types';
 import {Diagram} from './Diagram';
 import {END_DRAWING_HEIGHT} from './EndDrawing';
@@ -26,7 +27,9 @@ export function RulesFigure({name, description}: {name: FigureName; description:
   const {Drawing, height} = FIGURES[name];
   return (
     <Diagram height={height} description={description}>
-      <Drawing />
+      <Deferred>
+        <Drawing />
+      </Deferred>
     </Diagram>
   );
 }

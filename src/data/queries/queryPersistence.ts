@@ -39,11 +39,16 @@ export function createQueryPersistence(
   userId: string | undefined,
 ) {
   const storedValue = openStoredValue(storage, storedQueryCache, userId);
-  const writeClient = throttle((client: PersistedClient) => {
-    if (userId) {
-      storedValue.write(compactClient(client)).catch(crashReporter.recordError);
-    }
-  }, WRITE_INTERVAL_MS);
+  // A leading write would serialize the whole cache while the screen that started a query opens.
+  const writeClient = throttle(
+    (client: PersistedClient) => {
+      if (userId) {
+        storedValue.write(compactClient(client)).catch(crashReporter.recordError);
+      }
+    },
+    WRITE_INTERVAL_MS,
+    {leading: false},
+  );
   const persister: Persister = {
     persistClient: writeClient,
     restoreClient: storedValue.read,

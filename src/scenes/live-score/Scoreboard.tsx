@@ -25,12 +25,18 @@ const MEDIUM_NUMERAL_HEIGHTS = {normalText: 720, largeText: 800};
 
 const MemoizedButton = memo(Button);
 
-export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
+interface ScoreboardProps {
+  game: Game;
+  queue: CommandQueue;
+}
+
+export const Scoreboard = memo(function ScoreboardView({game, queue}: ScoreboardProps) {
   const styles = useStyles();
   const {t, formatCourtLabel} = useTranslation();
   const {formatTeamMembers} = useGameFormatters();
   const viewModel = useLiveScoreViewModel(game, queue);
   const {score, lastEnd, winner, isScoreSpoken, canUndo, requestUndo} = viewModel;
+  const queuedEnds = listQueuedEnds(queue);
   const isLargeText = useIsLargeText();
   const {width, height} = useWindowDimensions();
   const isCompact =
@@ -92,9 +98,9 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
       footer={footer}
       contentStyle={[styles.content, isCompact && styles.compactContent]}>
       {queue.hasConflict ? (
-        <Conflict game={game} queuedEnds={listQueuedEnds(queue)} />
+        <Conflict game={game} queuedEnds={queuedEnds} />
       ) : (
-        <StatusBanner game={game} viewModel={viewModel} />
+        <StatusBanner game={game} unsentEndCount={queuedEnds.length} viewModel={viewModel} />
       )}
       <View style={styles.teams}>
         {TEAMS.map(team => (
@@ -112,4 +118,4 @@ export function Scoreboard({game, queue}: {game: Game; queue: CommandQueue}) {
       {viewModel.sheet && <ScoreSheets viewModel={viewModel} />}
     </Screen>
   );
-}
+});

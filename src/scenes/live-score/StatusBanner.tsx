@@ -3,18 +3,22 @@ import {Banner} from 'components/Banner';
 import {useServerNow} from 'data/api/useServerNow';
 import type {Game} from 'data/realtime/liveGame/score';
 import {useIsSocketOpen} from 'data/realtime/socket';
-import {useUnsentEndCount} from 'data/realtime/useUnsentEndCount';
 import {useAnnouncement} from 'hooks/useAnnouncement';
 import {useIsOnline} from 'hooks/useIsOnline';
 import {useTranslation} from 'i18n';
 import type {LiveScoreViewModel} from './useLiveScoreViewModel';
 
-export function StatusBanner({game, viewModel}: {game: Game; viewModel: LiveScoreViewModel}) {
+interface StatusBannerProps {
+  game: Game;
+  unsentEndCount: number;
+  viewModel: LiveScoreViewModel;
+}
+
+export function StatusBanner({game, unsentEndCount, viewModel}: StatusBannerProps) {
   const {t, formatDuration} = useTranslation();
   const {winner, lastEnd, isAbandoning} = viewModel;
   const isOnline = useIsOnline();
   const isSocketOpen = useIsSocketOpen();
-  const count = useUnsentEndCount();
   const now = useServerNow(15_000);
 
   function describeSyncState(): string | undefined {
@@ -28,7 +32,10 @@ export function StatusBanner({game, viewModel}: {game: Game; viewModel: LiveScor
       return undefined;
     }
     const connection = t(isOnline ? 'games.connecting' : 'games.live.offline');
-    const advice = count > 0 ? t('games.live.savedEnds', {count}) : t('games.live.keepScoring');
+    const advice =
+      unsentEndCount > 0
+        ? t('games.live.savedEnds', {count: unsentEndCount})
+        : t('games.live.keepScoring');
     return `${connection} ${advice}`;
   }
 

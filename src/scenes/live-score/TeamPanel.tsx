@@ -3,6 +3,8 @@ import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import {Jack} from 'components/Boule';
 import {Text} from 'components/Text';
+import {useLiveGameSelector} from 'data/realtime/liveGame';
+import {projectScore} from 'data/realtime/liveGame/commandQueue';
 import {type Team, WINNING_SCORE} from 'data/realtime/liveGame/score';
 import {useTranslation} from 'i18n';
 import {useTheme} from 'theme';
@@ -38,6 +40,17 @@ const Progress = memo(function ProgressView({points, color}: {points: number; co
     </View>
   );
 });
+
+/** Subscribes to the store, so it updates one frame before the deferred props of its panel. */
+function ScoreNumeral({team, size}: Pick<TeamPanelProps, 'team' | 'size'>) {
+  const styles = useStyles();
+  const points = useLiveGameSelector(({game, queue}) => game && projectScore(game, queue)[team]);
+  return (
+    <Text testID={`score-${team}`} variant="score" numberOfLines={1} style={styles[`${size}Score`]}>
+      {points}
+    </Text>
+  );
+}
 
 export const TeamPanel = memo(function TeamPanelView({
   team,
@@ -76,9 +89,7 @@ export const TeamPanel = memo(function TeamPanelView({
         style={styles.members}>
         {members}
       </Text>
-      <Text variant="score" numberOfLines={1} style={styles[`${size}Score`]}>
-        {points}
-      </Text>
+      <ScoreNumeral team={team} size={size} />
       <Progress points={points} color={colors[text]} />
     </View>
   );

@@ -1,22 +1,24 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect} from 'react';
+import {useDeferredValue, useEffect} from 'react';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {useLiveGameState} from 'data/realtime/liveGame';
-import {listQueuedEnds} from 'data/realtime/liveGame/commandQueue';
+import {listQueuedEnds, projectScore} from 'data/realtime/liveGame/commandQueue';
 import {getActiveGameId} from 'data/realtime/liveGame/liveGameStore';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {Conflict} from './Conflict';
 import {Scoreboard} from './Scoreboard';
+import {ScoreFeedback} from './ScoreFeedback';
 
 export function LiveScoreScene() {
   const navigation = useStackNavigation();
   const {t} = useTranslation();
   const state = useLiveGameState();
-  const {game, queue} = state;
-  const gameId = game?.id;
+  const gameId = state.game?.id;
+  // A tap first updates the numerals, which read the store themselves. The rest of the screen follows.
+  const {game, queue} = useDeferredValue(state);
   const shouldClose = useIsFocused() && !getActiveGameId(state);
 
   useEffect(() => {
@@ -28,7 +30,12 @@ export function LiveScoreScene() {
   }, [gameId, navigation, shouldClose]);
 
   if (game) {
-    return <Scoreboard game={game} queue={queue} />;
+    return (
+      <>
+        <Scoreboard game={game} queue={queue} />
+        {state.game && <ScoreFeedback score={projectScore(state.game, state.queue)} />}
+      </>
+    );
   }
   // The stored game was unreadable, and its queue is intact.
   return (

@@ -20,7 +20,6 @@ import {useStableCallback} from 'hooks/useStableCallback';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {useServices} from 'services';
-import {useScoreFeedback} from './useScoreFeedback';
 
 /** Absorbs a double tap, and a tap that crosses the same end from another phone. */
 const TAP_LOCK_MS = 600;
@@ -66,7 +65,6 @@ export function useLiveScoreViewModel(game: Game, queue: CommandQueue) {
   if (sheet && (isSheetStale || queue.hasConflict)) {
     setSheet(undefined);
   }
-  useScoreFeedback(score);
 
   function saveCommand(saving: Promise<void>) {
     setSheet(undefined);

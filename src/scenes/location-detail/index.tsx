@@ -84,24 +84,22 @@ function LocationDetail({
       <LocationFacts location={location} />
       {buzzId ? <BuzzProposal buzzId={buzzId} /> : null}
       {isActive ? (
-        <>
-          <ActionTiles location={location} viewModel={viewModel} />
-          <OpenLobbies locationId={location.id} />
-          {/* A cached list of who is here would be out of date. */}
-          {isOnline && <PresentPlayers location={location} viewModel={viewModel} />}
-        </>
+        <ActionTiles location={location} viewModel={viewModel} />
       ) : (
         <Banner icon="eye-off" message={t('location.errors.location_hidden')} />
       )}
-      <SectionHeader title={t('location.leaderboard')} />
-      <Leaderboard locationId={location.id} />
-      {location.sourceCredit ? (
-        <Text variant="caption" color="textMuted">
-          {t('location.source', {credit: location.sourceCredit})}
-        </Text>
-      ) : null}
-
       <Deferred>
+        {isActive && <OpenLobbies locationId={location.id} />}
+        {/* A cached list of who is here would be out of date. */}
+        {isActive && isOnline && <PresentPlayers location={location} viewModel={viewModel} />}
+        <SectionHeader title={t('location.leaderboard')} />
+        <Leaderboard locationId={location.id} />
+        {location.sourceCredit ? (
+          <Text variant="caption" color="textMuted">
+            {t('location.source', {credit: location.sourceCredit})}
+          </Text>
+        ) : null}
+
         <MenuSheet
           isVisible={visibleSheet === 'menu'}
           title={location.name}

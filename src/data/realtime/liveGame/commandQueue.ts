@@ -1,5 +1,5 @@
 import type {SocketCommand} from '../socketClient';
-import type {EndResult, Game} from './score';
+import {calculateScore, type EndResult, type Game, type Score} from './score';
 
 export type EndCommand = Extract<SocketCommand, {type: 'end_entered'}>;
 export type QueuedCommand = Extract<
@@ -45,6 +45,10 @@ export function projectEnds(game: Game, queue: CommandQueue): DisplayedEnd[] {
     }
   }
   return ends;
+}
+
+export function projectScore(game: Game, queue: CommandQueue): Score {
+  return calculateScore(projectEnds(game, queue));
 }
 
 export function createEndCommand(

@@ -7,7 +7,7 @@ import {useTranslation} from 'i18n';
 import {useServices} from 'services';
 
 /** Keeps the screen awake, and reports each change of `score` by haptic and by voice. */
-export function useScoreFeedback(score: Score): void {
+export function ScoreFeedback({score}: {score: Score}) {
   const {haptics, speech, keepAwake} = useServices();
   const {t, language} = useTranslation();
   const isScoreSpoken = useAppSelector(state => state.preferences.isScoreSpoken);
@@ -36,4 +36,6 @@ export function useScoreFeedback(score: Score): void {
     }
   });
   useEffect(() => reportChange(), [score.A, score.B]);
+
+  return null;
 }
