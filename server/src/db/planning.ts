@@ -15,3 +15,8 @@ export function createOpaqueParameter(
 export function appendLimit(sortKey: SQL, rowCount: number): SQL {
   return sql`${sortKey} LIMIT ${sql.raw(String(rowCount))}`;
 }
+
+/** The last argument of `orderBy`. It keeps every row, but the planner expects a tenth and so avoids a full sort. */
+export function preferStreaming(sortKey: SQL): SQL {
+  return sql`${sortKey} LIMIT (SELECT NULL::int)`;
+}

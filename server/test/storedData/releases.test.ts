@@ -26,6 +26,18 @@ describe.each(listReleaseVersions())('the database of release %s', version => {
     expect(response.text).toContain(text);
   });
 
+  test('finds its check-in with the filter isPlayingNow', async () => {
+    const authorization = {Authorization: `Bearer ${release.player.token}`};
+    const {checkIn} = (await server.api.get('/check-ins/current').set(authorization)).body;
+    const {id, lat, lon} = checkIn.location;
+    const response = await server.api
+      .get('/locations/nearby')
+      .query({lat, lon, isPlayingNow: true})
+      .set(authorization);
+
+    expect(response.body.items[0].id).toBe(id);
+  });
+
   test('recognizes a repeated Idempotency-Key', async () => {
     const {path, headers, body, id} = release.idempotentRequest;
     const response = await server.api.post(path).set(headers).send(body);

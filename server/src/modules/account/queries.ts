@@ -45,7 +45,14 @@ export async function listOwnRows(executor: Executor, userId: string) {
       .from(locations)
       .where(eq(locations.createdBy, userId)),
     checkIns: await executor
-      .select({...getTableColumns(checkIns), locationName})
+      .select({
+        id: checkIns.id,
+        userId: checkIns.userId,
+        locationId: checkIns.locationId,
+        at: checkIns.at,
+        expiresAt: checkIns.expiresAt,
+        locationName,
+      })
       .from(checkIns)
       .innerJoin(locations, eq(locations.id, checkIns.locationId))
       .where(eq(checkIns.userId, userId)),

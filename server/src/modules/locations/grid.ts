@@ -58,6 +58,17 @@ export function getCellRange(range: GridRange, zoom: number): GridRange {
   };
 }
 
+/** The grid units that `cellRange` covers. */
+export function convertCellsToGridRange(cellRange: GridRange, zoom: number): GridRange {
+  const cellSize = getCellSize(zoom);
+  return {
+    minX: cellRange.minX * cellSize,
+    maxX: (cellRange.maxX + 1) * cellSize - 1,
+    minY: cellRange.minY * cellSize,
+    maxY: (cellRange.maxY + 1) * cellSize - 1,
+  };
+}
+
 export function expandRange(range: GridRange, margin: GridPoint): GridRange {
   return {
     minX: range.minX - margin.x,

@@ -1,107 +1,53 @@
-import {and, between, eq, type SQL, sql} from 'drizzle-orm';
-import {type Database, definePreparedQuery, type Executor, getFirstRow} from '../../db/database.ts';
-import {appendLimit, createOpaqueParameter} from '../../db/planning.ts';
-import {MAX_PAGE_SIZE} from '../../http/schemas.ts';
+import {and, between, eq, gt, type SQL, sql, type SQLWrapper} from 'drizzle-orm';
+import {type Database, definePreparedQuery, type Executor} from '../../db/database.ts';
+import {createOpaqueParameter} from '../../db/planning.ts';
+import {checkIns} from '../checkIns/tables.ts';
 import type {Cell} from './clustering.ts';
-import {convertToUnitVector} from './distance.ts';
-import {getCellSize, type GridPoint, type GridRange} from './grid.ts';
-import type {LocationFilters, LocationSummary, NearbyQuery} from './schemas.ts';
-import {isActive, readSummaries, summaryJson} from './summaryQueries.ts';
+import {
+  buildCheckInCondition,
+  buildLayerCondition,
+  defineFilteredQuery,
+  getLayer,
+} from './filterQueries.ts';
+import {convertCellsToGridRange, getCellSize, type GridPoint, type GridRange} from './grid.ts';
+import type {LocationFilters, LocationSummary} from './schemas.ts';
+import {readSummaries, summaryColumns, summaryJson} from './summaryQueries.ts';
 import {locationCells, locations} from './tables.ts';
 
 const MAX_PIN_COUNT = 200;
 
-type Layer = (typeof locationCells.$inferSelect)['layer'];
-
-const LAYER_CONDITIONS: Record<Layer, SQL | undefined> = {
-  all: undefined,
-  club: sql`locations.is_club`,
-  reservations: sql`locations.uses_reservations`,
-};
-
 const {placeholder} = sql;
 
-/** As an array, so that the plan starts from the few check-ins instead of testing every location. */
-const hasCheckIn = sql`locations.id = ANY(ARRAY(
-  SELECT DISTINCT location_id FROM check_ins WHERE expires_at > ${placeholder('now')} ORDER BY 1
-))`;
-
-/** A location that uses reservations is always a club. */
-function getLayer({isClub, usesReservations}: LocationFilters): Layer {
-  if (usesReservations) {
-    return 'reservations';
-  }
-  return isClub ? 'club' : 'all';
+function buildRangeCondition({gridX, gridY}: typeof locations | typeof checkIns): SQL | undefined {
+  return and(
+    between(gridX, createOpaqueParameter('minX', 'int'), createOpaqueParameter('maxX', 'int')),
+    between(gridY, createOpaqueParameter('minY', 'int'), createOpaqueParameter('maxY', 'int')),
+  );
 }
 
-/** Prepares one statement per combination of filters, so that each gets the plan and index that suit it. */
-function defineFilteredQuery<Query>(
-  name: string,
-  build: (
-    executor: Executor,
-    condition: SQL | undefined,
-    filters: LocationFilters,
-  ) => {prepare(name: string): Query},
-) {
-  const getQueries = definePreparedQuery(() => new Map<string, Query>());
-  return (database: Database, filters: LocationFilters): Query => {
-    const layer = getLayer(filters);
-    const statementName = `${name}_${layer}${filters.isPlayingNow ? '_playing' : ''}`;
-    const queries = getQueries(database);
-    const query =
-      queries.get(statementName) ??
-      build(
-        database,
-        and(isActive, LAYER_CONDITIONS[layer], filters.isPlayingNow ? hasCheckIn : undefined),
-        filters,
-      ).prepare(statementName);
-    queries.set(statementName, query);
-    return query;
-  };
+/** One row per location in the range that has a check-in, from the index on `check_ins` alone. */
+function selectPlayingLocations(executor: Executor, filters: LocationFilters) {
+  const {gridX, gridY, locationId} = checkIns;
+  return executor
+    .selectDistinct({gridX, gridY, locationId})
+    .from(checkIns)
+    .where(and(buildRangeCondition(checkIns), buildCheckInCondition(filters)))
+    .as('playing');
 }
 
-const getNearestQuery = defineFilteredQuery('nearest_locations', (database, condition, filters) => {
-  const distance = sql`${locations.unitVector} <-> cube(${placeholder('unitVector')}::float8[])`;
-  // "+ 0" keeps the distance index out of the plan, which would otherwise scan it to the end for rare check-ins.
-  const sortKey = filters.isPlayingNow ? sql`(${distance}) + 0` : distance;
-  const nearest = database
-    .select(summaryJson)
-    .from(locations)
-    .where(condition)
-    .orderBy(appendLimit(sortKey, MAX_PAGE_SIZE))
-    .as('nearest');
-  const page = database.select().from(nearest).limit(placeholder('limit')).as('page');
+const getRangeQuery = defineFilteredQuery('locations_in_range', (database, filters) => {
+  // As an array, so that the plan starts from the few check-ins instead of testing every location.
+  const isPlaying = sql`locations.id = ANY(ARRAY(SELECT location_id FROM ${selectPlayingLocations(database, filters)}))`;
   return database
-    .select({summaries: sql<LocationSummary[]>`coalesce(json_agg(${page.summary}), '[]')`})
-    .from(page);
-});
-
-export async function findNearestLocations(
-  database: Database,
-  query: NearbyQuery,
-  now: Date,
-): Promise<LocationSummary[]> {
-  const rows = await getNearestQuery(database, query).execute({
-    unitVector: convertToUnitVector(query),
-    limit: query.limit,
-    now,
-  });
-  return getFirstRow(rows).summaries;
-}
-
-const getRangeQuery = defineFilteredQuery('locations_in_range', (database, condition) =>
-  database
     .select(summaryJson)
     .from(locations)
     .where(
-      and(
-        condition,
-        between(locations.gridX, placeholder('minX'), placeholder('maxX')),
-        between(locations.gridY, placeholder('minY'), placeholder('maxY')),
-      ),
+      filters.isPlayingNow
+        ? isPlaying
+        : and(buildLayerCondition(filters), buildRangeCondition(locations)),
     )
-    .limit(MAX_PIN_COUNT),
-);
+    .limit(MAX_PIN_COUNT);
+});
 
 export function findLocationsInRange(
   database: Database,
@@ -112,14 +58,19 @@ export function findLocationsInRange(
   return readSummaries(getRangeQuery(database, filters).execute({...range, now}));
 }
 
-const getPointsQuery = defineFilteredQuery('locations_at_points', (database, condition) =>
+const getPointsQuery = defineFilteredQuery('locations_at_points', (database, filters) =>
   database
     .select(summaryJson)
     .from(
       sql`unnest(${createOpaqueParameter('xs', 'int[]')}, ${createOpaqueParameter('ys', 'int[]')}) AS point (x, y)`,
     )
     .innerJoin(locations, sql`${locations.gridX} = point.x AND ${locations.gridY} = point.y`)
-    .where(condition),
+    .where(
+      and(
+        buildLayerCondition(filters),
+        filters.isPlayingNow ? gt(summaryColumns.checkInCount, sql`0`) : undefined,
+      ),
+    ),
 );
 
 export async function findLocationsAtPoints(
@@ -149,14 +100,24 @@ type CellTuple = [
   sumSquares: number,
 ];
 
-const getStoredCellsQuery = definePreparedQuery(database => {
-  const {layer, zoom, x, y, locationCount, sumX, sumY, sumSquares} = locationCells;
-  // One JSON value is much cheaper to read than several hundred rows.
-  const tuples = sql<
+/** One JSON value is much cheaper to read than several hundred rows. */
+function aggregateCells({
+  x,
+  y,
+  locationCount,
+  sumX,
+  sumY,
+  sumSquares,
+}: Record<keyof Cell, SQLWrapper>) {
+  return sql<
     CellTuple[] | null
   >`json_agg(ARRAY[${x}, ${y}, ${locationCount}, ${sumX}, ${sumY}, ${sumSquares}])`;
+}
+
+const getStoredCellsQuery = definePreparedQuery(database => {
+  const {layer, zoom, x, y, locationCount} = locationCells;
   return database
-    .select({tuples})
+    .select({tuples: aggregateCells(locationCells)})
     .from(locationCells)
     .where(
       and(
@@ -171,27 +132,23 @@ const getStoredCellsQuery = definePreparedQuery(database => {
     .prepare('stored_cells');
 });
 
-const getComputedCellsQuery = defineFilteredQuery('computed_cells', (database, condition) => {
-  const x = sql<number>`${locations.gridX} / ${placeholder('cellSize')}::int`;
-  const y = sql<number>`${locations.gridY} / ${placeholder('cellSize')}::int`;
-  return database
+const getComputedCellsQuery = defineFilteredQuery('computed_cells', (database, filters) => {
+  const playing = selectPlayingLocations(database, filters);
+  const {gridX, gridY} = playing;
+  const cellSize = createOpaqueParameter('cellSize', 'int');
+  const cells = database
     .select({
-      x,
-      y,
-      locationCount: sql<number>`count(*)::int`,
-      sumX: sql<number>`sum(${locations.gridX})::float8`,
-      sumY: sql<number>`sum(${locations.gridY})::float8`,
-      sumSquares: sql<number>`sum(${locations.gridX} ^ 2 + ${locations.gridY} ^ 2)`,
+      x: sql`${gridX} / ${cellSize}`.as('x'),
+      y: sql`${gridY} / ${cellSize}`.as('y'),
+      locationCount: sql`count(*)`.as('location_count'),
+      sumX: sql`sum(${gridX})`.as('sum_x'),
+      sumY: sql`sum(${gridY})`.as('sum_y'),
+      sumSquares: sql`sum(${gridX} ^ 2 + ${gridY} ^ 2)`.as('sum_squares'),
     })
-    .from(locations)
-    .where(
-      and(
-        condition,
-        between(x, placeholder('minX'), placeholder('maxX')),
-        between(y, placeholder('minY'), placeholder('maxY')),
-      ),
-    )
-    .groupBy(sql`1, 2`);
+    .from(playing)
+    .groupBy(sql`1, 2`)
+    .as('cells');
+  return database.select({tuples: aggregateCells(cells)}).from(cells);
 });
 
 /** Check-ins expire without a write, so their cells cannot be stored. */
@@ -201,18 +158,13 @@ export async function findCells(
   filters: LocationFilters,
   now: Date,
 ): Promise<Cell[]> {
-  if (filters.isPlayingNow) {
-    return getComputedCellsQuery(database, filters).execute({
-      ...cellRange,
-      cellSize: getCellSize(zoom),
-      now,
-    });
-  }
-  const [row] = await getStoredCellsQuery(database).execute({
-    ...cellRange,
-    zoom,
-    layer: getLayer(filters),
-  });
+  const [row] = filters.isPlayingNow
+    ? await getComputedCellsQuery(database, filters).execute({
+        ...convertCellsToGridRange(cellRange, zoom),
+        cellSize: getCellSize(zoom),
+        now,
+      })
+    : await getStoredCellsQuery(database).execute({...cellRange, zoom, layer: getLayer(filters)});
   return (row?.tuples ?? []).map(([x, y, locationCount, sumX, sumY, sumSquares]) => ({
     x,
     y,

@@ -1,6 +1,6 @@
 import type {Context} from '../../context.ts';
+import {SerializedJson} from '../../http/serializedJson.ts';
 import {formatCluster, MERGE_MARGIN_CELLS, mergeCells} from './clustering.ts';
-import {calculateDistanceMeters} from './distance.ts';
 import {
   convertToGridPoint,
   expandRange,
@@ -10,13 +10,9 @@ import {
   isInRange,
   PIN_ZOOM,
 } from './grid.ts';
-import {
-  findCells,
-  findLocationsAtPoints,
-  findLocationsInRange,
-  findNearestLocations,
-} from './mapQueries.ts';
-import type {NearbyLocation, NearbyQuery, Viewport, ViewportQuery} from './schemas.ts';
+import {findCells, findLocationsAtPoints, findLocationsInRange} from './mapQueries.ts';
+import {findNearestLocations} from './nearbyQueries.ts';
+import type {NearbyQuery, Viewport, ViewportQuery} from './schemas.ts';
 
 /** Enough for a large tablet. It bounds the number of markers. */
 const MAX_CELL_COUNT = 600;
@@ -24,11 +20,8 @@ const MAX_CELL_COUNT = 600;
 export async function listNearbyLocations(
   {database, clock}: Context,
   query: NearbyQuery,
-): Promise<NearbyLocation[]> {
-  const summaries = await findNearestLocations(database, query, clock.now());
-  return summaries.map(summary =>
-    Object.assign(summary, {distanceMeters: Math.round(calculateDistanceMeters(query, summary))}),
-  );
+): Promise<SerializedJson> {
+  return new SerializedJson(await findNearestLocations(database, query, clock.now()));
 }
 
 function getGridRange({north, south, east, west}: ViewportQuery): GridRange {

@@ -25,7 +25,7 @@ export const locationRoutes = [
     access: 'player',
     query: nearbyQuerySchema,
     response: createListSchema(nearbyLocationSchema),
-    handle: async ({context, query}) => ({items: await listNearbyLocations(context, query)}),
+    handle: ({context, query}) => listNearbyLocations(context, query),
   }),
   defineRoute({
     method: 'get',

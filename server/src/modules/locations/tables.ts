@@ -11,12 +11,14 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import {createIdColumn, createTimestampColumn} from '../../db/columns.ts';
+import {createCubeColumn, createIdColumn, createTimestampColumn} from '../../db/columns.ts';
 import {users} from '../users/tables.ts';
 
-const cube = customType<{data: string}>({dataType: () => 'cube'});
 /** Compared byte by byte, so that a prefix is one range of a B-tree index. */
 const binaryText = customType<{data: string}>({dataType: () => 'binary_text'});
+
+/** Each layer contains the ones after it. */
+export const MAP_LAYERS = ['all', 'club', 'reservations'] as const;
 
 export const locations = pgTable(
   'locations',
@@ -45,7 +47,7 @@ export const locations = pgTable(
     /** Copied from `clubs` by a trigger. */
     usesReservations: boolean().notNull().default(false),
     /** The position on the unit sphere, where straight-line order equals great-circle order. */
-    unitVector: cube().generatedAlwaysAs(
+    unitVector: createCubeColumn().generatedAlwaysAs(
       sql`cube(ARRAY[cos(radians(lat)) * cos(radians(lon)), cos(radians(lat)) * sin(radians(lon)), sin(radians(lat))])`,
     ),
     /** Web Mercator coordinates; see grid.ts. */
@@ -90,7 +92,7 @@ export const courts = pgTable(
 export const locationCells = pgTable(
   'location_cells',
   {
-    layer: text({enum: ['all', 'club', 'reservations']}).notNull(),
+    layer: text({enum: MAP_LAYERS}).notNull(),
     zoom: smallint().notNull(),
     x: integer().notNull(),
     y: integer().notNull(),
