@@ -17,6 +17,13 @@ export interface Job<Data extends object = object> {
   run(context: Context, data: Data): Promise<void>;
 }
 
+/** For a pg-boss method that runs one constant statement, which takes longer to plan than to execute. */
+function createPreparingConnection(executor: Executor, statementName: string): PgBoss.Db {
+  return {
+    executeSql: (text, values) => executor.$client.query({name: statementName, text, values}),
+  };
+}
+
 export class JobQueue {
   private readonly boss: PgBoss;
   private readonly stopController = new AbortController();
@@ -53,10 +60,7 @@ export class JobQueue {
     delaySeconds = 0,
   ): Promise<void> {
     const startAfter = delaySeconds > 0 ? new Date(Date.now() + delaySeconds * 1000) : undefined;
-    const db: PgBoss.Db = {
-      // insert() runs one constant statement, which takes longer to plan than to execute.
-      executeSql: (text, values) => executor.$client.query({name: 'insert_jobs', text, values}),
-    };
+    const db = createPreparingConnection(executor, 'insert_jobs');
     await this.boss.insert([{name: job.name, data, startAfter}], {db});
   }
 
@@ -103,6 +107,7 @@ export class JobQueue {
       await this.boss.fail(job.name, id);
       return;
     }
-    await this.boss.deleteJob(job.name, id);
+    const db = createPreparingConnection(context.database, 'delete_jobs');
+    await this.boss.deleteJob(job.name, id, {db});
   }
 }

@@ -1,15 +1,10 @@
 import {and, eq, gt, lte, sql} from 'drizzle-orm';
-import {
-  createPlaceholders,
-  type Database,
-  definePreparedQuery,
-  type Executor,
-} from '../../db/database.ts';
+import {createPlaceholders, definePreparedQuery, type Executor} from '../../db/database.ts';
 import {locations} from '../locations/tables.ts';
 import {checkIns} from './tables.ts';
 
-const getCurrentQuery = definePreparedQuery(database =>
-  database
+const getCurrentQuery = definePreparedQuery(executor =>
+  executor
     .select({
       id: checkIns.id,
       at: checkIns.at,
@@ -28,8 +23,8 @@ const getCurrentQuery = definePreparedQuery(database =>
     .prepare('current_check_in'),
 );
 
-export async function findCurrentCheckIn(database: Database, userId: string, now: Date) {
-  const [checkIn] = await getCurrentQuery(database).execute({userId, now});
+export async function findCurrentCheckIn(executor: Executor, userId: string, now: Date) {
+  const [checkIn] = await getCurrentQuery(executor).execute({userId, now});
   return checkIn;
 }
 
@@ -51,7 +46,7 @@ const getUpsertQuery = definePreparedQuery(executor =>
 
 export async function upsertCheckIn(
   executor: Executor,
-  checkIn: typeof checkIns.$inferSelect,
+  checkIn: typeof checkIns.$inferInsert & {id: string},
 ): Promise<void> {
   await getUpsertQuery(executor).execute(checkIn);
 }

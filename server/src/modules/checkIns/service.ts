@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {addHours} from 'date-fns/addHours';
 import type {Context} from '../../context.ts';
+import type {Executor} from '../../db/database.ts';
 import {ProblemError} from '../../http/problem.ts';
-import {createIdempotently} from '../idempotency/service.ts';
+import {createAndReadIdempotently} from '../idempotency/service.ts';
 import {calculateDistanceMeters, type Position} from '../locations/distance.ts';
 import {getActiveLocation} from '../locations/service.ts';
 import {
@@ -39,14 +40,18 @@ export function assertWithinRange(location: Position, fix: PositionFix): void {
   }
 }
 
-export async function getCurrentCheckIn(
-  {database, clock}: Context,
-  userId: string,
-): Promise<CheckIn | null> {
-  const checkIn = await findCurrentCheckIn(database, userId, clock.now());
+async function readCheckIn(executor: Executor, userId: string, now: Date): Promise<CheckIn | null> {
+  const checkIn = await findCurrentCheckIn(executor, userId, now);
   return checkIn
     ? {...checkIn, at: checkIn.at.toISOString(), expiresAt: checkIn.expiresAt.toISOString()}
     : null;
+}
+
+export function getCurrentCheckIn(
+  {database, clock}: Context,
+  userId: string,
+): Promise<CheckIn | null> {
+  return readCheckIn(database, userId, clock.now());
 }
 
 /** Replaces the player's previous check-in. The fix is measured and then discarded. */
@@ -57,20 +62,22 @@ export async function createCheckIn(
   idempotencyKey: string | undefined,
 ): Promise<CheckIn> {
   const request = {userId, idempotencyKey, resourceType: 'check-in'};
-  await createIdempotently(context, request, async transaction => {
-    assertWithinRange(await getActiveLocation(transaction, locationId), fix);
-    const id = randomUUID();
-    const at = context.clock.now();
-    await upsertCheckIn(transaction, {
-      id,
-      userId,
-      locationId,
-      at,
-      expiresAt: addHours(at, DURATION_HOURS),
-    });
-    return id;
+  const checkIn = await createAndReadIdempotently(context, request, {
+    async create(transaction) {
+      assertWithinRange(await getActiveLocation(transaction, locationId), fix);
+      const id = randomUUID();
+      const at = context.clock.now();
+      await upsertCheckIn(transaction, {
+        id,
+        userId,
+        locationId,
+        at,
+        expiresAt: addHours(at, DURATION_HOURS),
+      });
+      return id;
+    },
+    read: transaction => readCheckIn(transaction, userId, context.clock.now()),
   });
-  const checkIn = await getCurrentCheckIn(context, userId);
   if (!checkIn) {
     throw new ProblemError(404, 'not_found', 'The check-in of this request has already ended');
   }

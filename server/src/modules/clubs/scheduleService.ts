@@ -25,17 +25,12 @@ export async function getClubAtLocation(
 /**
  * The location's row guards its schedule. Bookings share that lock; a schedule change, or hiding the
  * location, holds it alone, and so sees every booking that was validated against the old schedule.
- * Returns the location's id.
  */
-export async function lockCourtSchedule(
-  transaction: Transaction,
-  courtId: string,
-): Promise<string> {
+export async function lockCourtSchedule(transaction: Transaction, courtId: string): Promise<void> {
   const locationId = await queries.shareCourtLocation(transaction, courtId);
   if (!locationId) {
     throw new ProblemError(404, 'not_found', 'The court does not exist or is archived');
   }
-  return locationId;
 }
 
 /** Call it after `lockLocation`. */

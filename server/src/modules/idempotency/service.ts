@@ -13,19 +13,25 @@ interface CreateRequest {
   resourceType: string;
 }
 
+interface CreateSteps<Resource> {
+  /** Returns the new resource's id. */
+  create(transaction: Transaction): Promise<string>;
+  read(transaction: Transaction, resourceId: string): Promise<Resource>;
+}
+
 /**
- * Runs `create` in a transaction that holds the player's row lock, and returns the new resource's id.
- * A repeated `idempotencyKey` returns the first id without running `create`.
+ * Runs `create` and `read` in a transaction that holds the player's row lock.
+ * A repeated `idempotencyKey` reads the first resource without running `create`.
  */
-export function createIdempotently(
+export function createAndReadIdempotently<Resource>(
   {database, clock}: Context,
   {userId, idempotencyKey: key, resourceType}: CreateRequest,
-  create: (transaction: Transaction) => Promise<string>,
-): Promise<string> {
+  {create, read}: CreateSteps<Resource>,
+): Promise<Resource> {
   return database.transaction(async transaction => {
     if (key === undefined) {
       await lockUser(transaction, userId);
-      return create(transaction);
+      return read(transaction, await create(transaction));
     }
     const [, previousRequest] = await Promise.all([
       lockUser(transaction, userId),
@@ -39,17 +45,32 @@ export function createIdempotently(
           `The Idempotency-Key already created a ${previousRequest.resourceType}`,
         );
       }
-      return previousRequest.resourceId;
+      return read(transaction, previousRequest.resourceId);
     }
     const resourceId = await create(transaction);
-    await insertIdempotencyKey(transaction, {
-      userId,
-      key,
-      resourceType,
-      resourceId,
-      createdAt: clock.now(),
-    });
-    return resourceId;
+    const [, resource] = await Promise.all([
+      insertIdempotencyKey(transaction, {
+        userId,
+        key,
+        resourceType,
+        resourceId,
+        createdAt: clock.now(),
+      }),
+      read(transaction, resourceId),
+    ]);
+    return resource;
+  });
+}
+
+/** `createAndReadIdempotently` for a caller that needs only the resource's id. */
+export function createIdempotently(
+  context: Context,
+  request: CreateRequest,
+  create: (transaction: Transaction) => Promise<string>,
+): Promise<string> {
+  return createAndReadIdempotently(context, request, {
+    create,
+    read: async (_transaction, id) => id,
   });
 }
 

@@ -14,12 +14,6 @@ export interface BookedInterval {
 /** PostgreSQL serializes an array of numbers much faster than an object. */
 type IntervalTuple = [startMs: number, endMs: number, isOwn: 0 | 1];
 
-type PlayerAtLocation = {
-  userId: string;
-  locationId: string;
-  now: Date;
-};
-
 const userId = createOpaqueParameter('userId', 'uuid');
 const locationId = createOpaqueParameter('locationId', 'uuid');
 const now = createOpaqueParameter('now', 'timestamptz');
@@ -27,7 +21,7 @@ const now = createOpaqueParameter('now', 'timestamptz');
 const futureCount = sql<number>`(
   SELECT count(*)::int FROM reservations
   WHERE user_id = ${userId} AND start > ${now} AND ${isBooked}
-    AND (SELECT location_id FROM courts WHERE id = court_id) = ${locationId})`;
+    AND (SELECT location_id FROM courts WHERE id = court_id) = clubs.location_id)`;
 
 const localDate = sql`coalesce(${createOpaqueParameter('date', 'date')}, (${now} AT TIME ZONE clubs.time_zone)::date)`;
 const dayStart = sql`(SELECT ${localDate}::timestamp AT TIME ZONE clubs.time_zone)`;
@@ -47,12 +41,20 @@ const getClubQuery = definePreparedQuery(executor =>
   executor
     .select({club: clubJson, futureCount})
     .from(clubs)
-    .where(eq(clubs.locationId, locationId))
-    .prepare('find_club_with_future_count'),
+    .where(
+      eq(
+        clubs.locationId,
+        sql`(SELECT location_id FROM courts WHERE id = ${sql.placeholder('courtId')})`,
+      ),
+    )
+    .prepare('find_club_of_court'),
 );
 
 /** The club, and the player's count of future reservations there. */
-export async function findClubWithFutureCount(executor: Executor, parameters: PlayerAtLocation) {
+export async function findClubOfCourt(
+  executor: Executor,
+  parameters: {userId: string; courtId: string; now: Date},
+) {
   const [row] = await getClubQuery(executor).execute(parameters);
   return {storedClub: row?.club, futureCount: row?.futureCount ?? 0};
 }
@@ -65,10 +67,10 @@ const getDayQuery = definePreparedQuery(executor =>
     .prepare('find_club_day'),
 );
 
-/** The same, with the club's bookings on `date`; null is its today. */
+/** The same by location, with the club's bookings on `date`; null is its today. */
 export async function findClubDay(
   executor: Executor,
-  parameters: PlayerAtLocation & {date: string | null},
+  parameters: {userId: string; locationId: string; now: Date; date: string | null},
 ) {
   const [row] = await getDayQuery(executor).execute(parameters);
   return {

@@ -1,10 +1,5 @@
 import {and, asc, desc, eq, gt, gte, lt, lte, not, type SQL, sql} from 'drizzle-orm';
-import {
-  createPlaceholders,
-  type Database,
-  definePreparedQuery,
-  type Executor,
-} from '../../db/database.ts';
+import {createPlaceholders, definePreparedQuery, type Executor} from '../../db/database.ts';
 import type {Cursor} from '../../http/pagination.ts';
 import {clubs} from '../clubs/tables.ts';
 import {courts, locations} from '../locations/tables.ts';
@@ -50,12 +45,12 @@ function selectDetails(executor: Executor, condition: SQL | undefined) {
     .where(condition);
 }
 
-const getReservationQuery = definePreparedQuery(database =>
-  selectDetails(database, eq(reservations.id, sql.placeholder('id'))).prepare('find_reservation'),
+const getReservationQuery = definePreparedQuery(executor =>
+  selectDetails(executor, eq(reservations.id, sql.placeholder('id'))).prepare('find_reservation'),
 );
 
-export async function findReservation(database: Database, id: string) {
-  const [reservation] = await getReservationQuery(database).execute({id});
+export async function findReservation(executor: Executor, id: string) {
+  const [reservation] = await getReservationQuery(executor).execute({id});
   return reservation;
 }
 

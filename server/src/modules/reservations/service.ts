@@ -1,15 +1,15 @@
 import type {Context} from '../../context.ts';
-import type {Transaction} from '../../db/database.ts';
+import type {Executor, Transaction} from '../../db/database.ts';
 import {createPage, parseCursor} from '../../http/pagination.ts';
 import {ProblemError} from '../../http/problem.ts';
 import {addLocalDays, convertIntervalToLocal, convertToLocal} from '../clubs/localTime.ts';
 import {findBlock, listReservableCourts, listSlots} from '../clubs/schedule.ts';
 import {completeClub, lockCourtSchedule} from '../clubs/scheduleService.ts';
 import type {Club} from '../clubs/schemas.ts';
-import {createIdempotently} from '../idempotency/service.ts';
+import {createAndReadIdempotently} from '../idempotency/service.ts';
 import {lockLocation} from '../locations/service.ts';
 import {createReservationNotice} from '../notices/service.ts';
-import {findClubWithFutureCount} from './availabilityQueries.ts';
+import {findClubOfCourt} from './availabilityQueries.ts';
 import {
   CANCELLATION_HOURS,
   isCancellable,
@@ -32,11 +32,12 @@ function serializeReservation(row: queries.ReservationDetails, now: Date): Reser
 }
 
 async function getOwnReservation(
-  {database, clock}: Context,
+  {clock}: Context,
+  executor: Executor,
   userId: string,
   reservationId: string,
 ): Promise<Reservation> {
-  const row = await queries.findReservation(database, reservationId);
+  const row = await queries.findReservation(executor, reservationId);
   if (row?.userId !== userId) {
     throw new ProblemError(
       404,
@@ -113,49 +114,54 @@ function assertBookableSlot(
   }
 }
 
-export async function createReservation(
+/** Returns the reservation's id. */
+async function bookSlot(
+  context: Context,
+  transaction: Transaction,
+  userId: string,
+  input: NewReservation,
+): Promise<string> {
+  const {courtId} = input;
+  const slot = {courtId, start: new Date(input.start), end: new Date(input.end)};
+  const now = context.clock.now();
+  const [, {storedClub, futureCount}] = await Promise.all([
+    lockCourtSchedule(transaction, courtId),
+    findClubOfCourt(transaction, {userId, courtId, now}),
+  ]);
+  assertBookableSlot(completeClub(storedClub, now), slot, now);
+  if (futureCount >= MAX_FUTURE_RESERVATION_COUNT) {
+    throw new ProblemError(
+      422,
+      'reservation_limit_reached',
+      `A player may have ${MAX_FUTURE_RESERVATION_COUNT} future reservations at a club`,
+    );
+  }
+  const reservationId = await queries.insertReservation(transaction, {
+    ...slot,
+    userId,
+    createdAt: now,
+  });
+  if (!reservationId) {
+    throw new ProblemError(409, 'slot_taken', `Court ${courtId} is booked at ${input.start}`);
+  }
+  await context.jobQueue.enqueue(transaction, reservationMailJob, {
+    reservationId,
+    status: 'booked',
+  });
+  return reservationId;
+}
+
+export function createReservation(
   context: Context,
   userId: string,
   input: NewReservation,
   idempotencyKey: string | undefined,
 ): Promise<Reservation> {
-  const values = {courtId: input.courtId, start: new Date(input.start), end: new Date(input.end)};
   const request = {userId, idempotencyKey, resourceType: 'reservation'};
-  const id = await createIdempotently(context, request, async transaction => {
-    const locationId = await lockCourtSchedule(transaction, values.courtId);
-    const now = context.clock.now();
-    const {storedClub, futureCount} = await findClubWithFutureCount(transaction, {
-      userId,
-      locationId,
-      now,
-    });
-    assertBookableSlot(completeClub(storedClub, now), values, now);
-    if (futureCount >= MAX_FUTURE_RESERVATION_COUNT) {
-      throw new ProblemError(
-        422,
-        'reservation_limit_reached',
-        `A player may have ${MAX_FUTURE_RESERVATION_COUNT} future reservations at a club`,
-      );
-    }
-    const reservationId = await queries.insertReservation(transaction, {
-      ...values,
-      userId,
-      createdAt: now,
-    });
-    if (!reservationId) {
-      throw new ProblemError(
-        409,
-        'slot_taken',
-        `Court ${values.courtId} is booked at ${input.start}`,
-      );
-    }
-    await context.jobQueue.enqueue(transaction, reservationMailJob, {
-      reservationId,
-      status: 'booked',
-    });
-    return reservationId;
+  return createAndReadIdempotently(context, request, {
+    create: transaction => bookSlot(context, transaction, userId, input),
+    read: (transaction, id) => getOwnReservation(context, transaction, userId, id),
   });
-  return getOwnReservation(context, userId, id);
 }
 
 /** Cancels those of `reservationIds` that are still booked, and tells each player once. */
@@ -181,7 +187,7 @@ export async function cancelOwnReservation(
   userId: string,
   reservationId: string,
 ): Promise<Reservation> {
-  const reservation = await getOwnReservation(context, userId, reservationId);
+  const reservation = await getOwnReservation(context, context.database, userId, reservationId);
   if (reservation.status === 'booked' && !reservation.isCancellable) {
     throw new ProblemError(
       422,
@@ -192,7 +198,7 @@ export async function cancelOwnReservation(
   await context.database.transaction(transaction =>
     cancelReservations(context, transaction, [reservationId], {cancelledBy: 'player'}),
   );
-  return getOwnReservation(context, userId, reservationId);
+  return getOwnReservation(context, context.database, userId, reservationId);
 }
 
 /** For the transaction that hides the location. */
