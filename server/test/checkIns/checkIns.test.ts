@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {eq} from 'drizzle-orm';
 import {expect, test} from 'vitest';
 import {deleteExpiredCheckIns} from '../../src/modules/checkIns/service.ts';
 import {checkIns} from '../../src/modules/checkIns/tables.ts';
@@ -11,6 +12,7 @@ import {
   type TestPlayer,
 } from '../support/factories.ts';
 import {createCheckedInPlayer, sendCheckIn} from '../support/locations.ts';
+import {runBehindUpdate} from '../support/locks.ts';
 import {useTestServer} from '../support/useTestServer.ts';
 
 const server = await useTestServer();
@@ -130,4 +132,19 @@ test("a player's coordinates are neither stored nor logged", async () => {
     `SELECT schema_to_xml('public', false, false, '')`,
   );
   expect(JSON.stringify([rows, server.logLines])).not.toMatch(/52\.3547|4\.8961/);
+});
+
+test('a check-in at a location that is being hidden keeps the previous one', async () => {
+  const previousLocation = await createLocation(server);
+  const location = await createLocation(server);
+  const player = await createCheckedInPlayer(server, previousLocation);
+
+  await runBehindUpdate(
+    server,
+    transaction =>
+      transaction.update(locations).set({status: 'hidden'}).where(eq(locations.id, location.id)),
+    () => sendCheckIn(player, location).expect(422),
+  );
+
+  expect((await getCurrentCheckIn(player)).location.id).toBe(previousLocation.id);
 });

@@ -6,19 +6,13 @@ import {signInUser} from '../support/factories.ts';
 import {connectSocket} from '../support/testSocket.ts';
 import {operations} from './operations.ts';
 import {createRouteRequest} from './routeSamples.ts';
+import {waitForBlockedQueries} from '../support/locks.ts';
 import {sendRequest} from './sampleRequest.ts';
 import {useScenario} from './useScenario.ts';
 
 const {server, scenario} = await useScenario();
 const {player, club, reservation} = scenario;
 const pool = server.database.$client;
-
-function waitForBlockedQueries(queryCount: number) {
-  const query = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return expect
-    .poll(async () => (await pool.query(query)).rowCount, {timeout: 20_000})
-    .toBe(queryCount);
-}
 
 /** Runs `action` after the next query that matches `pattern` has finished, before its caller gets the result. */
 function runAfterQuery(pattern: RegExp, action: () => PromiseLike<unknown>) {
@@ -43,9 +37,9 @@ test("a board's cancellation and the player's account deletion both succeed", as
     .post(`/clubs/${club.id}/reservations/${reservation.id}/cancel`)
     .send({reason: 'Flooded'})
     .then(({status}) => status);
-  await waitForBlockedQueries(1);
+  await waitForBlockedQueries(server, 1);
   const deletion = player.api.delete('/me').then(({status}) => status);
-  await waitForBlockedQueries(2);
+  await waitForBlockedQueries(server, 2);
 
   await client.query('COMMIT');
 

@@ -1,6 +1,5 @@
 import {eq} from 'drizzle-orm';
 import {describe, expect, test} from 'vitest';
-import {checkIns} from '../../src/modules/checkIns/tables.ts';
 import {calculateDistanceMeters, type Position} from '../../src/modules/locations/distance.ts';
 import type {NearbyLocation, Viewport} from '../../src/modules/locations/schemas.ts';
 import {locations} from '../../src/modules/locations/tables.ts';
@@ -18,6 +17,7 @@ import {
   listNames,
   sendCheckIn,
 } from '../support/locations.ts';
+import {runBehindUpdate} from '../support/locks.ts';
 import {useTestServer} from '../support/useTestServer.ts';
 import {createViewportQuery} from '../support/viewport.ts';
 
@@ -96,24 +96,11 @@ test('the order follows a location that moves', async () => {
 test('a check-in during a move gets the new position', async () => {
   const location = await createLocation(server);
   const player = await createPlayer(server);
-  const now = server.clock.now();
-  const expiresAt = new Date(now.getTime() + 60_000);
-  const countWaitingStatements = async () =>
-    (
-      await server.database.$client.query(
-        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      )
-    ).rowCount;
-
-  const {insertion} = await server.database.transaction(async transaction => {
-    await transaction.update(locations).set(FAR_NORTH);
-    const values = {userId: player.id, locationId: location.id, at: now, expiresAt};
-    const pendingInsertion = server.database.insert(checkIns).values(values).execute();
-    await expect.poll(countWaitingStatements, {timeout: 20_000}).toBe(1);
-    return {insertion: pendingInsertion};
-  });
-  await insertion;
-
+  await runBehindUpdate(
+    server,
+    transaction => transaction.update(locations).set(FAR_NORTH),
+    () => sendCheckIn(player, location).expect(201),
+  );
   expect((await getViewport(FAR_NORTH, 17)).locations).toMatchObject([{id: location.id}]);
 });
 

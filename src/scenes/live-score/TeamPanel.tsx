@@ -41,7 +41,7 @@ const Progress = memo(function ProgressView({points, color}: {points: number; co
   );
 });
 
-/** Subscribes to the store, so it updates one frame before the deferred props of its panel. */
+/** Subscribes to the store, so it updates before the deferred props of its panel. */
 function ScoreNumeral({team, size}: Pick<TeamPanelProps, 'team' | 'size'>) {
   const styles = useStyles();
   const points = useLiveGameSelector(({game, queue}) => game && projectScore(game, queue)[team]);

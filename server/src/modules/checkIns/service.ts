@@ -76,7 +76,14 @@ export async function createCheckIn(
       });
       return id;
     },
-    read: transaction => readCheckIn(transaction, userId, context.clock.now()),
+    async read(transaction) {
+      const currentCheckIn = await readCheckIn(transaction, userId, context.clock.now());
+      if (!currentCheckIn) {
+        // Throws, and so keeps the previous check-in, if the location was hidden during the upsert.
+        await getActiveLocation(transaction, locationId);
+      }
+      return currentCheckIn;
+    },
   });
   if (!checkIn) {
     throw new ProblemError(404, 'not_found', 'The check-in of this request has already ended');

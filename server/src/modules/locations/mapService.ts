@@ -11,7 +11,7 @@ import {
   PIN_ZOOM,
 } from './grid.ts';
 import {findCells, findLocationsAtPoints, findLocationsInRange} from './mapQueries.ts';
-import {findNearestLocations} from './nearbyQueries.ts';
+import {findNearestLocationsJson} from './nearbyQueries.ts';
 import type {NearbyQuery, Viewport, ViewportQuery} from './schemas.ts';
 
 /** Enough for a large tablet. It bounds the number of markers. */
@@ -21,7 +21,7 @@ export async function listNearbyLocations(
   {database, clock}: Context,
   query: NearbyQuery,
 ): Promise<SerializedJson> {
-  return new SerializedJson(await findNearestLocations(database, query, clock.now()));
+  return new SerializedJson(await findNearestLocationsJson(database, query, clock.now()));
 }
 
 function getGridRange({north, south, east, west}: ViewportQuery): GridRange {

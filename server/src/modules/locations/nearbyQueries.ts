@@ -11,11 +11,11 @@ import {summaryColumns} from './summaryQueries.ts';
 import {locations} from './tables.ts';
 
 /** The length of the chord to the query's position, on the unit sphere. */
-function buildDistance(unitVector: Column): SQL {
+function buildChordLength(unitVector: Column): SQL {
   return sql`${unitVector} <-> cube(${sql.placeholder('unitVector')}::float8[])`;
 }
 
-const centralAngle = sql`2 * asin(least(1, (${buildDistance(locations.unitVector)}) / 2))`;
+const centralAngle = sql`2 * asin(least(1, (${buildChordLength(locations.unitVector)}) / 2))`;
 
 const itemJson = {
   item: buildJsonObject<NearbyLocation>({
@@ -29,7 +29,7 @@ function selectNearest(executor: Executor, filters: LocationFilters) {
     .select(itemJson)
     .from(locations)
     .where(buildLayerCondition(filters))
-    .orderBy(appendLimit(buildDistance(locations.unitVector), MAX_PAGE_SIZE))
+    .orderBy(appendLimit(buildChordLength(locations.unitVector), MAX_PAGE_SIZE))
     .as('nearest');
 }
 
@@ -38,12 +38,13 @@ function selectNearestWithCheckIn(executor: Executor, filters: LocationFilters) 
   const byDistance = executor
     .select({
       locationId: checkIns.locationId,
-      distance: buildDistance(checkIns.unitVector).as('distance'),
+      distance: buildChordLength(checkIns.unitVector).as('distance'),
     })
     .from(checkIns)
     .where(buildCheckInCondition(filters))
     .orderBy(preferStreaming(sql`distance`))
     .as('by_distance');
+  // Makes the check-ins of one location adjacent, so that DISTINCT streams too.
   const sortKey = sql`distance, location_id`;
   const byLocation = executor
     .select()
@@ -78,8 +79,7 @@ const getNearestQuery = defineFilteredQuery('nearest_locations', (executor, filt
     .from(page);
 });
 
-/** Returns the response body as JSON text. */
-export async function findNearestLocations(
+export async function findNearestLocationsJson(
   database: Database,
   query: NearbyQuery,
   now: Date,

@@ -124,6 +124,7 @@ async function bookSlot(
   const {courtId} = input;
   const slot = {courtId, start: new Date(input.start), end: new Date(input.end)};
   const now = context.clock.now();
+  // In this order, the club is read after the lock is granted.
   const [, {storedClub, futureCount}] = await Promise.all([
     lockCourtSchedule(transaction, courtId),
     findClubOfCourt(transaction, {userId, courtId, now}),
