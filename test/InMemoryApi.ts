@@ -1,5 +1,6 @@
 import {type AxiosAdapter, AxiosError} from 'axios';
 import type {Method, PathWith, ResponseBody} from 'data/api/types';
+import openApiDocument from '../server/openapi.json';
 
 export interface RecordedRequest {
   method: string;
@@ -19,6 +20,13 @@ export class Problem {
 }
 
 type Handler<Body> = (request: RecordedRequest) => Body | Promise<Body>;
+
+/** A literal path of the API, such as `/games/current`, never matches a template such as `/games/{id}`. */
+function matchesPath(url: string, path: string): boolean {
+  return url in openApiDocument.paths
+    ? url === path
+    : new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`).test(url);
+}
 
 /** Answers requests with typed fixtures. A route without one answers 404. */
 export class InMemoryApi {
@@ -67,12 +75,9 @@ export class InMemoryApi {
       headers: config.headers,
     };
     this.requests.push(request);
-    const routes = this.routes.filter(({method}) => method === request.method);
-    const route =
-      routes.find(({path}) => path === request.url) ??
-      routes.find(({path}) =>
-        new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`).test(request.url),
-      );
+    const route = this.routes.find(
+      ({method, path}) => method === request.method && matchesPath(request.url, path),
+    );
     try {
       if (!route) {
         throw new Problem(404, 'not_found');
