@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {
   createCheckIn,
@@ -7,6 +7,8 @@ import {
   sarphatiparkSummary,
 } from '../../../test/fixtures/locations';
 import {press, renderApp} from '../../../test/renderApp';
+
+afterEach(() => jest.useRealTimers());
 
 const createFix = (values = {}) => ({
   fix: {
@@ -127,6 +129,24 @@ test('an expired check-in is not shown', async () => {
   });
   await openLocation(device);
   expect(screen.queryByRole('button', {name: 'Check out'})).toBeNull();
+});
+
+test('the map stops counting a player whose check-in expires', async () => {
+  jest.useFakeTimers();
+  const device = createDeviceAtCourt();
+  const respondWithCount = (checkInCount: number) =>
+    device.api.respond('get', '/locations/nearby', {
+      items: [{...sarphatiparkSummary, checkInCount, distanceMeters: 150}],
+    });
+  respondWithCount(1);
+  device.api.respond('get', '/check-ins/current', {
+    checkIn: {...createCheckIn(), expiresAt: new Date(Date.now() + 90_000).toISOString()},
+  });
+  await renderApp(device);
+  await screen.findByText('1 playing');
+  respondWithCount(0);
+  await act(() => jest.advanceTimersByTimeAsync(120_000));
+  await waitFor(() => expect(screen.queryByText('1 playing')).toBeNull());
 });
 
 test('check-in is disabled offline, with a notice', async () => {

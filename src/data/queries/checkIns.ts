@@ -1,5 +1,6 @@
 import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
 import {millisecondsInMinute} from 'date-fns/constants';
+import {useEffect} from 'react';
 import {type Schemas, useApi} from 'data/api';
 import {useCreateMutation} from 'data/api/useCreateMutation';
 import {useServerNow} from 'data/api/useServerNow';
@@ -15,18 +16,28 @@ const checkInKey = ['checkIn'];
 /** The player's check-in until it expires, also offline. */
 export function useActiveCheckIn() {
   const api = useApi();
+  const queryClient = useQueryClient();
   const now = useServerNow(20_000);
   const {data} = useQuery({
     ...persistedQueryOptions,
     queryKey: checkInKey,
     queryFn: () => api.get('/check-ins/current'),
   });
-  if (!data?.checkIn) {
-    return undefined;
-  }
-  const minutesLeft = Math.ceil((Date.parse(data.checkIn.expiresAt) - now) / millisecondsInMinute);
-  return minutesLeft > 0
-    ? {...data.checkIn, minutesLeft: Math.min(minutesLeft, CHECK_IN_DURATION_MINUTES)}
+  const checkIn = data?.checkIn;
+  const minutesLeft = checkIn
+    ? Math.ceil((Date.parse(checkIn.expiresAt) - now) / millisecondsInMinute)
+    : 0;
+  const hasExpired = Boolean(checkIn) && minutesLeft <= 0;
+
+  // The cached locations still count the player as present.
+  useEffect(() => {
+    if (hasExpired) {
+      void queryClient.invalidateQueries({queryKey: locationsKey}, {cancelRefetch: false});
+    }
+  }, [hasExpired, queryClient]);
+
+  return checkIn && !hasExpired
+    ? {...checkIn, minutesLeft: Math.min(minutesLeft, CHECK_IN_DURATION_MINUTES)}
     : undefined;
 }
 
