@@ -6,6 +6,7 @@ import {ChoiceRow} from 'components/ChoiceRow';
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
+import {useHideToast} from 'components/Toast';
 import {useLiveGameStore} from 'data/realtime/liveGame';
 import type {EndCommand} from 'data/realtime/liveGame/commandQueue';
 import {
@@ -29,6 +30,7 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
   const styles = useStyles();
   const {t} = useTranslation();
   const store = useLiveGameStore();
+  const hideToast = useHideToast();
   const isLargeText = useIsLargeText();
   const storedEnds = game?.ends ?? [];
   const status = game?.status === 'live' || game?.status === 'finished' ? game.status : 'abandoned';
@@ -47,7 +49,7 @@ function ConflictSheet({game, queuedEnds, onClose}: ConflictProps & {onClose(): 
   const isWithinLimit = canAppendEnds(storedEnds, selectedEnds);
 
   const resolveConflict = (keptClientIds: string[]) =>
-    store.resolveConflict(keptClientIds).catch(() => setHasSaveFailed(true));
+    store.resolveConflict(keptClientIds).then(hideToast, () => setHasSaveFailed(true));
   const toggleEnd = (clientId: string) =>
     setSelection({
       revision: game?.revision,

@@ -61,6 +61,20 @@ test('the winner of the last end throws the jack', async () => {
   expect(screen.getByText(/Team A throws the jack/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['ahead', -3_600_000],
+  ['behind', 3_600_000],
+])(
+  "the duration follows the server's clock when the phone's is an hour %s",
+  async (_, clockOffsetMs) => {
+    const startedAt = new Date(Date.now() + clockOffsetMs - 21 * 60_000).toISOString();
+    const device = createDeviceInGame(createGame({startedAt}));
+    device.api.clockOffsetMs = clockOffsetMs;
+    await renderApp(device);
+    expect(await screen.findByText(/^Live · 2\d min · /)).toBeOnTheScreen();
+  },
+);
+
 test('too many points offer the winning score as one tap', async () => {
   const {socketServer} = await openGame(gameAt11);
   await press('Team A scored 3');
@@ -161,6 +175,17 @@ test('an end for a game that has finished meanwhile is shown before it is discar
   await screen.findByText('End 4: Team B scored 1');
   await press('Discard my end');
   expect(await screen.findByText('You won!')).toBeOnTheScreen();
+});
+
+test('resolving a conflict hides its warning', async () => {
+  jest.useFakeTimers();
+  const device = await openGame();
+  await press('Team A scored 3');
+  await refuseEnd(device, 'already_entered', appendEnd(emptyGame, 'A', 2));
+  await screen.findByText(/^Your ends don't match/);
+  await press('Discard my end');
+  await waitFor(() => expect(screen.queryByText('The scores differ')).toBeNull());
+  expect(screen.queryByText(/^Your ends don't match/)).toBeNull();
 });
 
 test('conflicting ends cannot be added beyond 13', async () => {
