@@ -207,7 +207,8 @@ export default {
     unknown_code: "That's not a court code.",
     already_in_game:
       'You can play one game at a time. Resume yours, or abandon it to join this one.',
-    lobby_full: 'This game already has six players.',
+    lobby_full:
+      'This game already has six players. Choose another court, or ask one of them to leave.',
     lobby_expired: 'This game is no longer open. Join the court again.',
     teams_incomplete: "The teams don't match the format yet.",
     not_creator: 'Only the player who opened this game can do that.',

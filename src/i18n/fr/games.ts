@@ -214,7 +214,8 @@ export default {
     unknown_code: 'Ce n’est pas un code de terrain.',
     already_in_game:
       'On ne joue qu’une partie à la fois. Reprenez la vôtre ou abandonnez-la pour rejoindre celle-ci.',
-    lobby_full: 'Cette partie compte déjà six joueurs.',
+    lobby_full:
+      'Cette partie compte déjà six joueurs. Choisissez un autre terrain, ou demandez à l’un d’eux de céder sa place.',
     lobby_expired: 'Cette partie n’est plus ouverte. Rejoignez à nouveau le terrain.',
     teams_incomplete: 'Les équipes ne correspondent pas encore à la formule.',
     not_creator: 'Seul le joueur qui a ouvert cette partie peut le faire.',

@@ -211,7 +211,8 @@ export default {
     unknown_code: 'Dat is geen baancode.',
     already_in_game:
       'Je kunt één partij tegelijk spelen. Hervat je partij, of breek die af om hier mee te doen.',
-    lobby_full: 'Deze partij heeft al zes spelers.',
+    lobby_full:
+      'Deze partij heeft al zes spelers. Kies een andere baan, of vraag of iemand plaatsmaakt.',
     lobby_expired: 'Deze partij is niet meer open. Doe opnieuw mee op de baan.',
     teams_incomplete: 'De teams passen nog niet bij de spelvorm.',
     not_creator: 'Dat kan alleen de speler die deze partij opende.',
