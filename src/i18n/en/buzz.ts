@@ -59,6 +59,7 @@ export default {
   },
   notice: {
     cancelled: 'Your reservation on {{date}} at {{time}} ({{court}}) was cancelled.',
+    locationHidden: 'This location is no longer available in Carreau.',
     reason: 'Reason: {{reason}}',
   },
   permission: {

@@ -61,6 +61,7 @@ export default {
   },
   notice: {
     cancelled: 'Votre réservation du {{date}} à {{time}} ({{court}}) a été annulée.',
+    locationHidden: 'Ce lieu n’est plus disponible dans Carreau.',
     reason: 'Motif : {{reason}}',
   },
   permission: {

@@ -62,6 +62,7 @@ export default {
   },
   notice: {
     cancelled: 'Je reservering op {{date}} om {{time}} ({{court}}) is geannuleerd.',
+    locationHidden: 'Deze locatie is niet meer beschikbaar in Carreau.',
     reason: 'Reden: {{reason}}',
   },
   permission: {

@@ -1,3 +1,4 @@
+import {millisecondsInMinute} from 'date-fns/constants';
 import {parseISO} from 'date-fns/parseISO';
 import {memo} from 'react';
 import {View} from 'react-native';
@@ -7,6 +8,7 @@ import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import type {Schemas} from 'data/api';
+import {useServerNow} from 'data/api/useServerNow';
 import {useTranslation} from 'i18n';
 import {useStackNavigation} from 'navigation/hooks';
 import {useStyles} from './styles';
@@ -15,6 +17,7 @@ export const NoticeCard = memo(function NoticeCardView({notice}: {notice: Schema
   const styles = useStyles();
   const navigation = useStackNavigation();
   const {t, formatDate, formatTime, formatTimeAgo, formatCourtLabel} = useTranslation();
+  const now = useServerNow(millisecondsInMinute);
   const start = parseISO(notice.localStart);
   return (
     <Card>
@@ -25,7 +28,7 @@ export const NoticeCard = memo(function NoticeCardView({notice}: {notice: Schema
           </View>
         }
         title={notice.location.name}
-        subtitle={formatTimeAgo(notice.createdAt)}
+        subtitle={formatTimeAgo(notice.createdAt, now)}
         isUnread={notice.isUnread}
       />
       <Text variant="reading">
@@ -35,9 +38,12 @@ export const NoticeCard = memo(function NoticeCardView({notice}: {notice: Schema
           time: formatTime(start),
         })}
       </Text>
-      {notice.reason ? (
-        <Text color="textMuted">{t('buzz.notice.reason', {reason: notice.reason})}</Text>
-      ) : null}
+      {/* A board must give a reason, so only a cancellation by hiding the location has none. */}
+      <Text color="textMuted">
+        {notice.reason
+          ? t('buzz.notice.reason', {reason: notice.reason})
+          : t('buzz.notice.locationHidden')}
+      </Text>
       <Button
         isCompact
         variant="secondary"

@@ -1,5 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {ThrowIllustration} from 'components/Illustration';
 import {
+  createNotice,
   createPlayer,
   createReceivedBuzz,
   createSentBuzz,
@@ -9,6 +11,9 @@ import {
   openBuzzTab,
 } from '../../../test/fixtures/social';
 import {press} from '../../../test/renderApp';
+import {FriendList} from './FriendList';
+
+const HOUR_MS = 3_600_000;
 
 test("without contacts, the inbox's main action is Find players", async () => {
   const device = createSocialDevice({players: []});
@@ -51,6 +56,83 @@ test('a past Buzz is marked and takes no reply', async () => {
   );
   await screen.findByText('Past');
   expect(screen.queryByRole('button', {name: 'Join'})).toBeNull();
+});
+
+test.each([
+  ['by the board', 'Club championship', 'Reason: Club championship'],
+  ['at a hidden location', null, 'This location is no longer available in Carreau.'],
+])('the notice of a cancellation %s says why', async (_, reason, expectedText) => {
+  await openBuzzTab(createSocialDevice({inbox: [createNotice({reason})]}));
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+describe("when the phone's clock is wrong", () => {
+  /** Opens an inbox with one Buzz, whose times are relative to the server's clock. */
+  async function openInbox({clockOffsetMs = 0, ageMs = 0, remainingMs = HOUR_MS}) {
+    const serverNow = Date.now() + clockOffsetMs;
+    const buzz = createReceivedBuzz({
+      createdAt: new Date(serverNow - ageMs).toISOString(),
+      expiresAt: new Date(serverNow + remainingMs).toISOString(),
+    });
+    const device = createSocialDevice({inbox: [buzz]});
+    device.api.clockOffsetMs = clockOffsetMs;
+    await openBuzzTab(device);
+    await screen.findByText('Doublette?');
+  }
+
+  test('an open Buzz takes a reply on a phone that is ahead', async () => {
+    await openInbox({clockOffsetMs: -2 * HOUR_MS});
+    expect(screen.getByRole('button', {name: 'Join'})).toBeOnTheScreen();
+  });
+
+  test('an expired Buzz is past on a phone that is behind', async () => {
+    await openInbox({clockOffsetMs: 2 * HOUR_MS, ageMs: 4 * HOUR_MS, remainingMs: -HOUR_MS});
+    expect(screen.getByText('Past')).toBeOnTheScreen();
+  });
+
+  test("a Buzz's age follows the server's clock", async () => {
+    await openInbox({clockOffsetMs: 2 * HOUR_MS, ageMs: 21 * 60_000});
+    expect(screen.getByText(/^2\d min ago$/)).toBeOnTheScreen();
+  });
+
+  test("a notice's age follows the server's clock", async () => {
+    const clockOffsetMs = 2 * HOUR_MS;
+    const createdAt = new Date(Date.now() + clockOffsetMs - 21 * 60_000).toISOString();
+    const device = createSocialDevice({inbox: [createNotice({createdAt})]});
+    device.api.clockOffsetMs = clockOffsetMs;
+    await openBuzzTab(device);
+    expect(await screen.findByText(/^2\d min ago$/)).toBeOnTheScreen();
+  });
+});
+
+describe('without friends', () => {
+  const countFriendIllustrations = () =>
+    screen.UNSAFE_getByType(FriendList).findAllByType(ThrowIllustration).length;
+
+  async function openFriends(suggestions: ReturnType<typeof createPlayer>[]) {
+    const device = createSocialDevice({players: []});
+    device.api.respond('get', '/players/suggestions', {items: suggestions});
+    await openBuzzTab(device);
+    await press('Friends', 'tab');
+    await screen.findByText('Better with friends');
+  }
+
+  test('recent opponents are suggested below the empty state', async () => {
+    await openFriends([createPlayer('Luc Lambert', 'none')]);
+    await screen.findByText('You recently played with');
+    expect(screen.getByText('Luc Lambert')).toBeOnTheScreen();
+  });
+
+  test('suggestions replace the illustration, so that the invitation stays in view', async () => {
+    await openFriends([createPlayer('Luc Lambert', 'none')]);
+    await screen.findByText('Luc Lambert');
+    expect(countFriendIllustrations()).toBe(0);
+  });
+
+  test('the empty state has its illustration when nobody is suggested', async () => {
+    await openFriends([]);
+    expect(countFriendIllustrations()).toBe(1);
+  });
 });
 
 test('Buzz back addresses a new Buzz to the sender', async () => {
