@@ -1,4 +1,4 @@
-import {sql} from 'drizzle-orm';
+import {type SQL, sql} from 'drizzle-orm';
 import {
   boolean,
   customType,
@@ -16,6 +16,11 @@ import {users} from '../users/tables.ts';
 
 /** Compared byte by byte, so that a prefix is one range of a B-tree index. */
 const binaryText = customType<{data: string}>({dataType: () => 'binary_text'});
+
+/** Removes case, accents and spaces from `value`. A change here needs a migration of `locations.searchText`. */
+export function normalizeSearchText(value: SQL): SQL {
+  return sql`lower(regexp_replace(normalize(${value}, NFKD), '[\\u0300-\\u036f ]', '', 'g'))`;
+}
 
 /** Each layer contains the ones after it. */
 export const MAP_LAYERS = ['all', 'club', 'reservations'] as const;
@@ -54,6 +59,12 @@ export const locations = pgTable(
     gridX: integer().generatedAlwaysAs(sql`floor((0.5 + lon / 360) * 2 ^ 24)`),
     gridY: integer().generatedAlwaysAs(
       sql`floor((0.5 - asinh(tan(radians(lat))) / (2 * pi())) * 2 ^ 24)`,
+    ),
+    /** For the back office's substring search. It is stored because normalizing each row costs ten times the scan. */
+    searchText: text().generatedAlwaysAs(
+      normalizeSearchText(
+        sql`name || chr(10) || address || chr(10) || postcode || chr(10) || city`,
+      ),
     ),
   },
   table => [

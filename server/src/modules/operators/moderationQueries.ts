@@ -1,8 +1,8 @@
-import {and, asc, desc, eq, isNotNull, isNull} from 'drizzle-orm';
+import {and, asc, desc, eq, isNotNull, isNull, type SQL, sql} from 'drizzle-orm';
 import type {Executor} from '../../db/database.ts';
 import {type ListingQuery, matchWords, selectListing} from '../../db/listing.ts';
 import {accessRequests} from '../clubs/tables.ts';
-import {type LocationRow, locations} from '../locations/tables.ts';
+import {type LocationRow, locations, normalizeSearchText} from '../locations/tables.ts';
 import {reports} from '../reports/tables.ts';
 import {stickerRequests} from '../stickers/tables.ts';
 import {users} from '../users/tables.ts';
@@ -19,18 +19,21 @@ export async function countWaitingWork(executor: Executor) {
   };
 }
 
+function matchLocationWord(word: string): SQL {
+  return sql`strpos(${locations.searchText}, ${normalizeSearchText(sql`${word}`)}) > 0`;
+}
+
 export function searchLocations(
   executor: Executor,
   status: LocationRow['status'],
   {search, page}: ListingQuery,
 ) {
-  const {id, name, address, postcode, city, createdAt} = locations;
   return selectListing(
     executor
       .select()
       .from(locations)
-      .where(and(eq(locations.status, status), matchWords(search, [name, address, postcode, city])))
-      .orderBy(desc(createdAt), id)
+      .where(and(eq(locations.status, status), ...search.split(' ').map(matchLocationWord)))
+      .orderBy(desc(locations.createdAt), locations.id)
       .$dynamic(),
     page,
   );

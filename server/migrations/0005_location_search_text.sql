@@ -1,0 +1,1 @@
+ALTER TABLE "locations" ADD COLUMN "search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name || chr(10) || address || chr(10) || postcode || chr(10) || city, NFKD), '[\u0300-\u036f ]', '', 'g'))) STORED;
