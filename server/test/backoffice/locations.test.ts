@@ -101,6 +101,31 @@ test.each(['liege', 'LIÈGE', '1073cz'])(
   },
 );
 
+test('a search finds a hidden location by the middle of a word', async () => {
+  const {operator} = await createScenario({status: 'hidden'});
+  expect((await operator.get('/locations?status=hidden&search=phati')).text).toContain(
+    '>Sarphatipark<',
+  );
+});
+
+test('a search without a match links to the same search in the other tab', async () => {
+  const {operator} = await createScenario({status: 'hidden'});
+  expect((await operator.get('/locations?search=park')).text).toContain(
+    'href="?search=park&amp;status=hidden">Search in “Hidden”<',
+  );
+});
+
+test('a search finds a location by its edited name', async () => {
+  const {operator, path} = await createScenario();
+  await operator.submit(path, {...SARPHATIPARK, name: 'De Pijp'});
+  expect((await operator.get('/locations?search=depijp')).text).toContain('>De Pijp<');
+});
+
+test('a search word does not match across two fields', async () => {
+  const {operator} = await createScenario();
+  expect((await operator.get('/locations?search=czamsterdam')).text).toContain('Nothing matches');
+});
+
 test.each(['%', '_', '\\'])('the search %s is text, not a pattern', async search => {
   const {operator} = await createScenario();
   expect((await operator.get(`/locations?search=${encodeURIComponent(search)}`)).text).toContain(
