@@ -22,7 +22,7 @@ export function MyReservationsScene() {
   const {t} = useTranslation();
   const navigation = useStackNavigation();
   const viewModel = useMyReservationsViewModel();
-  const {period, query, reservationToCancel} = viewModel;
+  const {period, query, reservationToCancel, isCancellationClosed} = viewModel;
   const refreshProps = usePullToRefresh(query.refetch);
   const paddingBottom = useBottomPadding();
   return (
@@ -75,7 +75,8 @@ export function MyReservationsScene() {
           isVisible
           title={t('reservations.cancel.title')}
           confirmLabel={t('reservations.cancel.confirm')}
-          cancelLabel={t('reservations.cancel.keep')}
+          cancelLabel={t(isCancellationClosed ? 'common.close' : 'reservations.cancel.keep')}
+          isConfirmDisabled={isCancellationClosed}
           isLoading={viewModel.isCancelling}
           errorMessage={viewModel.cancellationErrorMessage}
           onConfirm={() => viewModel.cancelReservation(reservationToCancel.id)}

@@ -26,6 +26,28 @@ test('a reservation within two hours has no Cancel button', async () => {
   expect(screen.queryByRole('button', {name: /^Cancel/})).toBeNull();
 });
 
+describe('a cancellation that is refused as too late', () => {
+  async function cancelTooLate() {
+    const device = await openList();
+    device.api.refuse('post', '/reservations/{id}/cancel', 422, 'cancellation_closed');
+    device.api.respond('get', '/reservations', {items: [{...reservation, isCancellable: false}]});
+    await press('Cancel Wednesday 12 May 19:00');
+    await press('Cancel reservation');
+    await screen.findByText(/can no longer be cancelled/);
+  }
+
+  test('cannot be sent again', async () => {
+    await cancelTooLate();
+    expect(screen.getByRole('button', {name: 'Cancel reservation'})).toBeDisabled();
+  });
+
+  test('refreshes the list', async () => {
+    await cancelTooLate();
+    await press('Close');
+    expect(await screen.findByText(/^Cancelling closed/)).toBeOnTheScreen();
+  });
+});
+
 test("a board's cancellation shows its reason", async () => {
   await openList({status: 'cancelled', cancelledBy: 'board', cancellationReason: 'New gravel'});
   expect(screen.getByText('New gravel')).toBeOnTheScreen();

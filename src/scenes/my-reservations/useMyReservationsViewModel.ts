@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useToast} from 'components/Toast';
-import type {Schemas} from 'data/api';
+import {hasErrorCode, type Schemas} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {
   type ReservationPeriod,
@@ -28,6 +28,7 @@ export function useMyReservationsViewModel() {
     loadNextPage: () => void (query.hasNextPage && query.fetchNextPage({cancelRefetch: false})),
     reservationToCancel,
     isCancelling: cancellation.isPending,
+    isCancellationClosed: hasErrorCode(cancellation.error, 'cancellation_closed'),
     cancellationErrorMessage: cancellation.error ? getErrorMessage(cancellation.error) : undefined,
     openCancellation(reservation: Schemas['Reservation']) {
       cancellation.reset();
@@ -39,6 +40,12 @@ export function useMyReservationsViewModel() {
         onSuccess() {
           closeCancellation();
           showToast(t('reservations.cancel.done'));
+        },
+        onError(error) {
+          // The list's `isCancellable` is stale.
+          if (hasErrorCode(error, 'cancellation_closed')) {
+            void query.refetch();
+          }
         },
       });
     },
