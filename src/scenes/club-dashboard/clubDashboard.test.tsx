@@ -138,6 +138,21 @@ test('the day view lists the reservations of all courts by time', async () => {
   expect(firstRow).toHaveTextContent(/18:00–20:00 · Court 9/);
 });
 
+test('the day view marks an archived court that kept a reservation', async () => {
+  const court = {id: 'court-1', label: '1'};
+  const device = await openClubPage('Day view', {
+    courts: [{...court, reservable: true, isArchived: true}],
+  });
+  device.api.respond('get', '/clubs/{id}/day', {
+    date: '2027-05-13',
+    slots: [slot],
+    courts: [{...court, status: 'unreservable'}],
+    reservations: [clubReservation],
+  });
+  await press(/^Thursday 13 May/, 'tab');
+  expect(await screen.findByText('Archived')).toBeOnTheScreen();
+});
+
 test('opening hours say which part is too short for a slot', async () => {
   await openClubPage(/Opening hours/);
   await press('More: Slot length');

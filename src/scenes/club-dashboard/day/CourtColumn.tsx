@@ -9,6 +9,7 @@ import type {Timeline} from './timeline';
 
 interface CourtColumnProps {
   court: Schemas['ClubDay']['courts'][number];
+  isArchived: boolean;
   reservations: Schemas['ClubReservation'][];
   timeline: Timeline;
   width: number;
@@ -20,6 +21,7 @@ interface CourtColumnProps {
 
 export function CourtColumn({
   court,
+  isArchived,
   reservations,
   timeline,
   width,
@@ -33,6 +35,7 @@ export function CourtColumn({
     transform: [{translateY: Math.max(0, scrollOffset.value)}],
   }));
   const courtName = formatCourtLabel(court.label);
+  const statusKey = court.status === 'blocked' ? 'club.day.blocked' : 'club.courts.freePlay';
   return (
     <View style={{width}}>
       <Animated.View style={[styles.columnHeader, {height: headerHeight}, stickyStyle]}>
@@ -41,7 +44,7 @@ export function CourtColumn({
         </Text>
         {court.status !== 'reservable' && (
           <Text variant="micro" color="highlightText" numberOfLines={1}>
-            {t(court.status === 'blocked' ? 'club.day.blocked' : 'club.courts.freePlay')}
+            {t(isArchived ? 'club.courts.archived' : statusKey)}
           </Text>
         )}
       </Animated.View>

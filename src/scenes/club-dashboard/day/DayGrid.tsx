@@ -15,7 +15,7 @@ const HEADER_HEIGHT = 44;
 const MAX_GRID_SCALE = 1.6;
 
 /** Time runs down and courts run across. The slots are drawn once, behind the virtualized columns. */
-export function DayGrid({day, onRefresh, onSelect}: DayLayoutProps) {
+export function DayGrid({club, day, onRefresh, onSelect}: DayLayoutProps) {
   const styles = useStyles();
   const scale = Math.min(MAX_GRID_SCALE, Math.max(1, useServices().useFontScale()));
   const availableWidth = useWindowDimensions().width - AXIS_WIDTH;
@@ -52,6 +52,7 @@ export function DayGrid({day, onRefresh, onSelect}: DayLayoutProps) {
           renderItem={({item: court}) => (
             <CourtColumn
               court={court}
+              isArchived={club.courts.some(({id, isArchived}) => id === court.id && isArchived)}
               reservations={day.reservations.filter(({courtId}) => courtId === court.id)}
               timeline={timeline}
               width={columnWidth}

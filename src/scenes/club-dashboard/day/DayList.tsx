@@ -4,6 +4,7 @@ import {sortByStartTime} from '../clubFigures';
 import {ReservationRow} from '../ReservationRow';
 
 export interface DayLayoutProps {
+  club: Schemas['Club'];
   day: Schemas['ClubDay'];
   onRefresh(): Promise<unknown>;
   onSelect(reservation: Schemas['ClubReservation']): void;

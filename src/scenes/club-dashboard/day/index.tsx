@@ -91,7 +91,12 @@ function DayPage(props: ClubPageProps) {
         }>
         {day =>
           day.reservations.length > 0 || (layout === 'grid' && day.slots.length > 0) ? (
-            <DayLayout day={day} onRefresh={query.refetch} onSelect={selectReservation} />
+            <DayLayout
+              club={props.club}
+              day={day}
+              onRefresh={query.refetch}
+              onSelect={selectReservation}
+            />
           ) : (
             <EmptyDay isClosed={day.slots.length === 0} />
           )
