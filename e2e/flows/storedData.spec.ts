@@ -37,6 +37,7 @@ for (const version of listReleaseVersions()) {
       });
 
       await test.step('locations and recent searches', async () => {
+        await phone.press('Expand the list');
         await openNearbyLocation(phone, 'Sarphatipark');
         await phone.expectText('1073 CZ');
         await phone.expectText('Anouk Visser');

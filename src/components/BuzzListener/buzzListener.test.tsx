@@ -3,8 +3,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import type {Schemas} from 'data/api';
 import type {TestDevice} from '../../../test/createTestDevice';
 import {sarphatipark, SARPHATIPARK_LINK} from '../../../test/fixtures/locations';
-import {createReceivedBuzz, createSocialDevice} from '../../../test/fixtures/social';
-import {renderApp} from '../../../test/renderApp';
+import {createReceivedBuzz, createSocialDevice, joris, maud} from '../../../test/fixtures/social';
+import {sanne} from '../../../test/fixtures/user';
+import {press, renderApp} from '../../../test/renderApp';
 
 const acknowledgement = {type: 'acknowledge_push', buzzId: 'buzz-1'};
 
@@ -64,4 +65,25 @@ test('a notification that starts the app opens the location with Join', async ()
   device.services.notifications.getInitialUrl = async () => `${SARPHATIPARK_LINK}?buzzId=buzz-1`;
   await renderApp(device);
   expect(await screen.findByRole('button', {name: 'Join'})).toBeOnTheScreen();
+});
+
+test('a friend who was added while the app was closed shows after a restart', async () => {
+  const device = createSocialDevice({players: [joris]});
+  const {unmount} = await renderApp(device);
+  await press(/^Buzz/, 'tab');
+  await press('New Buzz');
+  await waitFor(() =>
+    expect(device.storedItems.get(`cache:${sanne.id}:queries`)).toContain('invitationUrl'),
+  );
+  unmount();
+
+  device.api.respond('get', '/friends', {
+    items: [joris, {...maud, id: 'new', displayName: 'Noor Smit'}],
+    invitationUrl: '',
+  });
+  await renderApp(device);
+  await press(/^Buzz/, 'tab');
+  await press('New Buzz');
+
+  expect(await screen.findByRole('checkbox', {name: 'Noor Smit'})).toBeOnTheScreen();
 });

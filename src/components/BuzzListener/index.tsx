@@ -1,5 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
-import type {PropsWithChildren} from 'react';
+import {type PropsWithChildren, useEffect} from 'react';
 import {useToast} from 'components/Toast';
 import type {Schemas} from 'data/api';
 import {friendsKey} from 'data/queries/friends';
@@ -9,6 +9,8 @@ import {useSocket, useSocketMessage, useSocketSync} from 'data/realtime/socket';
 import {useIsForeground} from 'hooks/useIsForeground';
 import {type Translator, useTranslation} from 'i18n';
 import {useServices} from 'services';
+
+const SYNCED_KEYS = [inboxKey, friendsKey, groupsKey];
 
 function createNotification(
   {buzzId, senderName, message, location, proposedAt}: Schemas['PushPayload'],
@@ -51,7 +53,11 @@ export function BuzzListener({children}: PropsWithChildren) {
     socket.send({type: 'acknowledge_push', buzzId: payload.buzzId});
   }
 
-  useSocketSync(() => reloadQueries(inboxKey, friendsKey, groupsKey));
+  // The socket may have opened before this mount, while the cache was being restored.
+  useEffect(() => {
+    SYNCED_KEYS.forEach(queryKey => queryClient.invalidateQueries({queryKey, refetchType: 'none'}));
+  }, [queryClient]);
+  useSocketSync(() => reloadQueries(...SYNCED_KEYS));
   useSocketMessage(message => {
     if (message.type === 'push') {
       presentPush(message.payload).catch(crashReporter.recordError);
