@@ -28,3 +28,8 @@ test("the export has no other player's e-mail address", () => {
 test('the export has no token hash', () => {
   expect(JSON.stringify(data)).not.toMatch(/hash/i);
 });
+
+test('the export has no copies that only an index needs', () => {
+  expect(data.records.registeredLocations[0]).not.toHaveProperty('searchText');
+  expect(data.records.checkIns[0]).not.toHaveProperty('layer');
+});

@@ -128,6 +128,8 @@ export default {
       "There's a location within 50 m of your pin. One location keeps everyone on the same leaderboard.",
     saveAnyway: 'Save anyway',
   },
+  editRefused:
+    "The club's board now manages this location. Ask them to change it, or report a problem.",
   errors: {
     location_hidden: 'This location is no longer on the map.',
     position_outside_region: 'Put the pin in the Netherlands or Belgium.',

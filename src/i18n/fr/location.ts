@@ -135,6 +135,8 @@ export default {
       'Un lieu existe déjà à moins de 50 m de votre repère. Un seul lieu, c’est un même classement pour tous.',
     saveAnyway: 'Enregistrer quand même',
   },
+  editRefused:
+    'Le comité du club gère désormais ce lieu. Demandez-lui la modification, ou signalez un problème.',
   errors: {
     location_hidden: 'Ce lieu ne figure plus sur la carte.',
     position_outside_region: 'Placez le repère en Belgique ou aux Pays-Bas.',

@@ -134,6 +134,8 @@ export default {
       'Binnen 50 m van je pin ligt al een locatie. Met één locatie staat iedereen op dezelfde ranglijst.',
     saveAnyway: 'Toch opslaan',
   },
+  editRefused:
+    'Het clubbestuur beheert deze locatie nu. Vraag het bestuur om de wijziging, of meld een probleem.',
   errors: {
     location_hidden: 'Deze locatie staat niet meer op de kaart.',
     position_outside_region: 'Zet de pin in Nederland of België.',

@@ -151,6 +151,14 @@ test.each([
   expect(body.postcode).toBe(expectedPostcode);
 });
 
+test('an edit after a board has taken over says who can change the location', async () => {
+  const device = await openEditForm();
+  device.api.refuse('patch', '/locations/{id}', 403, 'forbidden');
+  await press('Next: place the pin');
+  await press('Save location');
+  expect(await screen.findByText(/board now manages this location/)).toBeOnTheScreen();
+});
+
 test('a changed postcode of an imported location needs its letters', async () => {
   await openEditForm('1073');
   await fill('Postcode', '1074');

@@ -4,7 +4,7 @@ import Joi from 'joi';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useToast} from 'components/Toast';
-import type {Schemas} from 'data/api';
+import {ApiError, type Schemas} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {useGeocodeAddress, useReverseGeocode} from 'data/queries/geocoding';
 import {useFindDuplicates, useSaveLocation} from 'data/queries/locations';
@@ -121,6 +121,10 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
   const excludeExisting = <Item extends {id: string}>(locations: Item[]) =>
     locations.filter(({id}) => id !== existing?.id);
   const error = saveLocation.error ?? duplicateCheck.error;
+  const describeSaveError = (saveError: unknown) =>
+    saveError instanceof ApiError && saveError.code === 'forbidden'
+      ? t('location.editRefused')
+      : getErrorMessage(saveError);
 
   return {
     existing,
@@ -143,7 +147,7 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
     },
     showDetails: () => setStep('details'),
     isSaving: duplicateCheck.isPending || saveLocation.isPending,
-    saveErrorMessage: error ? getErrorMessage(error) : undefined,
+    saveErrorMessage: error ? describeSaveError(error) : undefined,
     saveUnlessDuplicate() {
       saveLocation.reset();
       if (existing?.lat === pin.coordinates.lat && existing.lon === pin.coordinates.lon) {

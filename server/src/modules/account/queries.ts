@@ -33,6 +33,7 @@ export async function deleteUser(executor: Executor, userId: string): Promise<vo
 }
 
 const locationName = locations.name;
+const {searchText, ...locationColumns} = getTableColumns(locations);
 
 export async function listOwnRows(executor: Executor, userId: string) {
   return {
@@ -41,7 +42,7 @@ export async function listOwnRows(executor: Executor, userId: string) {
       .from(sessions)
       .where(eq(sessions.userId, userId)),
     registeredLocations: await executor
-      .select()
+      .select(locationColumns)
       .from(locations)
       .where(eq(locations.createdBy, userId)),
     checkIns: await executor
