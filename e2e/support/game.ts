@@ -17,8 +17,20 @@ export async function scanWithPlayTab(phone: Phone, value: string) {
   await phone.scanCode(value);
 }
 
-export function enterEnd(phone: Phone, team: Team, points: number) {
-  return phone.press(`Team ${team} scored ${points}`);
+/** The numerals show an end before the keys lock, and a tap in between is ignored. */
+async function waitForDeferredRender(phone: Phone) {
+  await expect(async () => {
+    const numerals = await phone.page
+      .getByTestId(/^score-[AB]$/)
+      .visible()
+      .allTextContents();
+    await expectScore(phone, numerals.map(Number), {timeout: 1000});
+  }).toPass({timeout: 20_000});
+}
+
+export async function enterEnd(phone: Phone, team: Team, points: number) {
+  await waitForDeferredRender(phone);
+  await phone.press(`Team ${team} scored ${points}`);
 }
 
 export async function enterWinningEnd(phone: Phone, team: Team, points: number) {
