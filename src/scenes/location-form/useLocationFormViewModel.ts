@@ -4,7 +4,7 @@ import Joi from 'joi';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useToast} from 'components/Toast';
-import {ApiError, type Schemas} from 'data/api';
+import {hasErrorCode, type Schemas} from 'data/api';
 import {useErrorMessage} from 'data/api/useErrorMessage';
 import {useGeocodeAddress, useReverseGeocode} from 'data/queries/geocoding';
 import {useFindDuplicates, useSaveLocation} from 'data/queries/locations';
@@ -122,9 +122,7 @@ export function useLocationFormViewModel(existing: Schemas['Location'] | undefin
     locations.filter(({id}) => id !== existing?.id);
   const error = saveLocation.error ?? duplicateCheck.error;
   const describeSaveError = (saveError: unknown) =>
-    saveError instanceof ApiError && saveError.code === 'forbidden'
-      ? t('location.editRefused')
-      : getErrorMessage(saveError);
+    hasErrorCode(saveError, 'forbidden') ? t('location.editRefused') : getErrorMessage(saveError);
 
   return {
     existing,
